@@ -1,0 +1,67 @@
+import { N_PER_KN, NMM_PER_KNM } from '../utils/numbers.js';
+import { getMemberDisplacement } from './frameSolver.js';
+import { findForceExtremes } from './memberForces.js';
+
+/**
+ * Binds each combination `{ id, terms }` to the solutions of its load cases. `solutions[i]` belongs to `loadCases[i]`.
+ */
+export function bindCombinations(combinations, loadCases, solutions) {
+  const solutionsById = new Map(loadCases.map((loadCase, index) => [loadCase.id, solutions[index]]));
+  return combinations.map(({ id, terms }) => ({
+    id,
+    factors: terms.map((term) => term.factor),
+    solutions: terms.map((term) => solutionsById.get(term.loadCase)),
+  }));
+}
+
+/** Returns a member's `forces` array (memberForces.js) under a bound combination. */
+export function combineMemberForces({ solutions, factors }, memberIndex) {
+  const sum = solutions[0].memberForces[memberIndex].slice();
+  const size = sum.length;
+  const firstFactor = factors[0];
+  for (let index = 0; index < size; index += 1) sum[index] *= firstFactor;
+  for (let term = 1; term < solutions.length; term += 1) {
+    const forces = solutions[term].memberForces[memberIndex];
+    const factor = factors[term];
+    for (let index = 0; index < size; index += 1) {
+      // Most load terms are zero, and an interpreter skips them faster than it adds them.
+      const value = forces[index];
+      if (value !== 0) sum[index] += factor * value;
+    }
+  }
+  return sum;
+}
+
+/** Returns a member's design demand in N and mm for each bound combination, from an analysis in kN and m. */
+export function listMemberDemands(frame, combinations, memberIndex) {
+  return combinations.map((combination) => {
+    const extremes = findForceExtremes(frame.breakpoints[memberIndex], combineMemberForces(combination, memberIndex));
+    return {
+      combination: combination.id,
+      tension: extremes.maximumAxial < 0 ? 0 : extremes.maximumAxial * N_PER_KN,
+      compression: extremes.minimumAxial > 0 ? 0 : -extremes.minimumAxial * N_PER_KN,
+      sagging: extremes.maximumMoment < 0 ? 0 : extremes.maximumMoment * NMM_PER_KNM,
+      hogging: extremes.minimumMoment > 0 ? 0 : -extremes.minimumMoment * NMM_PER_KNM,
+      shear: extremes.maximumShear * N_PER_KN,
+    };
+  });
+}
+
+/** Returns the global displacement `{ x, y }` at `fraction` of a member under a bound combination. */
+export function combineDisplacement(frame, { solutions, factors }, memberIndex, fraction) {
+  const element = frame.elements[memberIndex];
+  const total = { x: 0, y: 0 };
+  for (let term = 0; term < solutions.length; term += 1) {
+    const { memberForces, displacements } = solutions[term];
+    const { x, y } = getMemberDisplacement(
+      element,
+      frame.breakpoints[memberIndex],
+      memberForces[memberIndex],
+      displacements,
+      fraction,
+    );
+    total.x += factors[term] * x;
+    total.y += factors[term] * y;
+  }
+  return total;
+}
