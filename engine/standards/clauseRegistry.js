@@ -1,0 +1,30 @@
+import { AISC_360_CLAUSES } from './aisc-360-16/clauses.js';
+import { THAI_CLAUSES } from './thai/clauses.js';
+
+// A clause id is a standard's prefix, a space, and a clause or equation number.
+const STANDARDS = {
+  AISC: { en: 'AISC 360-16', th: 'AISC 360-16' },
+  DPT: { en: 'DPT 1311-50', th: 'มยผ.1311-50' },
+  MR: { en: 'Ministerial Regulation 2566', th: 'กฎกระทรวง พ.ศ. 2566' },
+  MN: { en: 'Ministry Notification 2567', th: 'ประกาศกระทรวงมหาดไทย พ.ศ. 2567' },
+  Model: { en: 'Analysis model', th: 'แบบจำลองโครงสร้าง' },
+};
+
+const CLAUSES = new Map(
+  [...AISC_360_CLAUSES, ...THAI_CLAUSES].map(([id, en, th]) => {
+    const [prefix, number] = id.split(' ');
+    return [id, { id, number, standard: STANDARDS[prefix], summary: { en, th } }];
+  }),
+);
+
+export function listClauses() {
+  return [...CLAUSES.values()];
+}
+
+/**
+ * Returns `{ id, number, standard, summary }` for a clause id, or for the clause that contains an equation id such as
+ * `AISC E3-4`. `standard` and `summary` are keyed by language. Returns undefined for an unknown id.
+ */
+export function findClause(id) {
+  return CLAUSES.get(id) ?? CLAUSES.get(id.replace(/-\d+[a-z]?$/, ''));
+}
