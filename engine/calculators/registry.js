@@ -1,0 +1,15 @@
+import { trussCalculator } from './truss/index.js';
+
+// docs/engine.md describes what a calculator supplies.
+const CALCULATORS = {
+  truss: trussCalculator,
+};
+
+export const CALCULATOR_TOOLS = Object.keys(CALCULATORS);
+
+export function getCalculator(tool) {
+  if (!CALCULATOR_TOOLS.includes(tool)) {
+    throw new RangeError(`tool must be one of ${CALCULATOR_TOOLS.join(', ')}; received ${tool}.`);
+  }
+  return CALCULATORS[tool];
+}

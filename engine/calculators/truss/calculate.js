@@ -1,0 +1,114 @@
+import { listMemberDemands } from '../../analysis/superposition.js';
+import { createCheck } from '../../checks.js';
+import { checkWindMethodRange } from '../../loads/windSite.js';
+import { getMaterial } from '../../sections/grades.js';
+import { getSection, GUSSET_THICKNESS } from '../../sections/library.js';
+import { checkSteelMember } from '../../standards/aisc-360-16/memberChecks.js';
+import { countIntervals, MM_PER_M, sumBy } from '../../utils/numbers.js';
+import { listRoofNotices, listWindAssumptions, selectMessages } from '../roofBasis.js';
+import { listSteelQuantities } from '../steelQuantities.js';
+import { analyzeTruss, listTrussReactions } from './analysis.js';
+import { checkTrussDeflection } from './deflection.js';
+import { createDesignMemberFactory } from './designMembers.js';
+import { createTrussGeometry } from './geometry.js';
+import { TRUSS_GROUPS } from './inputs.js';
+
+const EXCLUDED_CHECKS = [
+  'seismic',
+  'connections',
+  'basePlates',
+  'purlins',
+  'supportingColumns',
+  'longitudinalBracing',
+  'fire',
+  'settlement',
+];
+
+/** Returns a failed check when the chords are too deep for the truss to act as one, else an empty list. */
+function checkChordClearance({ sections }, geometry) {
+  const demand = getSection(sections.topChord).depth + getSection(sections.bottomChord).depth;
+  const capacity = geometry.depth * MM_PER_M;
+  if (demand <= capacity) return [];
+  return [
+    createCheck({
+      memberId: 'structure',
+      groupId: 'scope',
+      checkName: 'chordClearance',
+      clause: 'Model 1',
+      demand,
+      capacity,
+      unit: 'mm',
+    }),
+  ];
+}
+
+/** Lists the groups that have members, each with its total `length` in one truss. */
+function listGroups(inputs, { members }) {
+  return TRUSS_GROUPS.map((groupId) => {
+    const sectionId = inputs.sections[groupId];
+    const { name, Fy } = getMaterial(inputs.steelGrade, getSection(sectionId));
+    const length = sumBy(members, (member) => (member.groupId === groupId ? member.length : 0));
+    return { groupId, sectionId, material: name, yieldStress: Fy, length };
+  }).filter((group) => group.length > 0);
+}
+
+function listAssumptions(inputs, geometry, groups, trussCount) {
+  const families = groups.map((group) => getSection(group.sectionId).family);
+  const uses = (...names) => names.some((name) => families.includes(name));
+  const purlinSpacing = Math.max(...geometry.purlinBays.map((bay) => bay.length));
+  const gussetValues = { weldLength: inputs.weldLength, gussetThickness: GUSSET_THICKNESS };
+  return [
+    ...selectMessages([
+      [true, 'trussModel'],
+      [true, 'trussSupports'],
+      [true, 'purlinLayout', { purlinSpacing }],
+      [true, 'bottomBracing', { spacing: inputs.bottomBracingSpacing }],
+      [true, 'memberAmplification'],
+      [true, 'patternedLiveLoad'],
+      [uses('tube', 'pipe'), 'designWallThickness'],
+      [inputs.webConnection === 'direct', 'directWebConnection'],
+      [inputs.webConnection === 'gusset' || uses('angle', 'doubleAngle'), 'gussetConnection', gussetValues],
+      [uses('angle'), 'singleAngles'],
+      [uses('doubleAngle'), 'doubleAngles'],
+    ]),
+    ...listWindAssumptions(inputs, geometry.building),
+    { key: 'trussCount', values: { trussCount } },
+  ];
+}
+
+function listQuantities(inputs, geometry, groups, trussCount) {
+  const roofArea = sumBy(geometry.purlinBays, (bay) => bay.length) * inputs.buildingLength;
+  return [
+    ...listSteelQuantities(groups.map((group) => ({ ...group, length: group.length * trussCount }))),
+    { id: 'roofing', kind: 'roofing', variant: inputs.roofing, quantity: roofArea, unit: 'm²' },
+  ];
+}
+
+export function calculateTruss(inputs) {
+  const geometry = createTrussGeometry(inputs);
+  const analysis = analyzeTruss(inputs, geometry);
+  const createDesignMember = createDesignMemberFactory(inputs, geometry);
+  const memberChecks = geometry.members.flatMap((member, index) =>
+    checkSteelMember(
+      createDesignMember(member),
+      listMemberDemands(analysis.frame, analysis.strengthCombinations, index),
+    ),
+  );
+  const groups = listGroups(inputs, geometry);
+  const trussCount = countIntervals(inputs.buildingLength, inputs.trussSpacing) + 1;
+  return {
+    checks: [
+      ...memberChecks,
+      ...checkTrussDeflection(inputs, geometry, analysis),
+      ...checkChordClearance(inputs, geometry),
+      ...checkWindMethodRange(geometry.building),
+    ],
+    groups,
+    steelMass: sumBy(groups, ({ sectionId, length }) => length * getSection(sectionId).mass),
+    reactions: listTrussReactions(analysis, geometry),
+    quantities: listQuantities(inputs, geometry, groups, trussCount),
+    assumptions: listAssumptions(inputs, geometry, groups, trussCount),
+    excludedChecks: EXCLUDED_CHECKS,
+    notices: listRoofNotices(inputs),
+  };
+}
