@@ -1,0 +1,10 @@
+import { createAccountDeletionFunctions } from './accountDeletion.js';
+import { createSignInFunctions } from './signIn.js';
+
+/** Returns every Cloud Function by name. docs/server.md lists the `dependencies`. */
+export function createFunctions(dependencies) {
+  return {
+    ...createSignInFunctions(dependencies),
+    ...createAccountDeletionFunctions(dependencies),
+  };
+}
