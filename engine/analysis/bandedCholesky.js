@@ -6,9 +6,13 @@ export function createBandedMatrix(size, bandwidth) {
   return { size, bandwidth, values: new Float64Array(size * (bandwidth + 1)) };
 }
 
-// The term (row, column) is stored at index (row + 1) * bandwidth + column.
+/** Returns the index in `values` of the term (row, column) of the lower triangle. */
+export function getTermIndex({ bandwidth }, row, column) {
+  return (row + 1) * bandwidth + column;
+}
+
 export function addLowerTerm(matrix, row, column, value) {
-  matrix.values[(row + 1) * matrix.bandwidth + column] += value;
+  matrix.values[getTermIndex(matrix, row, column)] += value;
 }
 
 /** Overwrites `matrix` with its Cholesky factor. Returns the index of the first non-positive pivot, or -1. */

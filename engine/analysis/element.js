@@ -1,4 +1,5 @@
 // The Euler-Bernoulli frame element. End vectors are ordered start x, y, rotation, then end x, y, rotation.
+import { getPlateProperties, interpolatePlates } from './taperedSection.js';
 
 // Three-point Gauss rule on [0, 1]. It is exact for a linear load times a cubic shape function.
 const GAUSS_POINTS = [
@@ -13,18 +14,53 @@ function getRotationalCoefficients(startRelease, endRelease) {
   return { start: startRelease ? 0 : 3, coupling: 0, end: endRelease ? 0 : 3 };
 }
 
+function getPrismaticStiffness({ area, momentOfInertia, startRelease, endRelease }) {
+  const { start, coupling, end } = getRotationalCoefficients(startRelease, endRelease);
+  return {
+    area,
+    momentOfInertia,
+    start: start * momentOfInertia,
+    coupling: coupling * momentOfInertia,
+    end: end * momentOfInertia,
+  };
+}
+
+/** Integrates the flexibility of a tapered element and inverts it. `start`, `coupling` and `end` multiply E/L. */
+function getTaperedStiffness({ taperedSection, startRelease, endRelease }) {
+  const flexibility = { axial: 0, start: 0, coupling: 0, end: 0 };
+  for (const { fraction, weight } of GAUSS_POINTS) {
+    const { area, momentOfInertia } = getPlateProperties(interpolatePlates(taperedSection, fraction));
+    flexibility.axial += weight / area;
+    flexibility.start += (weight * (1 - fraction) ** 2) / momentOfInertia;
+    flexibility.coupling += (weight * fraction * (1 - fraction)) / momentOfInertia;
+    flexibility.end += (weight * fraction ** 2) / momentOfInertia;
+  }
+  const coupling = startRelease || endRelease ? 0 : flexibility.coupling;
+  const determinant = flexibility.start * flexibility.end - coupling ** 2;
+  return {
+    area: 1 / flexibility.axial,
+    momentOfInertia: 1 / (flexibility.start + 2 * flexibility.coupling + flexibility.end),
+    start: startRelease ? 0 : flexibility.end / determinant,
+    coupling: coupling / determinant,
+    end: endRelease ? 0 : flexibility.start / determinant,
+  };
+}
+
+/** A tapered element has the fixed-end forces of a prismatic one, so a tapered member needs several elements. */
 export function createElement(member, nodes) {
-  const { startNode, endNode, elasticModulus, area, momentOfInertia, startRelease, endRelease } = member;
+  const { startNode, endNode, elasticModulus, startRelease, endRelease } = member;
   const deltaX = nodes[endNode].x - nodes[startNode].x;
   const deltaY = nodes[endNode].y - nodes[startNode].y;
   const length = Math.hypot(deltaX, deltaY);
+  const { area, momentOfInertia, start, coupling, end } = member.taperedSection
+    ? getTaperedStiffness(member)
+    : getPrismaticStiffness(member);
   const flexuralRigidity = elasticModulus * momentOfInertia;
   if (!(length > 0 && elasticModulus * area > 0 && flexuralRigidity > 0)) {
     throw new RangeError(
       `Member ${member.id} needs a positive length (${length}), elasticModulus (${elasticModulus}), area (${area}) and momentOfInertia (${momentOfInertia}).`,
     );
   }
-  const coefficients = getRotationalCoefficients(startRelease, endRelease);
   return {
     startNode,
     endNode,
@@ -35,9 +71,9 @@ export function createElement(member, nodes) {
     sin: deltaY / length,
     flexuralRigidity,
     axialStiffness: (elasticModulus * area) / length,
-    startStiffness: (coefficients.start * flexuralRigidity) / length,
-    couplingStiffness: (coefficients.coupling * flexuralRigidity) / length,
-    endStiffness: (coefficients.end * flexuralRigidity) / length,
+    startStiffness: (elasticModulus * start) / length,
+    couplingStiffness: (elasticModulus * coupling) / length,
+    endStiffness: (elasticModulus * end) / length,
   };
 }
 
@@ -56,6 +92,18 @@ export function getElasticEndForces(element, ends) {
   return [-axial, shear, startMoment, axial, -shear, endMoment];
 }
 
+/** Returns the local end forces that `tension` adds on the displaced element: its consistent geometric stiffness. */
+export function getGeometricEndForces({ length, cos, sin, startRelease, endRelease }, ends, tension = 1) {
+  const chordRotation = (cos * (ends[4] - ends[1]) - sin * (ends[3] - ends[0])) / length;
+  const startRotation = ends[2] - chordRotation;
+  const endRotation = ends[5] - chordRotation;
+  const scale = (tension * length) / 30;
+  const startMoment = startRelease ? 0 : scale * (endRelease ? 6 * startRotation : 4 * startRotation - endRotation);
+  const endMoment = endRelease ? 0 : scale * (startRelease ? 6 * endRotation : 4 * endRotation - startRotation);
+  const shear = (startMoment + endMoment) / length - tension * chordRotation;
+  return [0, shear, startMoment, 0, -shear, endMoment];
+}
+
 export function toGlobalEndForces({ cos, sin }, local) {
   return [
     cos * local[0] - sin * local[1],
@@ -69,9 +117,9 @@ export function toGlobalEndForces({ cos, sin }, local) {
 
 const UNIT_DISPLACEMENTS = [0, 1, 2, 3, 4, 5].map((axis) => [0, 1, 2, 3, 4, 5].map((index) => Number(index === axis)));
 
-/** Returns the 6 × 6 stiffness matrix in global axes. */
-export function getGlobalStiffness(element) {
-  return UNIT_DISPLACEMENTS.map((ends) => toGlobalEndForces(element, getElasticEndForces(element, ends)));
+/** Returns the 6 × 6 matrix, in global axes, of the stiffness that `getEndForces(element, ends)` describes. */
+export function getGlobalStiffness(element, getEndForces = getElasticEndForces) {
+  return UNIT_DISPLACEMENTS.map((ends) => toGlobalEndForces(element, getEndForces(element, ends)));
 }
 
 function getLoadDirection({ cos, sin }, direction) {

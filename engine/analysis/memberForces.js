@@ -52,6 +52,16 @@ export function integrateForces(breakpoints, startAxial, startShear, startMoment
   return forces;
 }
 
+/** Adds to `forces`, in place, the internal forces of an unloaded member with the given values at its start node. */
+export function addStartForces(breakpoints, forces, startAxial, startShear, startMoment) {
+  for (let segment = 0; segment < breakpoints.length - 1; segment += 1) {
+    const offset = segment * SEGMENT_SIZE;
+    forces[offset] += startAxial;
+    forces[offset + 1] += startShear;
+    forces[offset + 2] += startMoment + startShear * breakpoints[segment];
+  }
+}
+
 const NO_ROOTS = [];
 
 /** Returns the real roots of `constant + linear x + quadratic x²`. */

@@ -33,13 +33,10 @@ function findDeviations(actual, { expected, relativeTolerance }) {
   });
 }
 
-const isPrismaticLinear = ({ analysis, members }) =>
-  analysis === 'linear' && members.every((member) => !member.taperedSection);
-
-test.each(frameCases.cases.filter(isPrismaticLinear))('$id matches the independent solvers', (frameCase) => {
+test.each(frameCases.cases)('$id matches the independent solvers', (frameCase) => {
   expect(findDeviations(analyzeFrame(frameCase), frameCase)).toEqual([]);
 });
 
-test.each(frameCases.unstableCases.filter(isPrismaticLinear))('$id is rejected', (frameCase) => {
+test.each(frameCases.unstableCases)('$id is rejected', (frameCase) => {
   expect(() => analyzeFrame(frameCase)).toThrow(frameCase.expected.error);
 });
