@@ -1,8 +1,10 @@
+import { cellularCalculator } from './cellular/index.js';
 import { trussCalculator } from './truss/index.js';
 
 // docs/engine.md describes what a calculator supplies.
 const CALCULATORS = {
   truss: trussCalculator,
+  cellular: cellularCalculator,
 };
 
 export const CALCULATOR_TOOLS = Object.keys(CALCULATORS);

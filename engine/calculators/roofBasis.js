@@ -5,7 +5,7 @@ import { createWindCases, isOutsideLowRiseTable } from '../loads/windCases.js';
 import { getLocation } from '../loads/windSite.js';
 import { recordSteps } from '../steps.js';
 
-const LICENSED_DESIGN_LIMITS = { span: 5, height: 4, cantilever: 2 };
+export const LICENSED_DESIGN_LIMITS = { span: 5, height: 4, cantilever: 2 };
 
 /** Converts `[condition, key, values]` rows to the messages whose condition holds. */
 export function selectMessages(rows) {

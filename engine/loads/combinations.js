@@ -3,7 +3,7 @@
 export const COMBINATION_SETS = ['envelope', 'aisc'];
 
 // A combination with D below 1 has dead load as a resistance, so it omits the superimposed dead load.
-const AISC_FACTORS = [
+export const AISC_FACTORS = [
   { D: 1.4 },
   { D: 1.2, L: 1.6 },
   { D: 1.2, L: 1.6, W: 0.8 },
@@ -12,7 +12,7 @@ const AISC_FACTORS = [
 ];
 
 // Clause 7 of the 2566 regulation. Its 0.9D + 1.6W is already in AISC_FACTORS.
-const THAI_FACTORS = [
+export const THAI_FACTORS = [
   { D: 1.4, L: 1.7 },
   { D: 1.05, L: 1.275, W: 1.6 },
 ];

@@ -1,9 +1,16 @@
 import { AISC_360_CLAUSES } from './aisc-360-16/clauses.js';
+import { AISC_DG31_CLAUSES } from './aisc-dg31/clauses.js';
+import { SCI_P355_CLAUSES } from './sci-p355/clauses.js';
 import { THAI_CLAUSES } from './thai/clauses.js';
 
 // A clause id is a standard's prefix, a space, and a clause or equation number.
 const STANDARDS = {
   AISC: { en: 'AISC 360-16', th: 'AISC 360-16' },
+  DG31: { en: 'AISC Design Guide 31', th: 'AISC Design Guide 31' },
+  P355: { en: 'SCI P355', th: 'SCI P355' },
+  EC0: { en: 'EN 1990', th: 'EN 1990' },
+  'EC3-1': { en: 'EN 1993-1-1', th: 'EN 1993-1-1' },
+  'EC3-5': { en: 'EN 1993-1-5', th: 'EN 1993-1-5' },
   DPT: { en: 'DPT 1311-50', th: 'มยผ.1311-50' },
   MR: { en: 'Ministerial Regulation 2566', th: 'กฎกระทรวง พ.ศ. 2566' },
   MN: { en: 'Ministry Notification 2567', th: 'ประกาศกระทรวงมหาดไทย พ.ศ. 2567' },
@@ -11,7 +18,7 @@ const STANDARDS = {
 };
 
 const CLAUSES = new Map(
-  [...AISC_360_CLAUSES, ...THAI_CLAUSES].map(([id, en, th]) => {
+  [...AISC_360_CLAUSES, ...AISC_DG31_CLAUSES, ...SCI_P355_CLAUSES, ...THAI_CLAUSES].map(([id, en, th]) => {
     const [prefix, number] = id.split(' ');
     return [id, { id, number, standard: STANDARDS[prefix], summary: { en, th } }];
   }),

@@ -21,6 +21,12 @@ function listElements(section) {
     const count = shape === 'angle' ? 1 : 2;
     return [section.longLeg, section.shortLeg].map((b) => ({ λ: b / t, t, count, limit: 0.45, factors: UNSTIFFENED }));
   }
+  if (shape === 'tee') {
+    return [
+      { λ: flangeSlenderness, t: tf, count: 2, limit: 0.56, factors: UNSTIFFENED },
+      { λ: webSlenderness, t: tw, count: 1, limit: 0.75, factors: UNSTIFFENED },
+    ];
+  }
   const flangeLimit = shape === 'weldedI' ? 0.64 * Math.sqrt(getFlangeBucklingCoefficient(webSlenderness)) : 0.56;
   return [
     { λ: flangeSlenderness, t: tf, count: shape === 'channel' ? 2 : 4, limit: flangeLimit, factors: UNSTIFFENED },

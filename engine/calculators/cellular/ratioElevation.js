@@ -1,0 +1,78 @@
+// A beam is some twenty times as long as it is deep, so its elevation wraps into rows, like a line of text, to make
+// each opening and post large enough to read and to tap.
+import { findGoverningChecks, getRatioStatus } from '../../checks.js';
+import { createCanvas } from '../../diagrams/canvas.js';
+import { formatRatio } from '../../utils/format.js';
+import { createRange, findMaximumBy } from '../../utils/numbers.js';
+import { createBeam, createLayout } from './layout.js';
+import { traceOpening, traceRectangle } from './outlines.js';
+
+const PADDING = { top: 10, right: 14, bottom: 18, left: 14 };
+const MAXIMUM_ROW_COUNT = 8;
+const MINIMUM_LABELLED_WIDTH = 29;
+
+// The distance between rows, in beam depths.
+const ROW_PITCH = 1.3;
+
+/** Splits the openings into `rowCount` rows or fewer. A row ends after the whole post that follows its last opening. */
+function splitRows(beam, { openings, span }, rowCount) {
+  const perRow = Math.ceil(openings.length / rowCount);
+  const rows = createRange(Math.ceil(openings.length / perRow)).map((rowIndex) => {
+    const firstIndex = rowIndex * perRow;
+    const endIndex = Math.min(firstIndex + perRow, openings.length);
+    const getEdge = (index) => openings[index].center - beam.openingWidth / 2;
+    const start = rowIndex === 0 ? 0 : getEdge(firstIndex);
+    return { firstIndex, endIndex, start, end: endIndex === openings.length ? span : getEdge(endIndex) };
+  });
+  const bounds = {
+    left: 0,
+    right: Math.max(...rows.map(({ start, end }) => end - start)),
+    bottom: -beam.depth * (ROW_PITCH * (rows.length - 1) + 0.5),
+    top: beam.depth / 2,
+  };
+  return { rows, bounds };
+}
+
+function drawRow(canvas, { beam, layout, governingChecks }, { firstIndex, endIndex, start, end }, rowIndex) {
+  const project = ({ x, y }) => canvas.project({ x: x - start, y: y - rowIndex * ROW_PITCH * beam.depth });
+  const getRole = (id, kind) => `${getRatioStatus(governingChecks.get(id).ratio)}${kind}`;
+  canvas.addPolygon(traceRectangle(start, end, beam.depth / 2).map(project), 'web');
+
+  for (let index = rowIndex === 0 ? 0 : firstIndex + 1; index <= endIndex; index += 1) {
+    const { id, isSolid } = layout.posts[index];
+    if (isSolid) continue;
+    const left = index === 0 ? 0 : layout.stations[index] + beam.openingWidth / 2;
+    const right = index === layout.openings.length ? layout.span : layout.stations[index + 1] - beam.openingWidth / 2;
+    const margin = 0.15 * beam.postWidth;
+    const outline = traceRectangle(left + margin, right - margin, beam.openingHeight / 2);
+    canvas.addPolygon(outline.map(project), getRole(id, 'Post'), id);
+  }
+  for (const { id, center, isFilled } of layout.openings.slice(firstIndex, endIndex)) {
+    const outline = traceOpening(beam, center).map(project);
+    if (isFilled) {
+      canvas.addPolygon(outline, 'infill');
+      continue;
+    }
+    canvas.addPolygon(outline, getRole(id, 'Opening'), id);
+    if (canvas.scale * beam.openingWidth >= MINIMUM_LABELLED_WIDTH) {
+      canvas.addLabel([project({ x: center, y: 0 })], formatRatio(governingChecks.get(id).ratio), getRole(id, ''));
+    }
+  }
+  const getSupportPoint = (x) => project({ x, y: -beam.depth / 2 });
+  if (start === 0) canvas.addSupport(getSupportPoint(0), 'pin');
+  if (end === layout.span) canvas.addSupport(getSupportPoint(end), 'roller');
+}
+
+/** Colours each opening and post by its governing ratio. */
+export function drawCellularRatios({ inputs, checks }, viewport) {
+  const beam = createBeam(inputs);
+  const layout = createLayout(inputs, beam);
+  const arrangements = createRange(MAXIMUM_ROW_COUNT).map((index) => {
+    const { rows, bounds } = splitRows(beam, layout, index + 1);
+    return { rows, canvas: createCanvas(viewport, bounds, PADDING) };
+  });
+  const { rows, canvas } = findMaximumBy(arrangements, (arrangement) => arrangement.canvas.scale);
+  const subject = { beam, layout, governingChecks: findGoverningChecks(checks, 'memberId') };
+  rows.forEach((row, rowIndex) => drawRow(canvas, subject, row, rowIndex));
+  return canvas.toDiagram();
+}
