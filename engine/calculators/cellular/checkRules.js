@@ -2,6 +2,7 @@
 // the demand under one combination's actions. A part is `{ id, groupId, rules, actions }`, in N and mm.
 import { createCheck } from '../../checks.js';
 import { N_PER_KN, NMM_PER_KNM } from '../../utils/numbers.js';
+import { getHorizontalShear } from './analysis.js';
 
 const RESULT_UNITS = {
   N: { unit: 'kN', divisor: N_PER_KN },
@@ -33,6 +34,12 @@ export function defineActionRule({ action, ...rule }) {
     return actions[action];
   }
   return defineRule({ ...rule, unit, getDemand });
+}
+
+/** Defines a rule for the horizontal shear that a post carries: the change of the tee force over `length`. */
+export function defineHorizontalShearRule({ length, effectiveDepth, ...rule }) {
+  const getDemand = (actions, steps) => getHorizontalShear(actions, length, effectiveDepth, rule.clause, steps);
+  return defineRule({ ...rule, unit: 'N', getDemand });
 }
 
 /** Defines an interaction with a limit of 1. `getRatio(strength, actions, steps)` takes the value of `getStrength`. */

@@ -23,7 +23,7 @@ import {
   getPostMoment,
 } from '../../standards/aisc-dg31/webPost.js';
 import { getHorizontalShear } from './analysis.js';
-import { defineActionRule, defineInteractionRule, defineRule } from './checkRules.js';
+import { defineActionRule, defineHorizontalShearRule, defineInteractionRule, defineRule } from './checkRules.js';
 
 function defineShearRule(checkName, getCapacity) {
   return defineActionRule({ checkName, clause: 'DG31 3.5', action: 'shear', ratio: 'V_r / φV_n', getCapacity });
@@ -59,12 +59,12 @@ function listPostRules(beam, material, { width, length }) {
         getPostMoment(beam, getHorizontalShear(actions, beam.spacing, effectiveDepth, 'DG31 3.4', steps), steps),
       getCapacity: (steps) => getPostStrength(beam, material, steps).designMoment,
     }),
-    defineRule({
+    defineHorizontalShearRule({
       checkName: 'horizontalShear',
       clause: 'DG31 3.5',
-      unit: 'N',
       ratio: 'V_h / φV_n',
-      getDemand: (actions, steps) => getHorizontalShear(actions, length, effectiveDepth, 'DG31 3.4', steps),
+      length,
+      effectiveDepth,
       getCapacity: (steps) => getHorizontalShearStrength(beam.parent, width, material, steps),
     }),
   ];

@@ -16,8 +16,7 @@ import {
   getVierendeelUtilization,
 } from '../../standards/sci-p355/opening.js';
 import { getPostBucklingResistance, getPostShearResistance } from '../../standards/sci-p355/webPost.js';
-import { getHorizontalShear } from './analysis.js';
-import { defineActionRule, defineInteractionRule, defineRule } from './checkRules.js';
+import { defineActionRule, defineHorizontalShearRule, defineInteractionRule } from './checkRules.js';
 
 function defineShearRule(checkName, clause, getCapacity) {
   return defineActionRule({ checkName, clause, action: 'shear', ratio: 'V_Ed / V_Rd', getCapacity });
@@ -50,20 +49,20 @@ function listPostRules(beam, material, { width, length }) {
   const { effectiveDepth } = beam.netTee;
   const clause = 'P355 3.5';
   return [
-    defineRule({
+    defineHorizontalShearRule({
       checkName: 'postBuckling',
       clause,
-      unit: 'N',
       ratio: 'V_h / N_Rd',
-      getDemand: (actions, steps) => getHorizontalShear(actions, beam.spacing, effectiveDepth, clause, steps),
+      length: beam.spacing,
+      effectiveDepth,
       getCapacity: (steps) => getPostBucklingResistance(beam, material, IMPERFECTION_FACTORS.b, steps).resistance,
     }),
-    defineRule({
+    defineHorizontalShearRule({
       checkName: 'horizontalShear',
       clause,
-      unit: 'N',
       ratio: 'V_h / V_Rd',
-      getDemand: (actions, steps) => getHorizontalShear(actions, length, effectiveDepth, clause, steps),
+      length,
+      effectiveDepth,
       getCapacity: (steps) => getPostShearResistance(beam.parent, width, material, steps),
     }),
   ];
