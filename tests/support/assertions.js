@@ -1,3 +1,4 @@
+import { doBoxesOverlap, getLabelBox } from '@saoek/engine/diagrams/canvas.js';
 import { evaluate } from 'mathjs/number';
 
 export function expectRelativelyClose(actual, expected, tolerance) {
@@ -23,4 +24,10 @@ export function findInconsistentSteps(steps) {
     const evaluated = evaluate(removePrimes(expression), scope);
     return evaluated !== value && !(Math.abs(evaluated - value) <= 1e-9 * Math.abs(value) + 1e-12);
   });
+}
+
+/** Returns the box of each label of `diagram` that overlaps an earlier label. */
+export function findOverlappingLabels({ primitives }) {
+  const boxes = primitives.filter((primitive) => primitive.type === 'text').map(getLabelBox);
+  return boxes.filter((box, index) => boxes.slice(0, index).some((other) => doBoxesOverlap(box, other)));
 }

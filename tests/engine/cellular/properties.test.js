@@ -1,9 +1,13 @@
 import { calculateProject, explainResult, findClause, getCalculator, validateInputs } from '@saoek/engine';
 import { findGoverningChecks } from '@saoek/engine/checks.js';
-import { doBoxesOverlap, getLabelBox } from '@saoek/engine/diagrams/canvas.js';
 import { sumBy, toWeight } from '@saoek/engine/utils/numbers.js';
 import fc from 'fast-check';
-import { expectRelativelyClose, findInconsistentSteps, findNonFinitePaths } from '../../support/assertions';
+import {
+  expectRelativelyClose,
+  findInconsistentSteps,
+  findNonFinitePaths,
+  findOverlappingLabels,
+} from '../../support/assertions';
 import { cellularCandidates } from '../../support/cellularArbitraries';
 
 const VIEWPORT = { width: 328, height: 200 };
@@ -120,10 +124,6 @@ describe('diagrams', () => {
   });
 
   test('no two labels overlap', () => {
-    const overlaps = diagrams.flatMap(({ primitives }) => {
-      const boxes = primitives.filter((primitive) => primitive.type === 'text').map(getLabelBox);
-      return boxes.filter((box, index) => boxes.slice(0, index).some((other) => doBoxesOverlap(box, other)));
-    });
-    expect(overlaps).toEqual([]);
+    expect(diagrams.flatMap(findOverlappingLabels)).toEqual([]);
   });
 });
