@@ -60,3 +60,14 @@ export function subdivideLoad(load, elementIndices) {
     return [{ ...load, ...intensities, member, startFraction: from - index, endFraction: to - index }];
   });
 }
+
+/** Returns the `element`, in a chain of `elementIndices`, at `chainDistance` from its start, and the `distance` in it. */
+export function locateDistance(elements, elementIndices, chainDistance) {
+  let distance = Math.max(0, chainDistance);
+  let index = 0;
+  while (index < elementIndices.length - 1 && distance > elements[elementIndices[index]].length) {
+    distance -= elements[elementIndices[index]].length;
+    index += 1;
+  }
+  return { element: elementIndices[index], distance: Math.min(distance, elements[elementIndices[index]].length) };
+}

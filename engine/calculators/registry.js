@@ -1,9 +1,11 @@
 import { cellularCalculator } from './cellular/index.js';
+import { pebCalculator } from './peb/index.js';
 import { trussCalculator } from './truss/index.js';
 
 // docs/engine.md describes what a calculator supplies.
 const CALCULATORS = {
   truss: trussCalculator,
+  peb: pebCalculator,
   cellular: cellularCalculator,
 };
 

@@ -1,6 +1,7 @@
 import { sampleForces } from '../analysis/memberForces.js';
+import { locateDistance } from '../analysis/subdivision.js';
 import { combineDisplacement, combineMemberForces } from '../analysis/superposition.js';
-import { createRange, findMaximumBy, MM_PER_M } from '../utils/numbers.js';
+import { createRange, findMaximumBy, MM_PER_M, sumBy } from '../utils/numbers.js';
 import { drawAxialDiagram, drawDeflectedShape, drawOrdinateDiagram } from './frameDiagrams.js';
 import { drawPlot } from './plot.js';
 
@@ -28,30 +29,50 @@ export function createPlotView(name, unit, series) {
   return { name, unit, series, draw: (viewport, cursor) => drawPlot(series, name, viewport, cursor) };
 }
 
-function getForceSeries(frame, combinations, memberIndex, intervalCount) {
-  const forceArrays = combinations.map((combination) => combineMemberForces(combination, memberIndex));
-  const { positions, ...rows } = sampleForces(frame.breakpoints[memberIndex], forceArrays, intervalCount);
-  return {
-    axial: createEnvelope(positions, rows.axial),
-    shear: createEnvelope(positions, rows.shear),
-    moment: createEnvelope(positions, rows.moment),
-  };
+function listElementIndices({ members }, memberIndex) {
+  return members[memberIndex].elementIndices ?? [memberIndex];
 }
 
-function sampleDisplacements(frame, combination, memberIndex, intervalCount) {
-  return createRange(intervalCount + 1).map((index) =>
-    combineDisplacement(frame, combination, memberIndex, index / intervalCount),
-  );
+function getForceSeries(frame, combinations, elementIndices, intervalCount) {
+  const positions = [];
+  const [axial, shear, moment] = createRange(3).map(() => ({ positions, upper: [], lower: [] }));
+  const series = { axial, shear, moment };
+  for (const element of elementIndices) {
+    const forceArrays = combinations.map((combination) => combineMemberForces(combination, element));
+    const samples = sampleForces(frame.breakpoints[element], forceArrays, intervalCount);
+    const offset = positions.at(-1) ?? 0;
+    positions.push(...samples.positions.map((position) => offset + position));
+    for (const name of Object.keys(series)) {
+      const { upper, lower } = createEnvelope(samples.positions, samples[name]);
+      series[name].upper.push(...upper);
+      series[name].lower.push(...lower);
+    }
+  }
+  return series;
 }
 
-function createMemberViews(frame, forceCombinations, deflectionCombinations, memberIndex) {
-  const series = getForceSeries(frame, forceCombinations, memberIndex, PLOT_INTERVAL_COUNT);
-  const { length, cos, sin } = frame.elements[memberIndex];
-  const positions = createRange(PLOT_INTERVAL_COUNT + 1).map((index) => (length * index) / PLOT_INTERVAL_COUNT);
+/** Returns `intervalCount` + 1 evenly spaced positions along a member, each also located in its element. */
+function listEvenPositions({ elements }, elementIndices, intervalCount) {
+  const length = sumBy(elementIndices, (element) => elements[element].length);
+  return createRange(intervalCount + 1).map((index) => {
+    const position = (length * index) / intervalCount;
+    const { element, distance } = locateDistance(elements, elementIndices, position);
+    return { position, element, fraction: distance / elements[element].length };
+  });
+}
+
+function sampleDisplacements(frame, combination, locations) {
+  return locations.map(({ element, fraction }) => combineDisplacement(frame, combination, element, fraction));
+}
+
+function createMemberViews(frame, forceCombinations, deflectionCombinations, elementIndices) {
+  const intervalCount = Math.ceil(PLOT_INTERVAL_COUNT / elementIndices.length);
+  const series = getForceSeries(frame, forceCombinations, elementIndices, intervalCount);
+  const { cos, sin } = frame.elements[elementIndices[0]];
+  const locations = listEvenPositions(frame, elementIndices, PLOT_INTERVAL_COUNT);
+  const positions = locations.map((location) => location.position);
   const deflections = deflectionCombinations.map((combination) =>
-    sampleDisplacements(frame, combination, memberIndex, PLOT_INTERVAL_COUNT).map(
-      ({ x, y }) => (cos * y - sin * x) * MM_PER_M,
-    ),
+    sampleDisplacements(frame, combination, locations).map(({ x, y }) => (cos * y - sin * x) * MM_PER_M),
   );
   return [
     ...Object.entries(FORCE_UNITS).map(([name, unit]) => createPlotView(name, unit, series[name])),
@@ -72,13 +93,19 @@ function findLargestNodeDisplacement({ solutions, factors }) {
 
 function createFrameViews(outline, frame, forceCombinations, deflectionCombinations) {
   const series = outline.members.map((_, index) =>
-    getForceSeries(frame, forceCombinations, index, FRAME_INTERVAL_COUNT),
+    getForceSeries(frame, forceCombinations, listElementIndices(outline, index), FRAME_INTERVAL_COUNT),
   );
   const selectSeries = (name) => series.map((memberSeries) => memberSeries[name]);
   const deflectionCombination = findMaximumBy(deflectionCombinations, findLargestNodeDisplacement);
-  const shapes = outline.members.map((_, index) => sampleDisplacements(frame, deflectionCombination, index, 4));
+  const shapes = outline.members.map((_, index) =>
+    sampleDisplacements(frame, deflectionCombination, listEvenPositions(frame, listElementIndices(outline, index), 4)),
+  );
+  // The axial force varies along a member of several elements, so one label cannot show it.
+  const drawAxial = outline.members[0].elementIndices
+    ? (viewport) => drawOrdinateDiagram(outline, selectSeries('axial'), 'axial', viewport)
+    : (viewport) => drawAxialDiagram(outline, selectSeries('axial'), viewport);
   return [
-    { name: 'axial', unit: 'kN', draw: (viewport) => drawAxialDiagram(outline, selectSeries('axial'), viewport) },
+    { name: 'axial', unit: 'kN', draw: drawAxial },
     ...['shear', 'moment'].map((name) => ({
       name,
       unit: FORCE_UNITS[name],
@@ -107,7 +134,12 @@ export function createForceViews({ outline, frame, strengthCombinations, service
       const deflectionCombinations = combinationId === ENVELOPE ? serviceCombinations : selected;
       if (memberId === null) return createFrameViews(outline, frame, forceCombinations, deflectionCombinations);
       const memberIndex = outline.members.findIndex((member) => member.id === memberId);
-      return createMemberViews(frame, forceCombinations, deflectionCombinations, memberIndex);
+      return createMemberViews(
+        frame,
+        forceCombinations,
+        deflectionCombinations,
+        listElementIndices(outline, memberIndex),
+      );
     },
   };
 }

@@ -1,5 +1,6 @@
 // Diagrams of a whole plane frame. An outline is `{ nodes, members: [{ id, startNode, endNode, isPrimary }],
-// supports: [{ node, type }] }` in m.
+// supports: [{ node, type }] }` in m. A member may also have a `shape`, the corners of its true outline, and
+// `elementIndices`, if it is a chain of elements.
 import { findGoverningChecks, getRatioStatus } from '../checks.js';
 import { formatFixed, formatNumber, formatRatio } from '../utils/format.js';
 import { findMaximumBy, interpolate } from '../utils/numbers.js';
@@ -18,18 +19,27 @@ export function getFrameBounds(points) {
   return { left: Math.min(...xs), right: Math.max(...xs), bottom: Math.min(...ys), top: Math.max(...ys) };
 }
 
+export function getOutlineBounds({ nodes, members }) {
+  return getFrameBounds([...nodes, ...members.flatMap((member) => member.shape ?? [])]);
+}
+
 /** Creates a canvas for `outline`, with each member's pixel ends, `length` and unit `normal` along local y. */
 function layOutFrame(outline, viewport, padding) {
-  const canvas = createCanvas(viewport, getFrameBounds(outline.nodes), padding);
+  const canvas = createCanvas(viewport, getOutlineBounds(outline), padding);
   const points = outline.nodes.map(canvas.project);
-  const lines = outline.members.map(({ id, startNode, endNode, isPrimary }, index) => {
+  const lines = outline.members.map(({ id, startNode, endNode, isPrimary, shape }, index) => {
     const [start, end] = [points[startNode], points[endNode]];
     const length = Math.hypot(end.x - start.x, end.y - start.y);
     const normal = { x: (end.y - start.y) / length, y: (start.x - end.x) / length };
-    return { id, index, isPrimary, start, end, length, normal };
+    return { id, index, isPrimary, start, end, length, normal, corners: shape?.map(canvas.project) };
   });
   for (const { node, type } of outline.supports) canvas.addSupport(points[node], type);
   return { canvas, points, lines };
+}
+
+/** Returns the pixel path of a member: its closed outline if it has one, else its axis. */
+function traceMember({ start, end, corners }) {
+  return corners ? [...corners, corners[0]] : [start, end];
 }
 
 function getLinePoint({ start, end, normal }, fraction, offset = 0) {
@@ -37,6 +47,14 @@ function getLinePoint({ start, end, normal }, fraction, offset = 0) {
     x: interpolate(start.x, end.x, fraction) + offset * normal.x,
     y: interpolate(start.y, end.y, fraction) + offset * normal.y,
   };
+}
+
+/** Returns the offset that clears a member's outline: above a rafter, and inside the frame beside a column. */
+function getShapeLabelOffset({ corners, normal }) {
+  const getDepth = (outer, inner) => Math.hypot(outer.x - inner.x, outer.y - inner.y);
+  const halfDepth = (getDepth(corners[0], corners[3]) + getDepth(corners[1], corners[2])) / 4;
+  const clearance = halfDepth + 10 + 9 * Math.abs(normal.x);
+  return normal.y === 0 ? -clearance : clearance;
 }
 
 /** Draws each member in the role of its `{ magnitude, text, role }` entry, and labels the largest magnitudes first. */
@@ -51,13 +69,14 @@ function drawMemberValues(outline, entries, viewport) {
   const ranked = [...lines].sort((first, second) => entries[second.index].magnitude - entries[first.index].magnitude);
   for (const line of [...ranked].reverse()) {
     const { role } = entries[line.index];
-    canvas.addLine([line.start, line.end], line.isPrimary ? role : `${role}Thin`, line.id);
+    if (line.corners) canvas.addPolygon(line.corners, role, line.id);
+    else canvas.addLine([line.start, line.end], line.isPrimary ? role : `${role}Thin`, line.id);
   }
   const lowestY = Math.max(...points.map((point) => point.y));
   ranked.forEach((line, rank) => {
     if (rank > 0 && line.length < MINIMUM_LABELLED_LENGTH * (line.isPrimary ? 1 : 2)) return;
     const isLowestEdge = line.start.y >= lowestY - 0.5 && line.end.y >= lowestY - 0.5;
-    const outwardOffset = isLowestEdge ? -11 : 12;
+    const outwardOffset = line.corners ? getShapeLabelOffset(line) : isLowestEdge ? -11 : 12;
     const { text, role } = entries[line.index];
     canvas.addLabel([getLinePoint(line, 0.5, line.isPrimary ? outwardOffset : 0)], text, role);
   });
@@ -88,8 +107,8 @@ export function drawAxialDiagram(outline, series, viewport) {
 }
 
 /**
- * Draws `series[i]` (`{ positions, upper, lower }`) normal to member i, at one scale for the frame. `role` is `shear` or
- * `moment`; moments are drawn on the tension side.
+ * Draws `series[i]` (`{ positions, upper, lower }`) normal to member i, at one scale for the frame. `role` is `axial`,
+ * `shear`, `moment` or `ratio`; moments are drawn on the tension side.
  */
 export function drawOrdinateDiagram(outline, series, role, viewport) {
   const { canvas, lines } = layOutFrame(outline, viewport, ORDINATE_PADDING);
@@ -111,7 +130,7 @@ export function drawOrdinateDiagram(outline, series, role, viewport) {
     const isVisible = [...upper, ...lower].some((value) => Math.abs(scale * value) > 0.5);
     if (isVisible) canvas.addPolygon([...trace(upper, Math.max), ...trace(lower, Math.min).reverse()], role);
   }
-  for (const line of lines) canvas.addLine([line.start, line.end], 'outline', line.id);
+  for (const line of lines) canvas.addLine(traceMember(line), 'outline', line.id);
 
   const labelledCount = Math.ceil(viewport.width / 90);
   for (const { line, value, fraction } of peaks
@@ -119,7 +138,7 @@ export function drawOrdinateDiagram(outline, series, role, viewport) {
     .slice(0, labelledCount)) {
     canvas.addLabel(
       [getLinePoint(line, fraction, scale * value + Math.sign(scale * value) * 10)],
-      formatNumber(value),
+      role === 'ratio' ? formatRatio(value) : formatNumber(value),
       role,
     );
   }
@@ -142,7 +161,7 @@ export function drawDeflectedShape(outline, shapes, viewport) {
     x: origin.x + scale * displacement.x,
     y: origin.y - scale * displacement.y,
   });
-  for (const line of lines) canvas.addLine([line.start, line.end], 'guide', line.id);
+  for (const line of lines) canvas.addLine(traceMember(line), 'guide', line.id);
   for (const memberSamples of samples) canvas.addLine(memberSamples.map(displace), 'deflection');
 
   const peak = displace(largest);

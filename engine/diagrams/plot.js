@@ -1,6 +1,6 @@
 // A plot shows one quantity along a member. A series is `{ positions, upper, lower }`: the bounds of an envelope, or
 // the same values twice for one combination. Two equal positions in a row mark a jump.
-import { formatFixed, formatNumber } from '../utils/format.js';
+import { formatFixed, formatNumber, formatRatio } from '../utils/format.js';
 import { clamp, interpolate } from '../utils/numbers.js';
 import { createCanvas } from './canvas.js';
 
@@ -23,14 +23,15 @@ export function readPlot({ positions, upper, lower }, x, width) {
 }
 
 /**
- * Draws a series with its extremes labelled. A `moment` is drawn positive downwards, on the tension side. `cursor` is
- * an optional reading from `readPlot`.
+ * Draws a series with its extremes labelled. A `moment` is drawn positive downwards, on the tension side, and a `ratio`
+ * below a line at 1. `cursor` is an optional reading from `readPlot`.
  */
 export function drawPlot({ positions, upper, lower }, role, viewport, cursor) {
   const length = positions.at(-1);
   const maximum = Math.max(0, ...upper);
   const minimum = Math.min(0, ...lower);
-  const range = maximum - minimum > 1e-9 ? maximum - minimum : Infinity;
+  const top = role === 'ratio' ? Math.max(1, maximum) : maximum;
+  const range = top - minimum > 1e-9 ? top - minimum : Infinity;
   const plotWidth = viewport.width - PADDING.left - PADDING.right;
   const plotHeight = viewport.height - PADDING.top - PADDING.bottom;
   const canvas = createCanvas(viewport, { left: 0, right: plotWidth, bottom: 0, top: plotHeight }, PADDING);
@@ -45,6 +46,7 @@ export function drawPlot({ positions, upper, lower }, role, viewport, cursor) {
 
   canvas.addPolygon([...trace(upper, Math.max), ...trace(lower, Math.min).reverse()], role);
   canvas.addLine([toPoint(0, 0), toPoint(length, 0)], 'outline');
+  if (role === 'ratio') canvas.addLine([toPoint(0, 1), toPoint(length, 1)], 'guide');
   const axisY = viewport.height - 9;
   canvas.addDimension(
     { x: PADDING.left, y: axisY },
@@ -61,7 +63,8 @@ export function drawPlot({ positions, upper, lower }, role, viewport, cursor) {
     const point = toPoint(position, extreme);
     const labelY = point.y + (point.y < toPoint(0, 0).y ? -12 : 12);
     canvas.addCircle(point, 3, role);
-    canvas.addLabel([{ x: point.x, y: labelY }], `${formatNumber(extreme)} @ ${formatFixed(position, 2)} m`, role);
+    const text = role === 'ratio' ? formatRatio(extreme) : formatNumber(extreme);
+    canvas.addLabel([{ x: point.x, y: labelY }], `${text} @ ${formatFixed(position, 2)} m`, role);
   }
   if (cursor) {
     const { x } = toPoint(cursor.position, 0);

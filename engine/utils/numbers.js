@@ -24,7 +24,7 @@ export function interpolate(start, end, fraction) {
 }
 
 export function sumBy(items, getValue) {
-  return items.reduce((total, item) => total + getValue(item), 0);
+  return items.reduce((total, item, index) => total + getValue(item, index), 0);
 }
 
 /** Returns the first item with the largest `getValue(item)`, or undefined for an empty array. */

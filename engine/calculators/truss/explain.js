@@ -4,8 +4,8 @@ import { recordSteelMemberSteps } from '../../standards/aisc-360-16/memberChecks
 import { recordSteps } from '../../steps.js';
 import { toRadians, toWeight } from '../../utils/numbers.js';
 import { deriveWindAndCombinations } from '../roofBasis.js';
+import { recordDeflectionSteps } from '../roofDeflection.js';
 import { analyzeTruss } from './analysis.js';
-import { recordDeflectionSteps } from './deflection.js';
 import { createDesignMemberFactory } from './designMembers.js';
 import { createTrussOutline } from './drawings.js';
 import { createTrussGeometry } from './geometry.js';

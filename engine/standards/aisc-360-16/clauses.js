@@ -16,6 +16,11 @@ export const AISC_360_CLAUSES = [
     'โครงสร้างและชิ้นส่วนทุกชิ้นต้องมีเสถียรภาพ โดยรวมผลลำดับที่สองด้วย',
   ],
   [
+    'AISC C2',
+    'Direct analysis finds the required strengths to second order, with reduced stiffness and notional loads.',
+    'วิธีวิเคราะห์โดยตรงหาแรงภายในด้วยการวิเคราะห์ลำดับที่สอง โดยลดสติฟเนสและใส่แรงสมมติ',
+  ],
+  [
     'AISC D1',
     'A tension member should have a slenderness L/r of at most 300.',
     'ชิ้นส่วนรับแรงดึงควรมีความชะลูด L/r ไม่เกิน 300',
@@ -94,6 +99,11 @@ export const AISC_360_CLAUSES = [
     'Single angles in bending: yielding, lateral-torsional buckling and leg buckling.',
     'เหล็กฉากเดี่ยวรับโมเมนต์ดัด: การคราก การโก่งเดาะด้านข้าง และการโก่งเดาะของขา',
   ],
+  [
+    'AISC F13',
+    'An unstiffened web has a slenderness h/tw of at most 260 and at most 0.40 E/Fy.',
+    'เอวที่ไม่มีแผ่นเสริมกำลังต้องมีความชะลูด h/tw ไม่เกิน 260 และไม่เกิน 0.40 E/Fy',
+  ],
   ['AISC G2', 'Shear strength of the web of an I-section or channel.', 'กำลังรับแรงเฉือนของเอวหน้าตัด I และรางน้ำ'],
   ['AISC G3', 'Shear strength of an angle leg or tee stem.', 'กำลังรับแรงเฉือนของขาเหล็กฉากและเอวตัวที'],
   ['AISC G4', 'Shear strength of a square or rectangular tube.', 'กำลังรับแรงเฉือนของเหล็กกล่อง'],
@@ -107,6 +117,11 @@ export const AISC_360_CLAUSES = [
     'AISC H2',
     'For an unsymmetric member, the axial and bending ratios add directly.',
     'ชิ้นส่วนไม่สมมาตรให้รวมอัตราส่วนแรงตามแกนกับโมเมนต์ดัดโดยตรง',
+  ],
+  [
+    'AISC L3',
+    'Drift under service loads must not impair the cladding or the use of the building.',
+    'การเคลื่อนตัวด้านข้างภายใต้น้ำหนักใช้งานต้องไม่กระทบผนังหรือการใช้อาคาร',
   ],
   [
     'AISC A-8',

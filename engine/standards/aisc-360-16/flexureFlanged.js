@@ -2,7 +2,7 @@
 import { getFlangeBucklingCoefficient } from './effectiveArea.js';
 
 /** Returns the parameters that let F2, F4 and F5 share one lateral-torsional buckling curve. */
-function classifyWeb(section, { E, Fy }, steps) {
+export function classifyWeb(section, { E, Fy }, steps) {
   const { Zx, Sx, Iy, Cw, J, ho, bf, tf, tw, webSlenderness: λ } = section;
   const rootRatio = Math.sqrt(E / Fy);
   const compactLimit = 3.76 * rootRatio;

@@ -1,10 +1,12 @@
 import { AISC_CHECKS } from './aisc.mjs';
 import { DG31_CHECKS } from './dg31.mjs';
 import { P355_CHECKS } from './p355.mjs';
+import { TAPERED_FRAME_CHECKS } from './taperedFrames.mjs';
 
 /** Maps the `check` of a verification case to the function that evaluates it. */
 export const CHECKS = {
   ...AISC_CHECKS,
+  ...TAPERED_FRAME_CHECKS,
   ...DG31_CHECKS,
   ...P355_CHECKS,
 };

@@ -1,0 +1,76 @@
+// The load cases of one frame, in kN and m. Purlins and girts are close enough to act as distributed loads.
+import { getPlateProperties, interpolatePlates } from '../../analysis/taperedSection.js';
+import { createWindCases, getNetRoofPressure } from '../../loads/windCases.js';
+import { STEEL_DENSITY } from '../../sections/library.js';
+import { toWeight } from '../../utils/numbers.js';
+
+/** Returns the dead load of the roofing and purlins in kN per m of rafter. */
+export function getRoofDeadLoad({ deadLoad, purlinMass, baySpacing }, { rafter }) {
+  return (deadLoad + (toWeight(purlinMass) * rafter.outerBraces.length) / rafter.length) * baySpacing;
+}
+
+/** Builds a load case from the uniform intensity `getIntensity(member, startX, endX)` on each element. */
+function createLoadCase(id, { nodes, members }, direction, getIntensity) {
+  const memberLoads = [];
+  members.forEach((member, index) => {
+    const intensity = getIntensity(member, nodes[member.startNode].x, nodes[member.endNode].x);
+    if (intensity === 0) return;
+    memberLoads.push({
+      member: index,
+      type: 'distributed',
+      direction,
+      startIntensity: intensity,
+      endIntensity: intensity,
+      startFraction: 0,
+      endFraction: 1,
+    });
+  });
+  return { id, nodalLoads: [], memberLoads };
+}
+
+function createDeadCase(inputs, geometry, model) {
+  const cladding = {
+    rafter: getRoofDeadLoad(inputs, geometry),
+    column: inputs.wallDeadLoad * inputs.baySpacing,
+    interiorColumn: 0,
+  };
+  return createLoadCase('dead', model, 'globalY', ({ kind, taperedSection }) => {
+    const { area } = getPlateProperties(interpolatePlates(taperedSection, 0.5));
+    return -toWeight(area * STEEL_DENSITY) - cladding[kind];
+  });
+}
+
+/** Maps each live load case to a test of whether it loads a plan position. */
+function listLivePatterns({ span, interiorColumnCount }) {
+  const isOddSpan = (x) => Math.floor((x / span) * (interiorColumnCount + 1)) % 2 === 0;
+  const patterns = { live: () => true, liveLeft: (x) => x < span / 2, liveRight: (x) => x > span / 2 };
+  return interiorColumnCount < 2 ? patterns : { ...patterns, liveOdd: isOddSpan, liveEven: (x) => !isOddSpan(x) };
+}
+
+function createWindCase(windCase, { span, baySpacing }, model) {
+  return createLoadCase(windCase.id, model, 'localY', ({ kind, isMirrored }, startX, endX) => {
+    if (kind === 'interiorColumn') return 0;
+    if (kind === 'rafter') return -baySpacing * getNetRoofPressure(windCase, span, startX, endX);
+    return -baySpacing * ((isMirrored ? windCase.rightWall : windCase.leftWall) - windCase.internal);
+  });
+}
+
+/** Returns the `loadCases`, the ids of the `liveCases` and the `wind`. The `notional` case is 1 kN at the knees. */
+export function createPebLoadCases(inputs, geometry, { model, kneeNodes }) {
+  const createPlanCase = (id, pressure, isLoaded) =>
+    createLoadCase(id, model, 'globalY', ({ kind }, startX, endX) =>
+      kind === 'rafter' && isLoaded((startX + endX) / 2)
+        ? -pressure * inputs.baySpacing * geometry.rafter.direction.x
+        : 0,
+    );
+  const livePatterns = listLivePatterns(inputs);
+  const wind = createWindCases(inputs, geometry.building);
+  const loadCases = [
+    createDeadCase(inputs, geometry, model),
+    createPlanCase('superimposedDead', inputs.superimposedDeadLoad, livePatterns.live),
+    ...Object.entries(livePatterns).map(([id, isLoaded]) => createPlanCase(id, inputs.liveLoad, isLoaded)),
+    ...wind.cases.map((windCase) => createWindCase(windCase, inputs, model)),
+    { id: 'notional', nodalLoads: kneeNodes.map((node) => ({ node, forceX: 0.5 })), memberLoads: [] },
+  ];
+  return { loadCases, liveCases: Object.keys(livePatterns), wind };
+}
