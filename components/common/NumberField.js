@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, spacing, TOUCH_TARGET } from '../../constants/theme';
+import { formatDraftNumber, toDraftNumber } from '../../utils/parseNumber';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { TextField } from './TextField';
+import { Touchable } from './Touchable';
+
+const MAXIMUM_LENGTH = 20;
+
+function StepButtons({ label, value, step: { size, minimum, maximum }, onChange }) {
+  const { t } = useTranslation();
+  const current = typeof value === 'number' ? value : minimum;
+  const moveTo = (stepCount) => onChange(Math.min(maximum, Math.max(minimum, stepCount * size)));
+  return (
+    <>
+      <IconButton
+        icon="remove"
+        size={18}
+        label={t('decrease', { label })}
+        disabled={current <= minimum}
+        onPress={() => moveTo(Math.ceil(current / size) - 1)}
+      />
+      <IconButton
+        icon="add"
+        size={18}
+        label={t('increase', { label })}
+        disabled={current >= maximum}
+        onPress={() => moveTo(Math.floor(current / size) + 1)}
+      />
+    </>
+  );
+}
+
+/**
+ * `value` and the argument of `onChange` are draft numbers (utils/parseNumber.js). `step` is
+ * `{ size, minimum, maximum }` and adds stepper buttons. `isSigned` adds a sign button, which the iOS keypad lacks.
+ */
+export function NumberField({ value, onChange, unit, step, isSigned = false, ...props }) {
+  const { t } = useTranslation();
+  const [typedText, setTypedText] = useState(null);
+  // Text such as "12." stays as typed for as long as it still means `value`.
+  const isTypedTextCurrent =
+    typedText !== null && formatDraftNumber(toDraftNumber(typedText)) === formatDraftNumber(value);
+  const text = isTypedTextCurrent ? typedText : formatDraftNumber(value);
+
+  function changeText(nextText) {
+    setTypedText(nextText);
+    onChange(toDraftNumber(nextText));
+  }
+
+  const signButton = (
+    <Touchable
+      aria-label={t('changeSign', { label: props.label })}
+      onPress={() => changeText(text.startsWith('-') ? text.slice(1) : `-${text}`)}
+      style={styles.signButton}
+    >
+      <Text color={colors.primary}>±</Text>
+    </Touchable>
+  );
+  const unitLabel = (
+    <Text variant="small" color={colors.textMuted} style={styles.unit}>
+      {unit}
+    </Text>
+  );
+  return (
+    <TextField
+      value={text}
+      onChangeText={changeText}
+      keyboardType={step ? 'number-pad' : 'decimal-pad'}
+      returnKeyType="done"
+      maxLength={MAXIMUM_LENGTH}
+      selectTextOnFocus
+      leading={isSigned && signButton}
+      trailing={
+        step ? (
+          <StepButtons label={props.label} value={value} step={step} onChange={onChange} />
+        ) : (
+          Boolean(unit) && unitLabel
+        )
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { paddingRight: spacing.md },
+  signButton: {
+    width: TOUCH_TARGET,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+  },
+});

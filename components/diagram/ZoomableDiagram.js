@@ -1,0 +1,81 @@
+import { findMemberAt } from '@saoek/engine/diagrams/hitTest.js';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { colors, radii, spacing, TOUCH_TARGET } from '../../constants/theme';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { IconButton } from '../common/Button';
+import { INITIAL_CAMERA, panCamera, toDiagramFraction, zoomCamera } from './camera';
+import { DiagramSvg } from './DiagramSvg';
+
+/**
+ * Fills its parent with `draw(viewport)`, which the user can pinch and pan. After a zoom the diagram is drawn again at
+ * the larger size, so lines keep their width and more labels fit.
+ */
+export function ZoomableDiagram({ draw, palette, label, onSelectMember }) {
+  const { t } = useTranslation();
+  const [size, onLayout] = useLayoutSize(useWindowDimensions());
+  const [camera, setCamera] = useState(INITIAL_CAMERA);
+  const [pinchStartZoom, setPinchStartZoom] = useState(null);
+  const drawnZoom = pinchStartZoom ?? camera.zoom;
+  const diagram = useMemo(
+    () => draw({ width: size.width * drawnZoom, height: size.height * drawnZoom }),
+    [draw, size, drawnZoom],
+  );
+
+  function zoomAt(factor, focus = { x: size.width / 2, y: size.height / 2 }) {
+    setCamera((current) => zoomCamera(current, size, factor, focus));
+  }
+
+  function selectMemberAt(point) {
+    const { x, y } = toDiagramFraction(camera, size, point);
+    const memberId = findMemberAt(diagram, { x: x * diagram.width, y: y * diagram.height }, TOUCH_TARGET / 2);
+    if (memberId) onSelectMember?.(memberId);
+  }
+
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onStart(() => setPinchStartZoom(camera.zoom))
+    .onChange(({ scaleChange, focalX, focalY }) => zoomAt(scaleChange, { x: focalX, y: focalY }))
+    .onFinalize(() => setPinchStartZoom(null));
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => setCamera((current) => panCamera(current, size, changeX, changeY)));
+  const tap = Gesture.Tap().runOnJS(true).onStart(selectMemberAt);
+  const viewBox = [
+    camera.x * diagram.width,
+    camera.y * diagram.height,
+    diagram.width / camera.zoom,
+    diagram.height / camera.zoom,
+  ];
+
+  return (
+    <View style={styles.container} onLayout={onLayout}>
+      <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), tap)}>
+        <View accessible role="img" aria-label={label} collapsable={false} style={StyleSheet.absoluteFill}>
+          <DiagramSvg diagram={diagram} palette={palette} size={size} viewBox={viewBox.join(' ')} />
+        </View>
+      </GestureDetector>
+      <View style={styles.controls}>
+        <IconButton icon="remove" label={t('zoomOut')} disabled={camera.zoom === 1} onPress={() => zoomAt(0.5)} />
+        <IconButton icon="add" label={t('zoomIn')} onPress={() => zoomAt(2)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  controls: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radii.button,
+    backgroundColor: colors.card,
+  },
+});

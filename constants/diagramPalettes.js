@@ -1,0 +1,55 @@
+// A palette maps the role of a diagram primitive to its `color`, line `width`, optional `dash`, and `fill`.
+import { colors } from './theme';
+
+/** Returns a role and its thin variant, which secondary members use. */
+function defineMemberRoles(roleColors) {
+  return Object.fromEntries(
+    Object.entries(roleColors).flatMap(([role, color]) => [
+      [role, { color, width: 3, fill: `${color}26` }],
+      [`${role}Thin`, { color, width: 1.6, fill: `${color}26` }],
+    ]),
+  );
+}
+
+const light = {
+  ...defineMemberRoles({
+    pass: colors.pass,
+    warning: colors.warning,
+    fail: colors.fail,
+    tension: colors.primary,
+    compression: '#7C3AED',
+  }),
+  background: { color: colors.card, width: 0, fill: colors.card },
+  member: { color: colors.text, width: 2.5, fill: colors.tableHeader },
+  secondaryMember: { color: colors.primary, width: 1.4 },
+  outline: { color: colors.textSecondary, width: 1 },
+  guide: { color: colors.fieldBorder, width: 1 },
+  joint: { color: colors.text, width: 1.2, fill: colors.card },
+  support: { color: colors.textMuted, width: 1 },
+  dimension: { color: colors.textMuted, width: 1 },
+  label: { color: colors.textSecondary, width: 1 },
+  load: { color: colors.warning, width: 1.2, fill: colors.warning },
+  cursor: { color: colors.textMuted, width: 1, dash: '3 3' },
+  section: { color: colors.primary, width: 1.2 },
+  axial: { color: '#7C3AED', width: 1.4, fill: '#7C3AED22' },
+  shear: { color: '#0E7490', width: 1.4, fill: '#0E749022' },
+  moment: { color: colors.primary, width: 1.4, fill: '#2563EB22' },
+  deflection: { color: '#BE185D', width: 1.4, fill: '#BE185D1A' },
+};
+
+const blueprint = {
+  ...light,
+  ...defineMemberRoles({ pass: '#4ADE80', warning: '#FBBF24', fail: '#F87171' }),
+  background: { color: colors.navy, width: 0, fill: colors.navy },
+  member: { color: colors.onNavy, width: 2.5, fill: colors.navyPanel },
+  secondaryMember: { color: colors.onNavyAccent, width: 1.4 },
+  outline: { color: colors.onNavy, width: 1 },
+  guide: { color: '#51627A', width: 1 },
+  joint: { color: colors.onNavy, width: 1.2, fill: colors.navy },
+  support: { color: colors.onNavyMuted, width: 1 },
+  dimension: { color: '#8395AE', width: 1 },
+  label: { color: colors.onNavy, width: 1 },
+  load: { color: '#FBBF24', width: 1.2, fill: '#FBBF24' },
+};
+
+export const diagramPalettes = { light, blueprint };

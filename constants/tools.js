@@ -1,0 +1,1 @@
+export const TOOLS = ['truss', 'peb', 'cellular', 'simple', 'foundation', 'boq', 'house'];

@@ -1,0 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+
+export const DatabaseContext = createContext(null);
+
+// Local data needs no network, and changes only through writes that update or invalidate the cache.
+const LOCAL_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity, retry: false };
+
+export function useDatabase() {
+  return use(DatabaseContext);
+}
+
+/** Queries the records that match `filter`. A screen that is not focused reloads when it is shown again. */
+export function useRecordList(collection, filter = {}) {
+  const database = useDatabase();
+  return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: [collection, 'list', filter],
+    queryFn: () => database[collection].list(filter),
+    subscribed: useIsFocused(),
+  });
+}
+
+/** Queries one whole record. Its data is null if the record is missing or deleted. */
+export function useRecord(collection, id) {
+  const database = useDatabase();
+  return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: [collection, 'record', id],
+    queryFn: () => database[collection].get(id),
+  });
+}
+
+/** Applies a database change event to the cache. A change without an `id` concerns the whole collection. */
+export function applyRecordChange(queryClient, { collection, id, changes }) {
+  const recordKey = id ? [collection, 'record', id] : [collection, 'record'];
+  queryClient.invalidateQueries({ queryKey: [collection, 'list'] });
+  if (changes) queryClient.setQueryData(recordKey, (record) => record && { ...record, ...changes });
+  else queryClient.invalidateQueries({ queryKey: recordKey });
+}

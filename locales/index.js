@@ -1,0 +1,14 @@
+// One namespace a subject. Every file in en/ has a twin with the same keys in th/.
+const NAMESPACES = {
+  calculation: { en: require('./en/calculation.json'), th: require('./th/calculation.json') },
+  common: { en: require('./en/common.json'), th: require('./th/common.json') },
+  projects: { en: require('./en/projects.json'), th: require('./th/projects.json') },
+  steel: { en: require('./en/steel.json'), th: require('./th/steel.json') },
+  truss: { en: require('./en/truss.json'), th: require('./th/truss.json') },
+};
+
+function selectLanguage(language) {
+  return Object.fromEntries(Object.entries(NAMESPACES).map(([name, namespace]) => [name, namespace[language]]));
+}
+
+export const resources = { en: selectLanguage('en'), th: selectLanguage('th') };

@@ -1,0 +1,36 @@
+// Migration n moves the database from user_version n - 1 to n. A released migration never changes.
+const MIGRATIONS = [
+  `CREATE TABLE projects (
+    id TEXT PRIMARY KEY NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    syncedUpdatedAt INTEGER,
+    deleted INTEGER NOT NULL DEFAULT 0,
+    tool TEXT NOT NULL,
+    name TEXT NOT NULL,
+    site TEXT NOT NULL,
+    owner TEXT NOT NULL,
+    status TEXT NOT NULL,
+    maxRatio REAL,
+    engineVersion INTEGER,
+    conflictOf TEXT,
+    createdAt INTEGER NOT NULL,
+    inputs TEXT NOT NULL,
+    result TEXT
+  );
+  CREATE INDEX projectsByUpdatedAt ON projects (deleted, updatedAt);`,
+];
+
+/** Applies each pending migration in its own transaction. Refuses a database from a newer release. */
+export async function migrateDatabase(sqlite) {
+  const { user_version: currentVersion } = await sqlite.getFirstAsync('PRAGMA user_version');
+  if (currentVersion > MIGRATIONS.length) {
+    throw new Error(
+      `Database user_version ${currentVersion} is newer than the supported version ${MIGRATIONS.length}.`,
+    );
+  }
+  for (let version = currentVersion + 1; version <= MIGRATIONS.length; version += 1) {
+    await sqlite.withTransactionAsync(() =>
+      sqlite.execAsync(`${MIGRATIONS[version - 1]} PRAGMA user_version = ${version};`),
+    );
+  }
+}

@@ -1,0 +1,64 @@
+/**
+ * Creates the store of one collection. `enqueue` runs database work in call order, and `emitChange` receives
+ * `{ collection, id, changes }` after each write; `changes` is present only when some columns of a record changed.
+ */
+export function createRecordStore(
+  { name, columns, largeColumns = [], clearedOnDelete = {} },
+  { sqlite, enqueue, emitChange, createId },
+) {
+  const recordColumns = ['id', 'updatedAt', 'syncedUpdatedAt', ...columns];
+  const listColumns = recordColumns.filter((column) => !largeColumns.includes(column));
+
+  async function updateRow(id, values) {
+    const assignments = Object.keys(values).map((column) => `${column} = ?`);
+    // An edit raises updatedAt even when the clock is behind the previous write.
+    const row = await enqueue(() =>
+      sqlite.getFirstAsync(
+        `UPDATE ${name} SET ${assignments.join(', ')}, updatedAt = MAX(?, updatedAt + 1) WHERE id = ? AND deleted = 0 RETURNING updatedAt`,
+        [...Object.values(values), Date.now(), id],
+      ),
+    );
+    if (!row) throw new Error(`Collection ${name} has no record with id ${id}.`);
+    return row.updatedAt;
+  }
+
+  return {
+    /** Returns the records whose columns equal those of `filter`, most recently updated first. */
+    list(filter = {}) {
+      const conditions = ['deleted = 0', ...Object.keys(filter).map((column) => `${column} = ?`)];
+      const query = `SELECT ${listColumns.join(', ')} FROM ${name} WHERE ${conditions.join(' AND ')} ORDER BY updatedAt DESC`;
+      return enqueue(() => sqlite.getAllAsync(query, Object.values(filter)));
+    },
+
+    /** Returns the whole record, or null. */
+    get(id) {
+      return enqueue(() =>
+        sqlite.getFirstAsync(`SELECT ${recordColumns.join(', ')} FROM ${name} WHERE id = ? AND deleted = 0`, [id]),
+      );
+    },
+
+    /** Inserts the collection's columns of `values` under a new id, and returns that id. */
+    async create(values) {
+      const id = createId();
+      const row = [id, Date.now(), null, ...columns.map((column) => values[column] ?? null)];
+      await enqueue(() =>
+        sqlite.runAsync(
+          `INSERT INTO ${name} (${recordColumns.join(', ')}) VALUES (${row.map(() => '?').join(', ')})`,
+          row,
+        ),
+      );
+      emitChange({ collection: name, id });
+      return id;
+    },
+
+    async update(id, changes) {
+      const updatedAt = await updateRow(id, changes);
+      emitChange({ collection: name, id, changes: { ...changes, updatedAt } });
+    },
+
+    async remove(id) {
+      await updateRow(id, { ...clearedOnDelete, deleted: 1 });
+      emitChange({ collection: name, id });
+    },
+  };
+}
