@@ -1,0 +1,6 @@
+import { trussDefinition } from '../truss/definition';
+
+// docs/architecture.md describes what a definition supplies.
+export const CALCULATOR_DEFINITIONS = {
+  truss: trussDefinition,
+};

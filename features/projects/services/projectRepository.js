@@ -1,0 +1,65 @@
+import { CALCULATOR_TOOLS, ENGINE_VERSION, getDefaultInputs } from '@saoek/engine';
+import { z } from 'zod';
+
+export const MAXIMUM_NAME_LENGTH = 80;
+
+/** Each issue's message is a key of the projects namespace. */
+export const projectNameSchema = z.string().trim().min(1, 'nameRequired').max(MAXIMUM_NAME_LENGTH, 'nameTooLong');
+
+/** Returns draft, calculated or stale. A result from another engine version is stale. */
+export function getProjectStatus({ status, engineVersion }) {
+  return status === 'calculated' && engineVersion !== ENGINE_VERSION ? 'stale' : status;
+}
+
+/** Creates a draft project and returns its id. A calculator starts from its default inputs. */
+export function createProject(database, { tool, name, inputs }) {
+  return database.projects.create({
+    tool,
+    name: projectNameSchema.parse(name),
+    site: '',
+    owner: '',
+    status: 'draft',
+    createdAt: Date.now(),
+    inputs: JSON.stringify(inputs ?? (CALCULATOR_TOOLS.includes(tool) ? getDefaultInputs(tool) : {})),
+  });
+}
+
+export function renameProject(database, projectId, name) {
+  return database.projects.update(projectId, { name: projectNameSchema.parse(name) });
+}
+
+/** Copies a project under its name followed by `suffix`, shortening the name if needed. Returns the new id. */
+export async function duplicateProject(database, projectId, suffix) {
+  const project = await database.projects.get(projectId);
+  const characters = [...project.name];
+  while (characters.join('').length + suffix.length > MAXIMUM_NAME_LENGTH) characters.pop();
+  return database.projects.create({
+    ...project,
+    name: characters.join('') + suffix,
+    conflictOf: null,
+    createdAt: Date.now(),
+  });
+}
+
+export function deleteProject(database, projectId) {
+  return database.projects.remove(projectId);
+}
+
+/** Saves edited inputs, which may be invalid drafts. A project that has been run becomes stale. */
+export function saveProjectInputs(database, project, inputs) {
+  return database.projects.update(project.id, {
+    inputs: JSON.stringify(inputs),
+    status: project.status === 'draft' ? 'draft' : 'stale',
+  });
+}
+
+/** Saves a result together with the inputs that it was calculated from. */
+export function saveProjectResult(database, projectId, result) {
+  return database.projects.update(projectId, {
+    inputs: JSON.stringify(result.inputs),
+    result: JSON.stringify(result),
+    status: 'calculated',
+    maxRatio: result.maxRatio,
+    engineVersion: result.engineVersion,
+  });
+}

@@ -1,0 +1,29 @@
+import { PortalProvider } from '@gorhom/portal';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { Toast } from '../components/common/Toast';
+import { colors } from '../constants/theme';
+import { ProjectScreen } from '../screens/ProjectScreen';
+import { MainTabs } from './MainTabs';
+
+const Stack = createStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.canvas, border: colors.border },
+};
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+export function RootNavigator() {
+  return (
+    <NavigationContainer theme={THEME}>
+      <PortalProvider>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="Main" component={MainTabs} />
+          <Stack.Screen name="Project" component={ProjectScreen} getId={({ params }) => params.projectId} />
+        </Stack.Navigator>
+      </PortalProvider>
+      <Toast />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,18 @@
+import { CalculatorEditor } from '../features/calculation/components/CalculatorEditor';
+import { CALCULATOR_DEFINITIONS } from '../features/calculation/definitions';
+
+// What other features add to every calculator. Each is a list of components that read `useEditor()`.
+const SLOTS = {
+  // Buttons beside Run.
+  inputActions: [],
+  // Buttons under the Results and Diagrams tabs.
+  resultActions: [],
+  // Rows under the member groups.
+  resultSuggestions: [],
+  // Buttons under the Quantities tab.
+  quantityActions: [],
+};
+
+export function CalculatorScreen({ project }) {
+  return <CalculatorEditor project={project} definition={CALCULATOR_DEFINITIONS[project.tool]} slots={SLOTS} />;
+}

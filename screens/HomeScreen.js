@@ -1,0 +1,21 @@
+import { ScrollView } from 'react-native';
+import { Screen, screenContentStyle } from '../components/common/Screen';
+import { HomeHeader } from '../features/home/components/HomeHeader';
+import { RecentProjects } from '../features/home/components/RecentProjects';
+import { ToolGrid } from '../features/home/components/ToolGrid';
+
+export function HomeScreen({ navigation }) {
+  const showProjects = (tool) => navigation.navigate('Projects', { tool });
+  return (
+    <Screen hasDarkHeader>
+      <HomeHeader />
+      <ScrollView contentContainerStyle={[screenContentStyle, { gap: 0 }]}>
+        <ToolGrid onSelectTool={showProjects} />
+        <RecentProjects
+          onOpen={(projectId) => navigation.navigate('Project', { projectId })}
+          onShowAll={() => showProjects(undefined)}
+        />
+      </ScrollView>
+    </Screen>
+  );
+}
