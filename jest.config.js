@@ -13,7 +13,25 @@ function defineNodeProject(displayName, settings = {}) {
   };
 }
 
+function definePhoneProject(platform) {
+  return {
+    ...sharedSettings,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
+    testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
+    resolver: '<rootDir>/tests/support/phoneResolver.js',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
+  };
+}
+
 module.exports = {
   testTimeout: 60000,
-  projects: [defineNodeProject('engine'), defineNodeProject('unit'), defineNodeProject('server')],
+  projects: [
+    defineNodeProject('engine'),
+    defineNodeProject('unit'),
+    defineNodeProject('server'),
+    definePhoneProject('ios'),
+    definePhoneProject('android'),
+  ],
 };

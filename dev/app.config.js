@@ -1,0 +1,11 @@
+const { name, slug, version, orientation, userInterfaceStyle } = require('../app.config');
+
+module.exports = {
+  name,
+  slug,
+  version,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  icon: '../assets/icon.png',
+};

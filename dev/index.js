@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { App } from '../App';
+import { createDeviceServices } from '../services/deviceServices';
+import { prepareBrowser } from './preview/prepareBrowser';
+import { createSceneServices } from './preview/sceneServices';
+
+if (Platform.OS === 'web') prepareBrowser();
+
+// `npm run screenshots` sets this global before the page loads.
+const { screenshotScene } = globalThis;
+const deviceServices = createDeviceServices();
+const services = screenshotScene ? createSceneServices(deviceServices, screenshotScene) : deviceServices;
+
+registerRootComponent(() => <App services={services} />);
