@@ -50,3 +50,24 @@ export function getMaterial(steelGrade, section) {
   if (!Fy) throw new RangeError(`Material ${name} has no yield stress at thickness ${thickness} mm.`);
   return { name, Fy, Fu, E: STEEL_ELASTIC_MODULUS, G: STEEL_SHEAR_MODULUS };
 }
+
+// The yield stress and the tensile strength in MPa.
+const COLD_FORMED_STRENGTHS = { SSC400: [245, 400], G300: [300, 340], G350: [350, 420], G450: [450, 480] };
+
+/** The grades of the TIS lipped channels. G550 is rolled only up to 1 mm thick, and is that of every thinner channel. */
+export const COLD_FORMED_GRADES = Object.keys(COLD_FORMED_STRENGTHS);
+
+const G550_MAXIMUM_THICKNESS = 1;
+
+/** AS/NZS 4600 1.5.1 reduces both strengths of thin G550 steel, which has little ductility. */
+function getG550Strength(thickness) {
+  if (thickness >= 0.9) return 550;
+  return thickness >= 0.6 ? 495 : 410;
+}
+
+/** Returns `{ name, Fy, Fu, E, G, poissonRatio }` for a cold-formed section, with the moduli of AS/NZS 4600. */
+export function getColdFormedMaterial(coldFormedGrade, { t }) {
+  const isG550 = t <= G550_MAXIMUM_THICKNESS;
+  const [Fy, Fu] = isG550 ? [getG550Strength(t), getG550Strength(t)] : COLD_FORMED_STRENGTHS[coldFormedGrade];
+  return { name: isG550 ? 'G550' : coldFormedGrade, Fy, Fu, E: STEEL_ELASTIC_MODULUS, G: 80000, poissonRatio: 0.3 };
+}

@@ -1,4 +1,19 @@
-import { ANGLES, CHANNELS, H_SHAPES, I_SHAPES, PIPES, TUBES } from './catalog.js';
+import {
+  ANGLES,
+  CHANNELS,
+  H_SHAPES,
+  I_SHAPES,
+  LIGHT_GAUGE_CHANNELS,
+  LIPPED_CHANNELS,
+  PIPES,
+  TUBES,
+} from './catalog.js';
+import {
+  createLippedChannel,
+  createPairedLippedChannels,
+  traceLippedChannel,
+  tracePairedLippedChannels,
+} from './lippedChannels.js';
 import {
   traceAngle,
   traceChannel,
@@ -38,6 +53,17 @@ function toTabulatedProperties(row) {
 function toAngleDimensions([longLeg, shortLeg, t, rootRadius, toeRadius]) {
   return { longLeg, shortLeg, t, rootRadius, toeRadius };
 }
+
+const LIPPED_CHANNEL_FAMILY = {
+  rows: LIPPED_CHANNELS,
+  getPrefix: () => 'C',
+  sizeCount: 4,
+  toDimensions: ([depth, width, lip, t]) => ({ depth, width, lip, t }),
+  create: createLippedChannel,
+  trace: traceLippedChannel,
+};
+
+export const COLD_FORMED_FAMILIES = ['lippedChannel', 'pairedLippedChannel', 'lightGauge'];
 
 // `sizeCount` leading numbers of a row form the designation. `create` and `trace` take `toDimensions(row)`.
 const FAMILIES = {
@@ -99,6 +125,14 @@ const FAMILIES = {
     create: (dimensions, row) => createRolledIShape(dimensions, toTabulatedProperties(row)),
     trace: traceIShape,
   },
+  lippedChannel: LIPPED_CHANNEL_FAMILY,
+  pairedLippedChannel: {
+    ...LIPPED_CHANNEL_FAMILY,
+    getPrefix: () => '2C',
+    create: createPairedLippedChannels,
+    trace: tracePairedLippedChannels,
+  },
+  lightGauge: { ...LIPPED_CHANNEL_FAMILY, rows: LIGHT_GAUGE_CHANNELS },
 };
 
 const ENTRIES = new Map(

@@ -2,6 +2,7 @@ import { AISC_360_CLAUSES } from './aisc-360-16/clauses.js';
 import { AISC_DG31_CLAUSES } from './aisc-dg31/clauses.js';
 import { SCI_P355_CLAUSES } from './sci-p355/clauses.js';
 import { AISC_DG25_CLAUSES } from './aisc-dg25/clauses.js';
+import { AS_NZS_4600_CLAUSES } from './as-nzs-4600/clauses.js';
 import { THAI_CLAUSES } from './thai/clauses.js';
 
 // A clause id is a standard's prefix, a space, and a clause or equation number.
@@ -13,6 +14,7 @@ const STANDARDS = {
   'EC3-1': { en: 'EN 1993-1-1', th: 'EN 1993-1-1' },
   'EC3-5': { en: 'EN 1993-1-5', th: 'EN 1993-1-5' },
   DG25: { en: 'AISC Design Guide 25', th: 'AISC Design Guide 25' },
+  'AS/NZS': { en: 'AS/NZS 4600:2018', th: 'AS/NZS 4600:2018' },
   DPT: { en: 'DPT 1311-50', th: 'มยผ.1311-50' },
   MR: { en: 'Ministerial Regulation 2566', th: 'กฎกระทรวง พ.ศ. 2566' },
   MN: { en: 'Ministry Notification 2567', th: 'ประกาศกระทรวงมหาดไทย พ.ศ. 2567' },
@@ -20,12 +22,17 @@ const STANDARDS = {
 };
 
 const CLAUSES = new Map(
-  [...AISC_360_CLAUSES, ...AISC_DG25_CLAUSES, ...AISC_DG31_CLAUSES, ...SCI_P355_CLAUSES, ...THAI_CLAUSES].map(
-    ([id, en, th]) => {
-      const [prefix, number] = id.split(' ');
-      return [id, { id, number, standard: STANDARDS[prefix], summary: { en, th } }];
-    },
-  ),
+  [
+    ...AISC_360_CLAUSES,
+    ...AISC_DG25_CLAUSES,
+    ...AISC_DG31_CLAUSES,
+    ...SCI_P355_CLAUSES,
+    ...AS_NZS_4600_CLAUSES,
+    ...THAI_CLAUSES,
+  ].map(([id, en, th]) => {
+    const [prefix, number] = id.split(' ');
+    return [id, { id, number, standard: STANDARDS[prefix], summary: { en, th } }];
+  }),
 );
 
 export function listClauses() {

@@ -125,7 +125,12 @@ export const AISC_360_CLAUSES = [
   ],
   [
     'AISC A-8',
-    'The factor B1 amplifies first-order moments for compression along the member.',
-    'ตัวคูณ B1 ขยายโมเมนต์ลำดับที่หนึ่งเนื่องจากแรงอัดในชิ้นส่วน',
+    'The factors B1 and B2 amplify first-order moments for compression along the member and for sway.',
+    'ตัวคูณ B1 และ B2 ขยายโมเมนต์ลำดับที่หนึ่งเนื่องจากแรงอัดในชิ้นส่วนและการเซ',
+  ],
+  [
+    'AISC A-7',
+    'The effective length method applies while sway amplifies the drift by at most 1.5.',
+    'วิธีความยาวประสิทธิผลใช้ได้เมื่อผลลำดับที่สองขยายการเซไม่เกิน 1.5 เท่า',
   ],
 ];

@@ -4,11 +4,13 @@
 // three lengths are effective lengths for buckling; the last two are unbraced lengths for each sign of moment.
 // Optional fields: `gusset` (tension.js), `connectorSpacing`, `connectedLeg` and `hasTransverseLoad` (compression.js),
 // `stemDirection` (`down` or `up`) for angles, and `eccentricity` of the axial force out of the frame's plane.
+// `bracedLengthX` and `bracedLengthY` replace the effective lengths in B1 when the moments already include sway.
 //
 // A demand is `{ combination, tension, compression, sagging, hogging, shear }`: the largest magnitudes anywhere along
-// the member in that combination. Treating them as concurrent is conservative.
+// the member in that combination. Treating them as concurrent is conservative. It may also have a
+// `minorMoment` about the y axis.
 import { createCheck } from '../../checks.js';
-import { N_PER_KN, NMM_PER_KNM } from '../../utils/numbers.js';
+import { checkActions, findGoverningDemand, NEGLIGIBLE_DEMAND, recordActionSteps } from '../actionChecks.js';
 import { getCompressiveStrength, getSlenderness } from './compression.js';
 import { getFlexuralStrength } from './flexure.js';
 import {
@@ -23,9 +25,6 @@ import { getTensileStrength } from './tension.js';
 
 const SLENDERNESS_LIMITS = { compression: 200, tension: 300 };
 
-// Round-off leaves forces of this size, in N or N·mm, in members that carry none.
-const NEGLIGIBLE_DEMAND = 1e-3;
-
 // Cm = 1 is conservative for a member with transverse load.
 const EQUIVALENT_MOMENT_FACTOR = 1;
 
@@ -37,8 +36,18 @@ function getMomentStrength(member, sign, steps) {
   return { designStrength: strength.designMoment, clause: strength.clause };
 }
 
+function getMinorMomentStrength({ section, material }, steps) {
+  const { designMoment, clause } = getFlexuralStrength({ section, material, axis: 'y' }, steps);
+  return { designStrength: designMoment, clause };
+}
+
+function getConnectedTensileStrength(member, steps) {
+  const { designStrength, shearLagFactor, clause = 'AISC D2' } = getTensileStrength(member, steps);
+  return { designStrength, clause, cause: shearLagFactor === 0 ? 'weldTooShort' : undefined };
+}
+
 const ACTIONS = {
-  tension: { getStrength: getTensileStrength, symbol: 'P_r', capacitySymbol: 'φP_n', unit: 'N' },
+  tension: { getStrength: getConnectedTensileStrength, symbol: 'P_r', capacitySymbol: 'φP_n', unit: 'N' },
   compression: { getStrength: getCompressiveStrength, symbol: 'P_r', capacitySymbol: 'φP_n', unit: 'N' },
   sagging: {
     getStrength: (member, steps) => getMomentStrength(member, 'sagging', steps),
@@ -52,6 +61,7 @@ const ACTIONS = {
     capacitySymbol: 'φM_n',
     unit: 'N·mm',
   },
+  minorMoment: { getStrength: getMinorMomentStrength, symbol: 'M_r', capacitySymbol: 'φM_n', unit: 'N·mm' },
   shear: {
     getStrength: ({ section, material, lengthX }, steps) =>
       getShearStrength({ section, material, shearSpan: lengthX }, steps),
@@ -62,24 +72,34 @@ const ACTIONS = {
 };
 const ACTION_NAMES = Object.keys(ACTIONS);
 
-function getInPlaneEulerLoad({ section, material, lengthX }, steps) {
+function getInPlaneEulerLoad({ section, material, lengthX, bracedLengthX = lengthX }, steps) {
   const I = section.shape === 'angle' ? section.A * section.rz ** 2 : section.Ix;
-  return getEulerLoad(material.E, I, lengthX, steps);
+  return getEulerLoad(material.E, I, bracedLengthX, steps);
 }
 
-function getCapacities(member) {
+function getCapacities(member, demands) {
   const capacities = { eulerLoad: getInPlaneEulerLoad(member) };
-  for (const action of ACTION_NAMES) capacities[action] = ACTIONS[action].getStrength(member);
+  const bendsAboutY = member.eccentricity > 0 || 'minorMoment' in demands[0];
+  for (const action of ACTION_NAMES) {
+    if (action !== 'minorMoment' || bendsAboutY) capacities[action] = ACTIONS[action].getStrength(member);
+  }
   return capacities;
 }
 
-/** Returns Mry/Mcy for the moment that an eccentric axial force causes about the minor axis. */
-function getEccentricMomentRatio({ section, material, lengthY, eccentricity: e }, Pr, isCompression, steps) {
-  const { designMoment } = getFlexuralStrength({ section, material, axis: 'y' }, steps);
-  const B1 = isCompression ? getMomentAmplifier(Pr, getEulerLoad(material.E, section.Iy, lengthY, steps), 1, steps) : 1;
-  const ratio = (B1 * Pr * e) / designMoment;
-  const formula = 'u_My = B_1 * P_r * e / φM_n';
-  steps?.add('eccentricMomentRatio', formula, { B_1: B1, P_r: Pr, e, φM_n: designMoment }, ratio, '', 'AISC H1');
+/** Returns Mry/Mcy for the demand's own moment about y and for that of an eccentric axial force. */
+function getMinorMomentRatio(member, capacities, demand, axialAction, steps) {
+  const { section, material, lengthY, bracedLengthY = lengthY, eccentricity: e = 0 } = member;
+  const { [axialAction]: Pr, minorMoment = 0 } = demand;
+  const { designStrength } = steps ? getMinorMomentStrength(member, steps) : capacities.minorMoment;
+  const B1 =
+    axialAction === 'compression'
+      ? getMomentAmplifier(Pr, getEulerLoad(material.E, section.Iy, bracedLengthY, steps), 1, steps)
+      : 1;
+  if (B1 === Infinity) return Infinity;
+  const ratio = (B1 * (minorMoment + Pr * e)) / designStrength;
+  const formula = e > 0 ? 'u_My = B_1 * (M_r + P_r * e) / φM_n' : 'u_My = B_1 * M_r / φM_n';
+  const values = steps && { B_1: B1, M_r: minorMoment, P_r: Pr, e, φM_n: designStrength };
+  steps?.add('minorMomentRatio', formula, values, ratio, '', 'AISC H1');
   return ratio;
 }
 
@@ -111,20 +131,10 @@ function getCombinedRatio(member, capacities, demand, axialAction, steps) {
       'AISC H1',
     );
   }
-  if (member.eccentricity) momentRatio += getEccentricMomentRatio(member, Pr, isCompression, steps);
+  if (capacities.minorMoment) momentRatio += getMinorMomentRatio(member, capacities, demand, axialAction, steps);
   return member.section.shape === 'angle'
     ? getLinearInteractionRatio(Pr / Pc, momentRatio, steps)
     : getInteractionRatio(Pr / Pc, momentRatio, steps);
-}
-
-/** Returns the demand with the largest `action`. A NaN demand is returned as the largest. */
-function findGoverningDemand(demands, action) {
-  let governing = demands[0];
-  for (let index = 1; index < demands.length; index += 1) {
-    const value = demands[index][action];
-    if (value > governing[action] || value !== value) governing = demands[index];
-  }
-  return governing;
 }
 
 function findGoverningInteraction(member, capacities, demands) {
@@ -156,31 +166,16 @@ function getSlendernessLimit(member, demands, steps) {
   return { slenderness, limit: SLENDERNESS_LIMITS.tension, clause: 'AISC D1' };
 }
 
+function getInteractionName(demand, axialAction) {
+  if (axialAction === 'compression') return 'compressionWithBending';
+  return demand.minorMoment > 0 && demand.tension <= NEGLIGIBLE_DEMAND ? 'biaxialBending' : 'tensionWithBending';
+}
+
 /** Returns the governing row of each check. An action that the member never carries has no row. */
 export function checkSteelMember(member, demands) {
   const { id: memberId, groupId } = member;
-  const capacities = getCapacities(member);
-  const checks = [];
-  for (const action of ACTION_NAMES) {
-    const demand = findGoverningDemand(demands, action);
-    if (demand[action] <= NEGLIGIBLE_DEMAND) continue;
-    const isMoment = ACTIONS[action].unit === 'N·mm';
-    const divisor = isMoment ? NMM_PER_KNM : N_PER_KN;
-    checks.push(
-      createCheck({
-        memberId,
-        groupId,
-        checkName: action,
-        clause: capacities[action].clause ?? 'AISC D2',
-        demand: demand[action] / divisor,
-        capacity: capacities[action].designStrength / divisor,
-        unit: isMoment ? 'kN·m' : 'kN',
-        combination: demand.combination,
-        cause: action === 'tension' && capacities.tension.shearLagFactor === 0 ? 'weldTooShort' : undefined,
-      }),
-    );
-  }
-
+  const capacities = getCapacities(member, demands);
+  const checks = checkActions(ACTIONS, member, capacities, demands);
   const { ratio, demand, axialAction = 'compression' } = findGoverningInteraction(member, capacities, demands);
   const axialRatio = demand?.[axialAction] / capacities[axialAction].designStrength;
   const { slenderness, limit, clause } = getSlendernessLimit(member, demands);
@@ -188,7 +183,7 @@ export function checkSteelMember(member, demands) {
     createCheck({
       memberId,
       groupId,
-      checkName: axialAction === 'compression' ? 'compressionWithBending' : 'tensionWithBending',
+      checkName: getInteractionName(demand, axialAction),
       clause: member.section.shape === 'angle' ? 'AISC H2-1' : getInteractionClause(axialRatio),
       demand: ratio,
       capacity: 1,
@@ -219,12 +214,8 @@ export function recordSteelMemberSteps(member, demands, { checkName, combination
   const demand = demands.find((candidate) => candidate.combination === combination);
   if (!(checkName in ACTIONS)) {
     const axialAction = checkName === 'compressionWithBending' ? 'compression' : 'tension';
-    getCombinedRatio(member, getCapacities(member), demand, axialAction, steps);
+    getCombinedRatio(member, getCapacities(member, demands), demand, axialAction, steps);
     return;
   }
-  const { getStrength, symbol, capacitySymbol, unit } = ACTIONS[checkName];
-  const { designStrength, clause = 'AISC D2' } = getStrength(member, steps);
-  const values = { [symbol]: demand[checkName], [capacitySymbol]: designStrength };
-  steps.add('requiredStrength', symbol, {}, demand[checkName], unit, 'AISC B3');
-  steps.add('ratio', `u = ${symbol} / ${capacitySymbol}`, values, demand[checkName] / designStrength, '', clause);
+  recordActionSteps(ACTIONS, checkName, member, demand, steps);
 }

@@ -30,6 +30,11 @@ export const THAI_CLAUSES = [
     'Peak pressure coefficients CpCg for the main frame of a low-rise building.',
     'สัมประสิทธิ์แรงลมสูงสุด CpCg สำหรับโครงสร้างหลักของอาคารเตี้ย (รูป ข.1)',
   ],
+  [
+    'DPT C-5',
+    'Peak pressure coefficients CpCg for purlins and sheeting, by roof zone and tributary area.',
+    'สัมประสิทธิ์แรงลมสูงสุด CpCg สำหรับแปและวัสดุมุง ตามโซนหลังคาและพื้นที่รับลม (ตาราง ค-5)',
+  ],
   ['MR 6', 'Service load combinations, used for soil and piles.', 'ชุดน้ำหนักบรรทุกใช้งาน สำหรับดินและเสาเข็ม'],
   [
     'MR 7',

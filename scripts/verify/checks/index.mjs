@@ -1,4 +1,5 @@
 import { AISC_CHECKS } from './aisc.mjs';
+import { COLD_FORMED_CHECKS } from './coldFormed.mjs';
 import { DG31_CHECKS } from './dg31.mjs';
 import { P355_CHECKS } from './p355.mjs';
 import { TAPERED_FRAME_CHECKS } from './taperedFrames.mjs';
@@ -9,4 +10,5 @@ export const CHECKS = {
   ...TAPERED_FRAME_CHECKS,
   ...DG31_CHECKS,
   ...P355_CHECKS,
+  ...COLD_FORMED_CHECKS,
 };

@@ -9,7 +9,7 @@ import { readCsvFixture } from '../../support/fixtures';
 const AREA_TOLERANCE = 0.012;
 const INERTIA_TOLERANCE = 0.025;
 
-const rows = readCsvFixture('steel-sections.csv').filter((row) => row.family !== 'lipped_channel');
+const rows = readCsvFixture('steel-sections.csv');
 
 function findDeviatingSections(candidates, getActual, column, tolerance) {
   return candidates
