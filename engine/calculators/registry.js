@@ -1,5 +1,6 @@
 import { cellularCalculator } from './cellular/index.js';
 import { pebCalculator } from './peb/index.js';
+import { simpleCalculator } from './simple/index.js';
 import { trussCalculator } from './truss/index.js';
 
 // docs/engine.md describes what a calculator supplies.
@@ -7,6 +8,7 @@ const CALCULATORS = {
   truss: trussCalculator,
   peb: pebCalculator,
   cellular: cellularCalculator,
+  simple: simpleCalculator,
 };
 
 export const CALCULATOR_TOOLS = Object.keys(CALCULATORS);

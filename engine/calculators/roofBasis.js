@@ -38,6 +38,11 @@ export function listRoofNotices({ province, span, eaveHeight, overhang = 0, pitc
   ]);
 }
 
+export function deriveCombinations({ combinationSet }) {
+  const rows = describeStrengthCombinations(combinationSet).map(({ formula, clause }) => [formula, clause]);
+  return { name: 'combinations', table: { columns: ['combination', 'clause'], rows } };
+}
+
 /** Returns the derivation sections for the wind pressure, the wind cases and the load combinations. */
 export function deriveWindAndCombinations(inputs, building) {
   const { cases } = createWindCases(inputs, building);
@@ -46,16 +51,12 @@ export function deriveWindAndCombinations(inputs, building) {
     { key: `windCase.${windCase.direction}.${windCase.zone}.${windCase.side}` },
     ...['leftWall', 'leftRoof', 'rightRoof', 'rightWall'].map((surface) => windCase[surface] - windCase.internal),
   ]);
-  const combinationRows = describeStrengthCombinations(inputs.combinationSet).map(({ formula, clause }) => [
-    formula,
-    clause,
-  ]);
   return [
     { name: 'windPressure', steps: recordSteps((steps) => createWindCases(inputs, building, steps)) },
     {
       name: 'windCases',
       table: { columns: ['loadCase', 'description', 'leftWall', 'leftRoof', 'rightRoof', 'rightWall'], rows: windRows },
     },
-    { name: 'combinations', table: { columns: ['combination', 'clause'], rows: combinationRows } },
+    deriveCombinations(inputs),
   ];
 }

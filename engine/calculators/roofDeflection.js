@@ -3,7 +3,7 @@ import { createCheck } from '../checks.js';
 import { DEFLECTION_LIMITS } from '../loads/roofing.js';
 import { MM_PER_M } from '../utils/numbers.js';
 
-const CHECK_NAMES = { live: 'liveDeflection', total: 'totalDeflection', wind: 'windDeflection' };
+export const DEFLECTION_CHECK_NAMES = { live: 'liveDeflection', total: 'totalDeflection', wind: 'windDeflection' };
 
 /** Returns the largest vertical displacement in mm over `points` (`{ memberIndex, fraction }`) and `combinations`. */
 function findLargestDeflection(frame, combinations, points) {
@@ -20,7 +20,7 @@ function findLargestDeflection(frame, combinations, points) {
 /** Checks the deflection of each of `parts`: `{ memberId, length, points }`, with the reference `length` in m. */
 export function checkRoofDeflection(inputs, parts, { frame, serviceCombinations }) {
   return parts.flatMap(({ memberId, length, points }) =>
-    Object.entries(CHECK_NAMES).map(([load, checkName]) => {
+    Object.entries(DEFLECTION_CHECK_NAMES).map(([load, checkName]) => {
       const { deflection, combination } = findLargestDeflection(frame, serviceCombinations[load], points);
       const capacity = (length * MM_PER_M) / DEFLECTION_LIMITS[inputs.ceiling][load];
       return createCheck({
@@ -38,7 +38,7 @@ export function checkRoofDeflection(inputs, parts, { frame, serviceCombinations 
 }
 
 export function recordDeflectionSteps(inputs, { checkName, demand, capacity }, steps) {
-  const load = Object.keys(CHECK_NAMES).find((key) => CHECK_NAMES[key] === checkName);
+  const load = Object.keys(DEFLECTION_CHECK_NAMES).find((key) => DEFLECTION_CHECK_NAMES[key] === checkName);
   const n = DEFLECTION_LIMITS[inputs.ceiling][load];
   steps.add('deflection', 'δ', {}, demand, 'mm', 'MN 8');
   steps.add('deflectionLimit', 'δ_max = L / n', { L: capacity * n, n }, capacity, 'mm', 'MN 8');

@@ -1,4 +1,5 @@
-import { countIntervals, createRange, interpolate, toRadians } from '../../utils/numbers.js';
+import { createRange, toRadians } from '../../utils/numbers.js';
+import { createPurlinBays } from '../purlins/purlinLoads.js';
 import { WEB_PATTERNS } from './webPatterns.js';
 
 const ID_PREFIXES = { topChord: 'T', bottomChord: 'B', diagonals: 'D', verticals: 'V' };
@@ -21,20 +22,6 @@ function createGroupMembers(groupId, lines) {
   return segments
     .sort((first, second) => first.start.x + first.end.x - second.start.x - second.end.x)
     .map((segment, index) => ({ id: `${ID_PREFIXES[groupId]}${index + 1}`, ...segment }));
-}
-
-/** Divides each straight roof run into equal purlin bays `{ startX, endX, length, slopeSign }`. */
-function createPurlinBays(runs, purlinSpacing) {
-  return runs.flatMap(([start, end]) => {
-    const runLength = getDistance(start, end);
-    const bayCount = countIntervals(runLength, purlinSpacing);
-    return createRange(bayCount).map((index) => ({
-      startX: interpolate(start.x, end.x, index / bayCount),
-      endX: interpolate(start.x, end.x, (index + 1) / bayCount),
-      length: runLength / bayCount,
-      slopeSign: Math.sign(end.y - start.y),
-    }));
-  });
 }
 
 /**
@@ -83,13 +70,12 @@ export function createTrussGeometry(inputs) {
 
   const ridgeNodes = isGable ? [topNodes[panelCount / 2]] : [];
   const corners = [...new Set([topChord[0], topNodes[0], ...ridgeNodes, topNodes.at(-1), topChord.at(-1)])];
-  const runs = corners.slice(1).map((corner, index) => [corners[index], corner]);
   const rise = slope * (isGable ? span / 2 : span);
   return {
     nodes,
     members,
     supportNodes: [nodeIndices.get(leftSupport), nodeIndices.get(rightSupport)],
-    purlinBays: createPurlinBays(runs, inputs.purlinSpacing),
+    purlinBays: createPurlinBays(corners, inputs.purlinSpacing),
     depth: roofShape === 'parallelChord' ? heelDepth * Math.cos(toRadians(pitch)) : heelDepth + rise,
     building: {
       span,

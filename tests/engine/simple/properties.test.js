@@ -1,0 +1,200 @@
+import { calculateProject, explainResult, findClause, getCalculator, validateInputs } from '@saoek/engine';
+import { createTemplateInputs, TEMPLATE_IDS } from '@saoek/engine/calculators/simple/templates.js';
+import { createBuildingWindCases } from '@saoek/engine/loads/buildingWind.js';
+import { ROOFING_TYPES } from '@saoek/engine/loads/roofing.js';
+import { getSection } from '@saoek/engine/sections/library.js';
+import { sumBy, toRadians, toWeight } from '@saoek/engine/utils/numbers.js';
+import fc from 'fast-check';
+import { findInconsistentSteps, findNonFinitePaths, findOverlappingLabels } from '../../support/assertions';
+import { simpleInputs } from '../../support/simpleArbitraries';
+import { generateDecimal } from '../../support/trussArbitraries';
+
+const VIEWPORT = { width: 358, height: 220 };
+
+const results = fc
+  .sample(simpleInputs, { seed: 4600, numRuns: 30 })
+  .map((inputs) => calculateProject('simple', inputs));
+
+function measureBuilding({ widthBays, lengthBays, overhang, endOverhang, pitch, roofShape, eaveHeight, enclosure }) {
+  const [span, buildingLength] = [widthBays, lengthBays].map((bays) => sumBy(bays, Number));
+  const isGable = roofShape === 'gable';
+  const slope = Math.tan(toRadians(pitch));
+  const rise = slope * (isGable ? span / 2 : span);
+  return {
+    span,
+    buildingLength,
+    isGable,
+    isOpen: enclosure === 'open',
+    pitch,
+    slope,
+    rise,
+    eaveHeight,
+    meanRoofHeight: eaveHeight + rise / 2,
+    roofWidth: span + 2 * overhang,
+    roofLength: buildingLength + 2 * endOverhang,
+  };
+}
+
+/** Sums the reactions of `loadCase`, with moments about the global axes through the origin. */
+function sumReactions({ reactions }, loadCase) {
+  const rows = reactions.filter((reaction) => reaction.loadCase === loadCase);
+  return {
+    forceX: sumBy(rows, (row) => row.forceX),
+    forceY: sumBy(rows, (row) => row.forceY),
+    forceZ: sumBy(rows, (row) => row.forceZ),
+    momentX: sumBy(rows, (row) => row.momentX - row.z * row.forceY),
+    momentZ: sumBy(rows, (row) => row.momentZ + row.x * row.forceY),
+  };
+}
+
+function expectBalance(actual, expected) {
+  expect(Math.abs(actual - expected)).toBeLessThan(1e-5 * Math.max(10, Math.abs(expected)));
+}
+
+/** Returns the wind force on the roof, from the pressures on its plan strips. */
+function sumRoofWind(windCase, { span, slope, isGable, roofLength }, overhang) {
+  const { leftRoof, rightRoof, leftWall, rightWall, internal, roofBoundary } = windCase;
+  const edges = [-overhang, 0, span / 2, roofBoundary, span, span + overhang].sort((first, second) => first - second);
+  const strips = edges.slice(1).map((end, index) => {
+    const x = (edges[index] + end) / 2;
+    let pressure = (x < roofBoundary ? leftRoof : rightRoof) - internal;
+    if (x < 0) pressure = leftRoof - leftWall;
+    if (x > span) pressure = rightRoof - rightWall;
+    return { load: pressure * (end - edges[index]) * roofLength, slope: isGable && x > span / 2 ? -slope : slope };
+  });
+  return { x: sumBy(strips, (strip) => strip.load * strip.slope), y: -sumBy(strips, (strip) => strip.load) };
+}
+
+/** Returns the wind force on the walls of an enclosed building, or on the members of an open one. */
+function sumSideWind(windCase, dragPressure, building, { inputs, groups }) {
+  const { span, buildingLength, eaveHeight, rise, isGable } = building;
+  const { leftWall, rightWall, frontWall, backWall, internal, source } = windCase;
+  const { columns, eavesBeams, rafters, purlins } = inputs.sections;
+  const edgeDepth = sumBy([eavesBeams, rafters, purlins], (sectionId) => getSection(sectionId).depth) / 1000;
+  const columnArea = (groups[0].length * Math.max(getSection(columns).depth, getSection(columns).width)) / 1000;
+  const getDrag = (signs, edgeLength) => (signs[source] ?? 0) * dragPressure * (columnArea + edgeDepth * edgeLength);
+  const rightHeight = isGable ? eaveHeight : eaveHeight + rise;
+  const wallForceX = ((leftWall - internal) * eaveHeight - (rightWall - internal) * rightHeight) * buildingLength;
+  return {
+    x: wallForceX + getDrag({ left: 1, right: -1 }, buildingLength),
+    z: (frontWall - backWall) * span * (eaveHeight + rise / 2) + getDrag({ front: 1, back: -1 }, span),
+  };
+}
+
+test('dead reactions balance the roofing and all of the steel', () => {
+  for (const result of results) {
+    const { roofWidth, roofLength, pitch } = measureBuilding(result.inputs);
+    const roofing = (result.inputs.deadLoad * roofWidth * roofLength) / Math.cos(toRadians(pitch));
+    expectBalance(sumReactions(result, 'dead').forceY, roofing + toWeight(result.steelMass));
+  }
+});
+
+test('live reactions balance the load on plan, in force and in moment about both axes', () => {
+  for (const result of results) {
+    const { roofWidth, roofLength, span, buildingLength } = measureBuilding(result.inputs);
+    const load = result.inputs.liveLoad * roofWidth * roofLength;
+    const total = sumReactions(result, 'live');
+    expectBalance(total.forceY, load);
+    expectBalance(total.momentZ, (load * span) / 2);
+    expectBalance(total.momentX, (-load * buildingLength) / 2);
+  }
+});
+
+test('superimposed dead reactions balance the ceiling between the eaves beams', () => {
+  for (const result of results) {
+    const { span, roofLength } = measureBuilding(result.inputs);
+    const load = result.inputs.superimposedDeadLoad * span * roofLength;
+    expectBalance(sumReactions(result, 'superimposedDead').forceY, load);
+  }
+});
+
+test('wind reactions balance the pressures on the roof, the walls and the open frame in every direction', () => {
+  for (const result of results) {
+    const building = measureBuilding(result.inputs);
+    const { cases, dragPressure } = createBuildingWindCases(result.inputs, building);
+    for (const windCase of cases) {
+      const roof = sumRoofWind(windCase, building, result.inputs.overhang);
+      const sides = sumSideWind(windCase, dragPressure, building, result);
+      const total = sumReactions(result, windCase.id);
+      expectBalance(total.forceX, -roof.x - sides.x);
+      expectBalance(total.forceY, -roof.y);
+      expectBalance(total.forceZ, -sides.z);
+    }
+  }
+});
+
+test('the cutting list holds all of the steel, and no bar is cut into more than 6 m', () => {
+  for (const { cuttingList, steelMass } of results) {
+    const bars = cuttingList.flatMap(({ sectionId, patterns }) =>
+      patterns.map(({ cuts, barCount }) => ({ length: sumBy(cuts, Number), barCount, sectionId })),
+    );
+    const cutMass = sumBy(bars, ({ length, barCount, sectionId }) => length * barCount * getSection(sectionId).mass);
+    expect(cutMass / steelMass).toBeCloseTo(1, 2);
+    expect(Math.max(...bars.map((bar) => bar.length))).toBeLessThanOrEqual(6 + 1e-9);
+  }
+});
+
+test('a result holds only finite numbers', () => {
+  expect(results.flatMap((result) => findNonFinitePaths(result))).toEqual([]);
+});
+
+describe('explanations', () => {
+  const explainedChecks = results.slice(0, 12).flatMap((result) => {
+    const { getSteps } = explainResult('simple', result);
+    const checksByKind = new Map(result.checks.map((check) => [`${check.groupId} ${check.checkName}`, check]));
+    return [...checksByKind.values()]
+      .filter((check) => !check.cause && check.groupId !== 'scope')
+      .map((check) => ({ check, steps: getSteps(check) }));
+  });
+  const derivationSteps = results
+    .slice(0, 12)
+    .flatMap((result) => explainResult('simple', result).getDerivations())
+    .flatMap((derivation) => derivation.steps ?? []);
+  const allSteps = [...explainedChecks.flatMap(({ steps }) => steps), ...derivationSteps];
+
+  test('the last step of a check is its ratio', () => {
+    for (const { check, steps } of explainedChecks) expect(steps.at(-1).value).toBeCloseTo(check.ratio, 6);
+  });
+
+  test('every printed formula evaluates to its recorded value', () => {
+    expect(findInconsistentSteps(allSteps)).toEqual([]);
+  });
+
+  test('every cited clause is in the registry', () => {
+    const clauses = new Set([...allSteps, ...explainedChecks.map(({ check }) => check)].map((item) => item.clause));
+    expect([...clauses].filter((clause) => !findClause(clause))).toEqual([]);
+  });
+});
+
+test('drawings have finite coordinates and no overlapping labels', () => {
+  const { drawPreview, drawRatios } = getCalculator('simple');
+  for (const result of results.slice(0, 8)) {
+    const { getViews, members } = explainResult('simple', result);
+    const views = [null, members[0].id, members.at(-1).id].flatMap((memberId) => getViews({ memberId }));
+    const diagrams = [
+      drawPreview(result.inputs, VIEWPORT),
+      drawRatios(result, VIEWPORT),
+      ...views.map((view) => view.draw(VIEWPORT)),
+    ];
+    expect(diagrams.flatMap((diagram) => [...findNonFinitePaths(diagram), ...findOverlappingLabels(diagram)])).toEqual(
+      [],
+    );
+  }
+});
+
+test('every valid set of template answers gives valid inputs', () => {
+  const answers = fc.record({
+    templateId: fc.constantFrom(...TEMPLATE_IDS),
+    width: generateDecimal(3, 16),
+    length: generateDecimal(3, 30),
+    eaveHeight: generateDecimal(2, 8),
+    roofing: fc.constantFrom(...Object.keys(ROOFING_TYPES)),
+    province: fc.constant('chiang-mai'),
+  });
+  fc.assert(
+    fc.property(answers, (answer) => {
+      expect(validateInputs('simple', createTemplateInputs(answer)).issues).toEqual([]);
+    }),
+    { seed: 4600, numRuns: 300 },
+  );
+});
