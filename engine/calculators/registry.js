@@ -1,4 +1,5 @@
 import { cellularCalculator } from './cellular/index.js';
+import { foundationCalculator } from './foundation/index.js';
 import { pebCalculator } from './peb/index.js';
 import { simpleCalculator } from './simple/index.js';
 import { trussCalculator } from './truss/index.js';
@@ -9,6 +10,7 @@ const CALCULATORS = {
   peb: pebCalculator,
   cellular: cellularCalculator,
   simple: simpleCalculator,
+  foundation: foundationCalculator,
 };
 
 export const CALCULATOR_TOOLS = Object.keys(CALCULATORS);

@@ -1,3 +1,4 @@
+import { ACI_CHECKS } from './aci.mjs';
 import { AISC_CHECKS } from './aisc.mjs';
 import { COLD_FORMED_CHECKS } from './coldFormed.mjs';
 import { DG31_CHECKS } from './dg31.mjs';
@@ -11,4 +12,5 @@ export const CHECKS = {
   ...DG31_CHECKS,
   ...P355_CHECKS,
   ...COLD_FORMED_CHECKS,
+  ...ACI_CHECKS,
 };

@@ -1,0 +1,129 @@
+// The layout plan: the grid with its footings to scale.
+import { findGoverningChecks, getRatioStatus } from '../../checks.js';
+import { createCanvas } from '../../diagrams/canvas.js';
+import { formatFixed } from '../../utils/format.js';
+import { MM_PER_M } from '../../utils/numbers.js';
+import { formatLineLetter, formatPointId, getGridLines } from './grid.js';
+import { layOutPiles } from './pileGroup.js';
+
+const PADDING = { top: 34, right: 28, bottom: 10, left: 66 };
+const BUBBLE_RADIUS = 9;
+const BUBBLE_OFFSET = 20;
+const SMALLEST_PILE_RADIUS = 1;
+
+/** Returns the closed outline of a rectangle that is centred on `{ x, y }`. */
+export function traceRectangle({ x, y }, width, height) {
+  const corners = [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+    [-1, -1],
+  ];
+  return corners.map(([sideX, sideY]) => ({ x: x + (sideX * width) / 2, y: y + (sideY * height) / 2 }));
+}
+
+export function traceCircle({ x, y }, radius) {
+  const segmentCount = 16;
+  return Array.from({ length: segmentCount + 1 }, (_, index) => {
+    const angle = (2 * Math.PI * index) / segmentCount;
+    return { x: x + radius * Math.cos(angle), y: y + radius * Math.sin(angle) };
+  });
+}
+
+/** Returns the pile centres of a footing type in mm; none for a spread footing. */
+export function listTypePiles({ piles }) {
+  return piles ? layOutPiles(piles.count, piles.spacing, piles.longAxis) : [];
+}
+
+function drawGrid(canvas, inputs, lines, margin, project) {
+  const start = project(-margin, -margin);
+  const end = project(lines.x.at(-1) + margin, lines.y.at(-1) + margin);
+  function addBubble(centre, text, previousCentre) {
+    const isCrowded =
+      previousCentre && Math.hypot(centre.x - previousCentre.x, centre.y - previousCentre.y) < 2 * BUBBLE_RADIUS + 2;
+    if (isCrowded || !canvas.addLabel([centre], text, 'label')) return previousCentre;
+    canvas.addLine(traceCircle(centre, BUBBLE_RADIUS), 'dimension');
+    return centre;
+  }
+  const xs = lines.x.map((x) => project(x, 0).x);
+  const ys = lines.y.map((y) => project(0, y).y);
+  const [bubbleX, bubbleY] = [start.x - BUBBLE_OFFSET, start.y - BUBBLE_OFFSET];
+  for (const x of xs)
+    canvas.addLine(
+      [
+        { x, y: bubbleY + BUBBLE_RADIUS },
+        { x, y: end.y },
+      ],
+      'guide',
+    );
+  for (const y of ys)
+    canvas.addLine(
+      [
+        { x: bubbleX + BUBBLE_RADIUS, y },
+        { x: end.x, y },
+      ],
+      'guide',
+    );
+  xs.reduce((previous, x, index) => addBubble({ x, y: bubbleY }, `${index + 1}`, previous), null);
+  ys.reduce((previous, y, index) => addBubble({ x: bubbleX, y }, formatLineLetter(index), previous), null);
+  inputs.spacingsX.forEach((spacing, index) => {
+    if (xs[index + 1] - xs[index] < 6 * BUBBLE_RADIUS) return;
+    canvas.addLabel([{ x: (xs[index] + xs[index + 1]) / 2, y: bubbleY }], formatFixed(spacing, 2), 'label');
+  });
+  inputs.spacingsY.forEach((spacing, index) => {
+    canvas.addLabel(
+      [{ x: bubbleX - 3 * BUBBLE_RADIUS, y: (ys[index] + ys[index + 1]) / 2 }],
+      formatFixed(spacing, 2),
+      'label',
+    );
+  });
+}
+
+/** `designs` maps a point id to `{ type, status }`. A footing without one is drawn as its column. */
+function drawLayout(inputs, designs, viewport) {
+  const lines = getGridLines(inputs);
+  const largestSize = Math.max(1000, ...[...designs.values()].flatMap(({ type }) => [type.sizeX, type.sizeY]));
+  const margin = largestSize / 2 / MM_PER_M + 0.2;
+  const bounds = { left: -margin, right: lines.x.at(-1) + margin, bottom: -lines.y.at(-1) - margin, top: margin };
+  const canvas = createCanvas(viewport, bounds, PADDING);
+  const project = (x, y) => canvas.project({ x, y: -y });
+  const scale = canvas.scale / MM_PER_M;
+  drawGrid(canvas, inputs, lines, margin, project);
+  for (const footing of inputs.footings) {
+    const id = formatPointId(footing);
+    const centre = project(lines.x[footing.xIndex], lines.y[footing.yIndex]);
+    const columnSides = [footing.columnSizeX, footing.columnSizeY].map((side) => Math.max(3, scale * side));
+    canvas.addPolygon(traceRectangle(centre, ...columnSides), 'column');
+    if (!designs.has(id)) continue;
+    const { type, status } = designs.get(id);
+    canvas.addLine(traceRectangle(centre, scale * type.sizeX, scale * type.sizeY), `${status}Thin`, id);
+    const pileRadius = (scale * inputs.pileSize) / 2;
+    for (const { x, y } of pileRadius >= SMALLEST_PILE_RADIUS ? listTypePiles(type) : []) {
+      canvas.addCircle({ x: centre.x + scale * x, y: centre.y + scale * y }, pileRadius, 'pile');
+    }
+    const labelX = centre.x + (scale * type.sizeX) / 2 + 4 * type.id.length + 4;
+    canvas.addLabel([{ x: labelX, y: centre.y - Math.max(8, (scale * type.sizeY) / 2 - 5) }], type.id, 'label');
+  }
+  return canvas.toDiagram();
+}
+
+/** Maps each point id of a result to its footing `type`, its governing `ratio` and that ratio's `status`. */
+export function getFootingResults({ footings, types, checks }) {
+  const governingChecks = findGoverningChecks(checks, 'memberId');
+  const typesById = new Map(types.map((type) => [type.id, type]));
+  return new Map(
+    footings.map(({ id, typeId }) => {
+      const { ratio } = governingChecks.get(id);
+      return [id, { type: typesById.get(typeId), ratio, status: getRatioStatus(ratio) }];
+    }),
+  );
+}
+
+export function drawFoundationPreview(inputs, viewport) {
+  return drawLayout(inputs, new Map(), viewport);
+}
+
+export function drawFoundationRatios(result, viewport) {
+  return drawLayout(result.inputs, getFootingResults(result), viewport);
+}
