@@ -21,6 +21,7 @@ const light = {
   }),
   background: { color: colors.card, width: 0, fill: colors.card },
   member: { color: colors.text, width: 2.5, fill: colors.tableHeader },
+  plate: { color: colors.text, width: 1.2, fill: colors.tableHeader },
   secondaryMember: { color: colors.primary, width: 1.4 },
   outline: { color: colors.textSecondary, width: 1 },
   guide: { color: colors.fieldBorder, width: 1 },
@@ -34,6 +35,7 @@ const light = {
   axial: { color: '#7C3AED', width: 1.4, fill: '#7C3AED22' },
   shear: { color: '#0E7490', width: 1.4, fill: '#0E749022' },
   moment: { color: colors.primary, width: 1.4, fill: '#2563EB22' },
+  ratio: { color: colors.textSecondary, width: 1.4, fill: `${colors.textSecondary}22` },
   deflection: { color: '#BE185D', width: 1.4, fill: '#BE185D1A' },
 };
 
@@ -42,6 +44,7 @@ const blueprint = {
   ...defineMemberRoles({ pass: '#4ADE80', warning: '#FBBF24', fail: '#F87171' }),
   background: { color: colors.navy, width: 0, fill: colors.navy },
   member: { color: colors.onNavy, width: 2.5, fill: colors.navyPanel },
+  plate: { color: colors.onNavy, width: 1.2, fill: `${colors.onNavyAccent}40` },
   secondaryMember: { color: colors.onNavyAccent, width: 1.4 },
   outline: { color: colors.onNavy, width: 1 },
   guide: { color: '#51627A', width: 1 },

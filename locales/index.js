@@ -2,6 +2,7 @@
 const NAMESPACES = {
   calculation: { en: require('./en/calculation.json'), th: require('./th/calculation.json') },
   common: { en: require('./en/common.json'), th: require('./th/common.json') },
+  peb: { en: require('./en/peb.json'), th: require('./th/peb.json') },
   projects: { en: require('./en/projects.json'), th: require('./th/projects.json') },
   steel: { en: require('./en/steel.json'), th: require('./th/steel.json') },
   truss: { en: require('./en/truss.json'), th: require('./th/truss.json') },

@@ -8,6 +8,7 @@ import { CalculatorScreen } from './CalculatorScreen';
 
 const EDITORS = {
   truss: CalculatorScreen,
+  peb: CalculatorScreen,
 };
 
 /** Opens the editor of the project `route.params.projectId`. */

@@ -69,7 +69,7 @@ function drawMemberValues(outline, entries, viewport) {
   const ranked = [...lines].sort((first, second) => entries[second.index].magnitude - entries[first.index].magnitude);
   for (const line of [...ranked].reverse()) {
     const { role } = entries[line.index];
-    if (line.corners) canvas.addPolygon(line.corners, role, line.id);
+    if (line.corners) canvas.addPolygon(line.corners, `${role}Thin`, line.id);
     else canvas.addLine([line.start, line.end], line.isPrimary ? role : `${role}Thin`, line.id);
   }
   const lowestY = Math.max(...points.map((point) => point.y));

@@ -62,7 +62,7 @@ export function drawPebPreview(inputs, viewport) {
   const outline = createPebOutline(inputs, geometry);
   const bounds = getOutlineBounds(outline);
   const canvas = createCanvas(viewport, bounds, { top: 28, right: 46, bottom: 46, left: 22 });
-  for (const { shape } of outline.members) canvas.addPolygon(shape.map(canvas.project), 'member');
+  for (const { shape } of outline.members) canvas.addPolygon(shape.map(canvas.project), 'plate');
   for (const { node, type } of outline.supports) canvas.addSupport(canvas.project(outline.nodes[node]), type);
 
   const [left, right] = [0, inputs.span].map((x) => canvas.project({ x, y: 0 }));

@@ -1,7 +1,7 @@
 // Helpers over the field descriptions of a calculator definition. docs/architecture.md lists their properties.
 
 export function getFieldLabel(t, field) {
-  return t(field.labelKey ?? `field.${field.name}`);
+  return t(field.labelKey ?? `field.${field.name}`, field.labelValues);
 }
 
 /** Returns the `{ value, label, description }` options of a select field. */

@@ -102,13 +102,14 @@ export function formatReactionTable(t, reactions) {
 }
 
 /** Returns the `title`, `detail` and `amount` of a row of `result.quantities`. */
-export function formatQuantityItem(t, { kind, groupId, sectionId, variant, length, quantity, unit }) {
+export function formatQuantityItem(t, { kind, groupId, sectionId, label, variant, count, length, quantity, unit }) {
   const variantName = variant && t(`option.${kind}.${variant}`, { defaultValue: variant });
   return {
-    title: sectionId ? formatSectionName(sectionId) : t(`quantity.${kind}`),
+    title: sectionId ? formatSectionName(sectionId) : (label ?? t(`quantity.${kind}`)),
     detail: joinDetails(
       groupId && t(`group.${groupId}`, { defaultValue: groupId }),
       variantName,
+      count && t('pieceCount', { total: count }),
       length && `${formatFixed(length, 1)} ${t('unit.m')}`,
     ),
     amount: `${formatNumber(quantity)} ${t(`unit.${unit}`, { defaultValue: unit })}`,

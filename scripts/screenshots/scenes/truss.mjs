@@ -1,4 +1,5 @@
 import { closeSheet, readText, scrollBy, tapTestId, tapText } from '../actions.mjs';
+import { captureResults, createSceneFactory } from '../calculatorScenes.mjs';
 
 const NAMES = { en: 'Warehouse roof', th: 'หลังคาโกดัง' };
 const LARGE_SECTIONS = {
@@ -8,25 +9,7 @@ const LARGE_SECTIONS = {
   verticals: 'CHS-139.8x4.5',
 };
 
-function defineScene(name, inputs, run) {
-  return {
-    name,
-    setup: (language) => ({ projects: [{ tool: 'truss', name: NAMES[language], inputs }] }),
-    async run(context) {
-      await tapText(context.page, NAMES[context.language]);
-      await context.capture('inputs');
-      await run(context);
-    },
-  };
-}
-
-async function captureResults({ page, capture }) {
-  await tapTestId(page, 'run');
-  await page.getByTestId('verdict').waitFor();
-  await capture('results');
-  await tapTestId(page, 'tab-diagrams');
-  await capture('diagrams');
-}
+const defineScene = createSceneFactory('truss', NAMES);
 
 async function captureForm({ page, capture, language }) {
   await tapTestId(page, 'tab-results');
