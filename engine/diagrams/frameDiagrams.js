@@ -12,6 +12,8 @@ const ORDINATE_HEIGHT = 24;
 const DEFLECTION_HEIGHT = 16;
 const PADDING = { top: 22, right: 18, bottom: 44, left: 18 };
 const ORDINATE_PADDING = { top: 42, right: 30, bottom: 42, left: 30 };
+// A portal frame needs room beside its columns for an ordinate and its label.
+const PORTAL_ORDINATE_PADDING = { ...ORDINATE_PADDING, right: 52, left: 52 };
 
 export function getFrameBounds(points) {
   const xs = points.map((point) => point.x);
@@ -87,8 +89,8 @@ function drawMemberValues(outline, entries, viewport) {
 export function drawRatioDiagram(outline, checks, viewport) {
   const governingChecks = findGoverningChecks(checks, 'memberId');
   const entries = outline.members.map(({ id }) => {
-    const { ratio } = governingChecks.get(id);
-    return { magnitude: ratio, text: formatRatio(ratio), role: getRatioStatus(ratio) };
+    const { ratio, cause } = governingChecks.get(id);
+    return { magnitude: ratio, text: cause ? '–' : formatRatio(ratio), role: getRatioStatus(ratio) };
   });
   return drawMemberValues(outline, entries, viewport);
 }
@@ -111,7 +113,8 @@ export function drawAxialDiagram(outline, series, viewport) {
  * `shear`, `moment` or `ratio`; moments are drawn on the tension side.
  */
 export function drawOrdinateDiagram(outline, series, role, viewport) {
-  const { canvas, lines } = layOutFrame(outline, viewport, ORDINATE_PADDING);
+  const padding = outline.members[0].shape ? PORTAL_ORDINATE_PADDING : ORDINATE_PADDING;
+  const { canvas, lines } = layOutFrame(outline, viewport, padding);
   const peaks = lines.flatMap((line) => {
     const { positions, upper, lower } = series[line.index];
     return [upper, lower].map((values) => {
@@ -132,15 +135,17 @@ export function drawOrdinateDiagram(outline, series, role, viewport) {
   }
   for (const line of lines) canvas.addLine(traceMember(line), 'outline', line.id);
 
-  const labelledCount = Math.ceil(viewport.width / 90);
-  for (const { line, value, fraction } of peaks
-    .filter((peak) => Math.abs(peak.value) > largest / 4)
-    .slice(0, labelledCount)) {
-    canvas.addLabel(
-      [getLinePoint(line, fraction, scale * value + Math.sign(scale * value) * 10)],
-      role === 'ratio' ? formatRatio(value) : formatNumber(value),
-      role,
-    );
+  const format = role === 'ratio' ? formatRatio : formatNumber;
+  const labelledMagnitudes = new Set();
+  for (const { line, value, fraction } of peaks) {
+    if (Math.abs(value) <= largest / 4 || labelledMagnitudes.size >= viewport.width / 80) break;
+    // A joint and its mirror image repeat one value, which would use up the labels.
+    const magnitude = format(Math.abs(value));
+    if (labelledMagnitudes.has(magnitude)) continue;
+    const text = format(value);
+    const clearance = 9 + Math.abs(line.normal.x) * (3.5 * text.length - 6);
+    const position = getLinePoint(line, fraction, scale * value + Math.sign(scale * value) * clearance);
+    if (canvas.addLabel([position], text, role)) labelledMagnitudes.add(magnitude);
   }
   return canvas.toDiagram();
 }

@@ -5,7 +5,7 @@ import { interpolate, MM_PER_M } from '../../utils/numbers.js';
 import { createPebGeometry, getMemberPoint } from './geometry.js';
 import { createPebOutline } from './outline.js';
 
-const MINIMUM_MARK_SPACING = 6;
+const MINIMUM_MARK_SPACING = 9;
 const MARK_OFFSET = 3;
 
 /** Returns the pixel point that is `gap` pixels clear of a member's outer (`side` 1) or inner (-1) face. */

@@ -2,7 +2,12 @@ import { calculateProject, explainResult, findClause, getCalculator } from '@sao
 import { findGoverningChecks } from '@saoek/engine/checks.js';
 import { sumBy } from '@saoek/engine/utils/numbers.js';
 import fc from 'fast-check';
-import { expectRelativelyClose, findInconsistentSteps, findNonFinitePaths } from '../../support/assertions';
+import {
+  expectRelativelyClose,
+  findInconsistentSteps,
+  findNonFinitePaths,
+  findOverlappingLabels,
+} from '../../support/assertions';
 import { pebInputs } from '../../support/pebArbitraries';
 
 const VIEWPORT = { width: 328, height: 200 };
@@ -75,12 +80,19 @@ describe('steps', () => {
   });
 });
 
-test('every diagram coordinate is finite', () => {
+describe('diagrams', () => {
   const { drawPreview, drawRatios } = getCalculator('peb');
   const diagrams = explained.flatMap(({ result, explanation }) => [
     drawPreview(result.inputs, VIEWPORT),
     drawRatios(result, VIEWPORT),
     ...[null, 'R1'].flatMap((memberId) => explanation.getViews({ memberId })).map((view) => view.draw(VIEWPORT)),
   ]);
-  expect(findNonFinitePaths(diagrams)).toEqual([]);
+
+  test('every coordinate is finite', () => {
+    expect(findNonFinitePaths(diagrams)).toEqual([]);
+  });
+
+  test('no two labels overlap', () => {
+    expect(diagrams.flatMap(findOverlappingLabels)).toEqual([]);
+  });
 });
