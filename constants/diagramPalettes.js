@@ -1,12 +1,13 @@
 // A palette maps the role of a diagram primitive to its `color`, line `width`, optional `dash`, and `fill`.
 import { colors } from './theme';
 
-/** Returns a role and its thin variant, which secondary members use. */
+/** Returns a role, its thin variant, which secondary members use, and its solid variant. */
 function defineMemberRoles(roleColors) {
   return Object.fromEntries(
     Object.entries(roleColors).flatMap(([role, color]) => [
       [role, { color, width: 3, fill: `${color}26` }],
       [`${role}Thin`, { color, width: 1.6, fill: `${color}26` }],
+      [`${role}Solid`, { color, width: 1, fill: color }],
     ]),
   );
 }
@@ -31,6 +32,10 @@ const light = {
   label: { color: colors.textSecondary, width: 1 },
   load: { color: colors.warning, width: 1.2, fill: colors.warning },
   cursor: { color: colors.textMuted, width: 1, dash: '3 3' },
+  web: { color: colors.textSecondary, width: 1.2, fill: colors.border },
+  opening: { color: colors.textSecondary, width: 1, fill: colors.card },
+  infill: { color: colors.textSecondary, width: 1, dash: '2 3', fill: colors.fieldBorder },
+  cut: { color: colors.primary, width: 1.6 },
   section: { color: colors.primary, width: 1.2 },
   axial: { color: '#7C3AED', width: 1.4, fill: '#7C3AED22' },
   shear: { color: '#0E7490', width: 1.4, fill: '#0E749022' },
@@ -52,6 +57,9 @@ const blueprint = {
   support: { color: colors.onNavyMuted, width: 1 },
   dimension: { color: '#8395AE', width: 1 },
   label: { color: colors.onNavy, width: 1 },
+  web: { color: colors.onNavy, width: 1.2, fill: '#33455F' },
+  opening: { color: colors.onNavyAccent, width: 1, fill: colors.navy },
+  infill: { color: colors.onNavyAccent, width: 1, dash: '2 3', fill: '#51627A' },
   load: { color: '#FBBF24', width: 1.2, fill: '#FBBF24' },
 };
 

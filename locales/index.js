@@ -1,6 +1,7 @@
 // One namespace a subject. Every file in en/ has a twin with the same keys in th/.
 const NAMESPACES = {
   calculation: { en: require('./en/calculation.json'), th: require('./th/calculation.json') },
+  cellular: { en: require('./en/cellular.json'), th: require('./th/cellular.json') },
   common: { en: require('./en/common.json'), th: require('./th/common.json') },
   peb: { en: require('./en/peb.json'), th: require('./th/peb.json') },
   projects: { en: require('./en/projects.json'), th: require('./th/projects.json') },

@@ -8,6 +8,7 @@ import { CalculatorScreen } from './CalculatorScreen';
 
 const EDITORS = {
   truss: CalculatorScreen,
+  cellular: CalculatorScreen,
   peb: CalculatorScreen,
 };
 

@@ -13,6 +13,7 @@ export function FittedDiagram({ draw, height, palette, label, onSelectMember, te
   const diagram = useMemo(() => draw({ width, height }), [draw, width, height]);
   const tap = Gesture.Tap()
     .runOnJS(true)
+    .withTestId(`${testID}-tap`)
     .enabled(Boolean(onSelectMember))
     .onStart((point) => {
       const memberId = findMemberAt(diagram, point, TOUCH_TARGET / 2);

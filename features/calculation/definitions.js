@@ -1,8 +1,10 @@
+import { cellularDefinition } from '../cellular/definition';
 import { pebDefinition } from '../peb/definition';
 import { trussDefinition } from '../truss/definition';
 
 // docs/architecture.md describes what a definition supplies.
 export const CALCULATOR_DEFINITIONS = {
   truss: trussDefinition,
+  cellular: cellularDefinition,
   peb: pebDefinition,
 };

@@ -86,7 +86,7 @@ function listNotices({ inputs, beam, layout }) {
 }
 
 /** Returns the dimensions in mm, and the gains over the parent section as ratios. */
-export function describeExpansion({ beam, layout, inertia }) {
+function describeExpansion({ beam, layout, inertia }) {
   return {
     depth: beam.depth,
     depthRatio: beam.depth / beam.parent.d,

@@ -8,11 +8,14 @@ import { createBeam, createLayout } from './layout.js';
 import { traceOpening, traceRectangle } from './outlines.js';
 
 const PADDING = { top: 10, right: 14, bottom: 18, left: 14 };
-const MAXIMUM_ROW_COUNT = 8;
+const MAXIMUM_ROW_COUNT = 16;
 const MINIMUM_LABELLED_WIDTH = 29;
 
 // The distance between rows, in beam depths.
 const ROW_PITCH = 1.3;
+
+// The width of the bar that marks a post, as a fraction of the width of an inner post.
+const POST_MARKER_SHARE = 0.5;
 
 /** Splits the openings into `rowCount` rows or fewer. A row ends after the whole post that follows its last opening. */
 function splitRows(beam, { openings, span }, rowCount) {
@@ -35,7 +38,7 @@ function splitRows(beam, { openings, span }, rowCount) {
 
 function drawRow(canvas, { beam, layout, governingChecks }, { firstIndex, endIndex, start, end }, rowIndex) {
   const project = ({ x, y }) => canvas.project({ x: x - start, y: y - rowIndex * ROW_PITCH * beam.depth });
-  const getRole = (id, kind) => `${getRatioStatus(governingChecks.get(id).ratio)}${kind}`;
+  const getRole = (id, variant) => `${getRatioStatus(governingChecks.get(id).ratio)}${variant}`;
   canvas.addPolygon(traceRectangle(start, end, beam.depth / 2).map(project), 'web');
 
   for (let index = rowIndex === 0 ? 0 : firstIndex + 1; index <= endIndex; index += 1) {
@@ -43,17 +46,19 @@ function drawRow(canvas, { beam, layout, governingChecks }, { firstIndex, endInd
     if (isSolid) continue;
     const left = index === 0 ? 0 : layout.stations[index] + beam.openingWidth / 2;
     const right = index === layout.openings.length ? layout.span : layout.stations[index + 1] - beam.openingWidth / 2;
-    const margin = 0.15 * beam.postWidth;
-    const outline = traceRectangle(left + margin, right - margin, beam.openingHeight / 2);
-    canvas.addPolygon(outline.map(project), getRole(id, 'Post'), id);
+    const halfWidth = (POST_MARKER_SHARE * beam.postWidth) / 2;
+    const outline = traceRectangle(
+      (left + right) / 2 - halfWidth,
+      (left + right) / 2 + halfWidth,
+      beam.openingHeight / 2,
+    );
+    canvas.addPolygon(outline.map(project), getRole(id, 'Solid'), id);
   }
   for (const { id, center, isFilled } of layout.openings.slice(firstIndex, endIndex)) {
     const outline = traceOpening(beam, center).map(project);
-    if (isFilled) {
-      canvas.addPolygon(outline, 'infill');
-      continue;
-    }
-    canvas.addPolygon(outline, getRole(id, 'Opening'), id);
+    canvas.addPolygon(outline, isFilled ? 'infill' : 'opening');
+    if (isFilled) continue;
+    canvas.addPolygon(outline, getRole(id, 'Thin'), id);
     if (canvas.scale * beam.openingWidth >= MINIMUM_LABELLED_WIDTH) {
       canvas.addLabel([project({ x: center, y: 0 })], formatRatio(governingChecks.get(id).ratio), getRole(id, ''));
     }
@@ -67,11 +72,12 @@ function drawRow(canvas, { beam, layout, governingChecks }, { firstIndex, endInd
 export function drawCellularRatios({ inputs, checks }, viewport) {
   const beam = createBeam(inputs);
   const layout = createLayout(inputs, beam);
-  const arrangements = createRange(MAXIMUM_ROW_COUNT).map((index) => {
-    const { rows, bounds } = splitRows(beam, layout, index + 1);
-    return { rows, canvas: createCanvas(viewport, bounds, PADDING) };
-  });
-  const { rows, canvas } = findMaximumBy(arrangements, (arrangement) => arrangement.canvas.scale);
+  // The padding is left out of this choice, so that zooming in, which keeps the aspect ratio, keeps the rows.
+  const { rows, bounds } = findMaximumBy(
+    createRange(MAXIMUM_ROW_COUNT).map((index) => splitRows(beam, layout, index + 1)),
+    ({ bounds: { right, top, bottom } }) => Math.min(viewport.width / right, viewport.height / (top - bottom)),
+  );
+  const canvas = createCanvas(viewport, bounds, PADDING);
   const subject = { beam, layout, governingChecks: findGoverningChecks(checks, 'memberId') };
   rows.forEach((row, rowIndex) => drawRow(canvas, subject, row, rowIndex));
   return canvas.toDiagram();

@@ -1,4 +1,7 @@
 import { calculateProject, explainResult, getCalculator, getDefaultInputs, validateInputs } from '@saoek/engine';
+import { OPENING_SHAPES, PARENT_SECTION_FAMILIES } from '@saoek/engine/calculators/cellular/inputs.js';
+import { getTypicalOpenings } from '@saoek/engine/calculators/cellular/typicalOpenings.js';
+import { listSectionIds } from '@saoek/engine/sections/library.js';
 import { expectRelativelyClose } from '../../support/assertions';
 
 const defaults = getDefaultInputs('cellular');
@@ -160,7 +163,7 @@ describe('drawings', () => {
     expect(memberIds.sort()).toEqual([...new Set(checkedIds.map((check) => check.memberId))].sort());
   });
 
-  test('a failed opening has the fail role', () => {
+  test('a failed opening has a fail role', () => {
     expect(primitives.find(({ memberId }) => memberId === 'O5').role).toMatch(/^fail/);
   });
 
@@ -171,3 +174,14 @@ describe('drawings', () => {
     expect(view.draw(viewport).primitives.map(({ text }) => text)).toEqual(expect.arrayContaining(['400', '579']));
   });
 });
+
+test.each(OPENING_SHAPES)(
+  'the typical %s openings of every parent section are within Design Guide 31',
+  (openingShape) => {
+    const refusedSections = listSectionIds(PARENT_SECTION_FAMILIES).filter((parentSection) => {
+      const inputs = { ...defaults, parentSection, openingShape };
+      return validateInputs('cellular', { ...inputs, ...getTypicalOpenings(inputs) }).issues.length > 0;
+    });
+    expect(refusedSections).toEqual([]);
+  },
+);

@@ -40,14 +40,16 @@ export function DiagramsTab() {
   return (
     <ScrollView contentContainerStyle={screenContentStyle}>
       <View style={styles.selectors}>
-        <SelectField
-          label={t('memberSelector')}
-          options={memberOptions}
-          value={memberId}
-          onChange={selectMember}
-          testID="select-member"
-          style={styles.selector}
-        />
+        {explanation.members.length > 0 && (
+          <SelectField
+            label={t('memberSelector')}
+            options={memberOptions}
+            value={memberId}
+            onChange={selectMember}
+            testID="select-member"
+            style={styles.selector}
+          />
+        )}
         <SelectField
           label={t('column.combination')}
           options={combinationOptions}

@@ -50,7 +50,7 @@ function SectionList({ tool, families, value, onSelect }) {
   return (
     <>
       <SearchField value={query} onChangeText={setQuery} placeholder={t('searchSections')} style={styles.search} />
-      {!isSearching && (
+      {!isSearching && families.length > 1 && (
         <UnderlineTabs
           tabs={families.map((id) => ({ id, label: t(`family.${id}`) }))}
           selectedId={family}

@@ -62,6 +62,7 @@ export function ResultsTab() {
       />
       <GroupTable tool={tool} checks={result.checks} onSelectCheck={selectCheck} />
       <Slot name="resultSuggestions" />
+      {definition.ResultSummary && <definition.ResultSummary />}
       {result.notices.map((notice) => (
         <Banner key={notice.key} message={translateMessage(t, 'notice', notice)} />
       ))}
