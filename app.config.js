@@ -20,5 +20,6 @@ module.exports = {
     ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 220, backgroundColor: NAVY }],
     ['expo-localization', { supportedLocales: ['th', 'en'] }],
     'expo-sqlite',
+    '@sentry/react-native/expo',
   ],
 };

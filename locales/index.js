@@ -1,11 +1,14 @@
 // One namespace a subject. Every file in en/ has a twin with the same keys in th/.
 const NAMESPACES = {
+  auth: { en: require('./en/auth.json'), th: require('./th/auth.json') },
   calculation: { en: require('./en/calculation.json'), th: require('./th/calculation.json') },
   cellular: { en: require('./en/cellular.json'), th: require('./th/cellular.json') },
   common: { en: require('./en/common.json'), th: require('./th/common.json') },
   peb: { en: require('./en/peb.json'), th: require('./th/peb.json') },
   projects: { en: require('./en/projects.json'), th: require('./th/projects.json') },
+  settings: { en: require('./en/settings.json'), th: require('./th/settings.json') },
   steel: { en: require('./en/steel.json'), th: require('./th/steel.json') },
+  sync: { en: require('./en/sync.json'), th: require('./th/sync.json') },
   truss: { en: require('./en/truss.json'), th: require('./th/truss.json') },
 };
 

@@ -6,6 +6,7 @@ import { Text } from '../components/common/Text';
 import { colors, spacing } from '../constants/theme';
 import { HomeScreen } from '../screens/HomeScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 
 const Tabs = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 60;
@@ -13,6 +14,7 @@ const TAB_BAR_HEIGHT = 60;
 const TABS = [
   { name: 'Home', icon: 'home-outline', component: HomeScreen },
   { name: 'Projects', icon: 'folder-outline', component: ProjectsScreen },
+  { name: 'Settings', icon: 'settings-outline', component: SettingsScreen },
 ];
 
 export function MainTabs() {

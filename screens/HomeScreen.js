@@ -3,12 +3,13 @@ import { Screen, screenContentStyle } from '../components/common/Screen';
 import { HomeHeader } from '../features/home/components/HomeHeader';
 import { RecentProjects } from '../features/home/components/RecentProjects';
 import { ToolGrid } from '../features/home/components/ToolGrid';
+import { SyncButton } from '../features/sync/components/SyncStatus';
 
 export function HomeScreen({ navigation }) {
   const showProjects = (tool) => navigation.navigate('Projects', { tool });
   return (
     <Screen hasDarkHeader>
-      <HomeHeader />
+      <HomeHeader accessory={<SyncButton isOnNavy />} />
       <ScrollView contentContainerStyle={[screenContentStyle, { gap: 0 }]}>
         <ToolGrid onSelectTool={showProjects} />
         <RecentProjects

@@ -8,6 +8,7 @@ import { spacing } from '../constants/theme';
 import { TOOLS } from '../constants/tools';
 import { NewProjectSheet } from '../features/projects/components/NewProjectSheet';
 import { ProjectList } from '../features/projects/components/ProjectList';
+import { OfflineBanner, SyncButton } from '../features/sync/components/SyncStatus';
 import { useRecordList } from '../hooks/useRecords';
 
 const ALL_TOOLS = 'all';
@@ -28,6 +29,7 @@ export function ProjectsScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title={t('title')} hasBorder={false}>
+        <SyncButton />
         <Button
           variant="dark"
           icon="add"
@@ -41,6 +43,7 @@ export function ProjectsScreen({ navigation, route }) {
         selectedId={tool ?? ALL_TOOLS}
         onSelect={(id) => navigation.setParams({ tool: id === ALL_TOOLS ? undefined : id })}
       />
+      <OfflineBanner />
       <QueryState query={query}>
         {(projects) => (
           <ProjectList projects={projects} tool={tool} onOpen={openProject} onCreate={() => setIsCreating(true)} />

@@ -1,7 +1,21 @@
+import NetInfo from '@react-native-community/netinfo';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { AsyncStorage } from 'expo-sqlite/kv-store';
+import { AppState } from 'react-native';
 import { LANGUAGES } from './i18n';
+
+/** Calls `listener(isOnline)` with the current state and on every change. An unknown state counts as online. */
+function subscribeToConnection(listener) {
+  return NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+}
+
+function subscribeToForeground(listener) {
+  const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+  return () => subscription.remove();
+}
 
 /** Builds the services that come from the phone itself. */
 export function createDeviceServices() {
@@ -9,5 +23,10 @@ export function createDeviceServices() {
     deviceLanguage: getLocales().find((locale) => LANGUAGES.includes(locale.languageCode))?.languageCode ?? 'en',
     createId: randomUUID,
     openSqlite: openDatabaseAsync,
+    deleteSqlite: deleteDatabaseAsync,
+    keyValueStorage: AsyncStorage,
+    appVersion: Constants.expoConfig.version,
+    subscribeToConnection,
+    subscribeToForeground,
   };
 }

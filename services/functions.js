@@ -1,19 +1,7 @@
 import { create as createAxios } from 'axios';
+import { ServiceError } from './serviceError';
 
 const DEFAULT_TIMEOUT_MS = 20000;
-
-/**
- * A failed call. `reason` is the server's reason for a refusal, or `timeout`, `unreachable`, `signedOut` or `unknown`.
- * `details` holds the values that came with a refusal.
- */
-export class ServiceError extends Error {
-  constructor(reason, { details = {}, cause } = {}) {
-    super(`The service call failed with reason "${reason}".`, { cause });
-    this.name = 'ServiceError';
-    this.reason = reason;
-    this.details = details;
-  }
-}
 
 /** The axios error is not kept as the cause, because it holds the ID token and the request data. */
 function convertAxiosError({ code, response }) {

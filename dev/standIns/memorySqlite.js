@@ -9,6 +9,8 @@ function wrapDatabase(database) {
   }
   return {
     getAllAsync,
+    // The data stays in memory until deleteSqlite, as it stays in a closed file.
+    closeAsync: async () => {},
     getFirstAsync: async (query, parameters) => (await getAllAsync(query, parameters))[0] ?? null,
     execAsync: async (script) => {
       database.exec(script);
@@ -27,12 +29,17 @@ function wrapDatabase(database) {
   };
 }
 
-/** Returns a stand-in for expo-sqlite's `openDatabaseAsync`: real SQLite in memory, one database for each file name. */
+/** Returns stand-ins for `openSqlite` and `deleteSqlite`: real SQLite in memory, one database for each file name. */
 export function createMemorySqlite() {
   const databases = new Map();
-  return async function openSqlite(fileName) {
-    const { Database } = await initSqlJs();
-    if (!databases.has(fileName)) databases.set(fileName, wrapDatabase(new Database()));
-    return databases.get(fileName);
+  return {
+    async openSqlite(fileName) {
+      const { Database } = await initSqlJs();
+      if (!databases.has(fileName)) databases.set(fileName, wrapDatabase(new Database()));
+      return databases.get(fileName);
+    },
+    async deleteSqlite(fileName) {
+      databases.delete(fileName);
+    },
   };
 }

@@ -1,6 +1,7 @@
 /**
  * The stored collections. Besides its `columns`, every table has `id`, `updatedAt`, `syncedUpdatedAt` and `deleted`.
- * Lists omit `largeColumns`. A tombstone is given the values of `clearedOnDelete`.
+ * Lists omit `largeColumns`. A tombstone is given the values of `clearedOnDelete`. Each is synced with
+ * `users/{uid}/<name>`, `pageSize` records at a time, and needs its block in firestore.rules.
  */
 export const COLLECTIONS = [
   {
@@ -20,5 +21,6 @@ export const COLLECTIONS = [
     ],
     largeColumns: ['inputs', 'result'],
     clearedOnDelete: { inputs: '{}', result: null },
+    pageSize: 25,
   },
 ];

@@ -18,6 +18,7 @@ const MIGRATIONS = [
     result TEXT
   );
   CREATE INDEX projectsByUpdatedAt ON projects (deleted, updatedAt);`,
+  `CREATE TABLE syncState (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);`,
 ];
 
 /** Applies each pending migration in its own transaction. Refuses a database from a newer release. */

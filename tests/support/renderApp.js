@@ -2,20 +2,37 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { App } from '../../App';
 import { seedProjects } from '../../dev/seedProjects';
+import { createAccountStandIns, STAND_IN_USER } from '../../dev/standIns/accountStandIns';
+import { consoleCrashReports } from '../../dev/standIns/consoleCrashReports';
 import { createMemorySqlite } from '../../dev/standIns/memorySqlite';
 import { openDatabase } from '../../services/database/openDatabase';
+import { getDatabaseFileName } from '../../services/session';
+
+/** Returns services that need no phone and no server. `accountOptions` are those of `createAccountStandIns`. */
+export function createTestServices({ language = 'en', ...accountOptions } = {}) {
+  return {
+    ...createMemorySqlite(),
+    ...createAccountStandIns(accountOptions),
+    appVersion: '1.2.3',
+    crashReports: consoleCrashReports,
+    createId: randomUUID,
+    deviceLanguage: language,
+    subscribeToForeground: () => () => {},
+  };
+}
 
 /**
- * Renders the whole app on real SQLite and waits for Home. `projects` are seeded first. Passing the returned `services`
- * to a second call restarts the app on the same data.
+ * Renders the whole app on real SQLite, signed in, and waits for Home. `projects` are seeded first, and `options` are
+ * those of `createTestServices`. Passing the returned `services` to a second call restarts the app on the same data.
  */
-export async function renderApp({ language = 'en', projects = [], services: existingServices } = {}) {
-  const services = existingServices ?? {
-    deviceLanguage: language,
-    createId: randomUUID,
-    openSqlite: createMemorySqlite(),
-  };
-  const database = await openDatabase(services, 'saoek.db');
+export async function renderApp({
+  projects = [],
+  services: existingServices,
+  uid = STAND_IN_USER.uid,
+  ...options
+} = {}) {
+  const services = existingServices ?? createTestServices(options);
+  const database = await openDatabase(services, getDatabaseFileName(uid));
   const projectIds = await seedProjects(database, projects);
   render(<App services={services} />);
   await screen.findByTestId('tool-truss');

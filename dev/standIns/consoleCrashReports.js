@@ -1,0 +1,1 @@
+export const consoleCrashReports = { reportError: (error) => console.error(error) };
