@@ -9,10 +9,11 @@ import { HOUR_MS } from './common/time.js';
 const deleteAccountSchema = z.object({ confirmation: z.literal(DELETION_CONFIRMATION) });
 
 export function createAccountDeletionFunctions(dependencies) {
-  const { auth, firestore, getTime } = dependencies;
+  const { auth, firestore, getTime, mediaRepository } = dependencies;
 
   /** Every step is idempotent. The auth record is last, so the address cannot register again while data remains. */
   async function eraseAccount(uid) {
+    await mediaRepository.removeAll(uid);
     await firestore.recursiveDelete(getUserDocument(firestore, uid));
     await auth.deleteUser(uid).catch((error) => {
       if (error.code !== 'auth/user-not-found') throw error;

@@ -1,4 +1,5 @@
 import { createAccountDeletionFunctions } from './accountDeletion.js';
+import { createMediaFunctions } from './media.js';
 import { createSignInFunctions } from './signIn.js';
 
 /** Returns every Cloud Function by name. docs/server.md lists the `dependencies`. */
@@ -6,5 +7,6 @@ export function createFunctions(dependencies) {
   return {
     ...createSignInFunctions(dependencies),
     ...createAccountDeletionFunctions(dependencies),
+    ...createMediaFunctions(dependencies),
   };
 }

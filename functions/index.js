@@ -7,6 +7,7 @@ import { setGlobalOptions } from 'firebase-functions/v2/options';
 import { readConfiguration, SECRET_NAMES } from './configuration.js';
 import { createFunctions } from './createFunctions.js';
 import { createMailer } from './mailer.js';
+import { createFirestoreMediaRepository } from './media/firestoreRepository.js';
 
 const IMPLICIT_TLS_PORT = 465;
 
@@ -38,4 +39,5 @@ export const api = createFunctions({
   getTime: Date.now,
   getCodeSecret: () => getConfiguration().SIGN_IN_CODE_SECRET,
   mailer: createMailer(getSmtpSettings),
+  mediaRepository: createFirestoreMediaRepository({ firestore: getFirestore(app), getTime: Date.now }),
 });

@@ -1,7 +1,9 @@
+import { join } from 'node:path';
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createMailer } from '../../functions/mailer.js';
+import { createDirectoryMediaRepository } from './directoryMediaRepository.js';
 
 function getInboxSettings() {
   return { from: 'SaoEk <no-reply@saoek.test>', host: '127.0.0.1', port: Number(process.env.SAOEK_INBOX_PORT) };
@@ -16,5 +18,6 @@ export function createDevDependencies() {
     getTime: Date.now,
     getCodeSecret: () => 'development-sign-in-code-secret',
     mailer: createMailer(getInboxSettings),
+    mediaRepository: createDirectoryMediaRepository(() => join(process.env.SAOEK_STATE_DIRECTORY, 'media')),
   };
 }
