@@ -79,6 +79,17 @@ service cloud.firestore {
         && isTime(data.createdAt);
     }
 
+    function isReport(data) {
+      return isId(data.projectId)
+        && isId(data.fileId)
+        && (data.fileUrl == null || data.fileUrl == 'media://' + data.fileId)
+        && isText(data.fileName, 200)
+        && data.language in ['th', 'en']
+        && data.detail in ['summary', 'full']
+        && data.size is int
+        && isTime(data.createdAt);
+    }
+
     // A second phone reads its marker to learn that it must erase its local data.
     match /deletions/{uid} {
       allow get: if isSignedInAs(uid);
@@ -97,6 +108,14 @@ service cloud.firestore {
           && isSyncedRecord(id, ['tool', 'name', 'site', 'owner', 'inputs', 'result', 'status', 'maxRatio',
                                  'engineVersion', 'conflictOf', 'createdAt'])
           && (isTombstone() || isProject(request.resource.data));
+      }
+
+      match /reports/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isOwner(uid)
+          && isSyncedRecord(id, ['projectId', 'fileId', 'fileUrl', 'fileName', 'language', 'detail', 'size',
+                                 'createdAt'])
+          && (isTombstone() || isReport(request.resource.data));
       }
     }
   }

@@ -6,6 +6,7 @@ import { App } from './App';
 import { readConfiguration } from './services/configuration';
 import { startCrashReports } from './services/crashReports';
 import { createDeviceServices } from './services/deviceServices';
+import { createDocumentServices } from './services/documentServices';
 import { createFirebaseServices } from './services/firebaseServices';
 
 const configuration = readConfiguration();
@@ -15,6 +16,7 @@ const firebaseApp = initializeApp(configuration.firebase);
 
 const services = {
   ...deviceServices,
+  ...createDocumentServices(),
   ...createFirebaseServices({
     firebaseAuth: initializeAuth(firebaseApp, {
       persistence: getReactNativePersistence(deviceServices.keyValueStorage),

@@ -17,3 +17,8 @@ export function useProfile() {
 export function useSyncStatus() {
   return useStore(useSession().sync.status);
 }
+
+/** Returns the account's `MediaStore`, which docs/report.md describes. */
+export function useMediaStore() {
+  return useSession().mediaStore;
+}

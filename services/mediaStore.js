@@ -4,9 +4,18 @@ import { ServiceError } from './serviceError';
 // Enough for 20 MiB at 0.5 Mbit/s.
 const TRANSFER_TIMEOUT_MS = 8 * 60 * 1000;
 
+/** The directory in `files.cache` that holds the file that was last shared. */
+export const EXPORT_DIRECTORY = 'exports';
+
 /** Returns the directory, in `files.cache` and in `files.documents`, that holds an account's files. */
 export function getAccountDirectory(uid) {
   return `accounts/${uid}`;
+}
+
+export async function eraseAccountFiles(files, uid) {
+  await files.documents.removeDirectory(getAccountDirectory(uid));
+  await files.cache.removeDirectory(getAccountDirectory(uid));
+  await files.cache.removeDirectory(EXPORT_DIRECTORY);
 }
 
 function getMediaId(url) {

@@ -1,5 +1,7 @@
 import { COLLECTIONS } from './database/collections';
 import { openDatabase } from './database/openDatabase';
+import { createMediaStore, eraseAccountFiles } from './mediaStore';
+import { createReportArchive } from './reportArchive';
 import { loadProfileStore } from './sync/profileStore';
 import { runSync } from './sync/runSync';
 import { createSyncJob } from './sync/syncJob';
@@ -23,6 +25,9 @@ export async function openSession(services, { user, initialProfile, onAccountDel
     createdAt: Date.now(),
   });
 
+  const mediaStore = createMediaStore(services, user.uid);
+  const reportArchive = createReportArchive(services, { uid: user.uid, database, mediaStore });
+
   const context = {
     syncStore,
     profileStore,
@@ -30,8 +35,16 @@ export async function openSession(services, { user, initialProfile, onAccountDel
     collections: COLLECTIONS,
     getTime: Date.now,
   };
+
+  /** Files go last, so that a failed upload holds back no record. */
+  async function syncRecordsAndFiles(options) {
+    const refusedCount = await runSync({ ...context, ...options });
+    await reportArchive.sync();
+    return refusedCount;
+  }
+
   const sync = createSyncJob({
-    runSync: (options) => runSync({ ...context, ...options }),
+    runSync: syncRecordsAndFiles,
     countPending: syncStore.countPending,
     onAccountDeleted,
     reportError: services.crashReports.reportError,
@@ -57,7 +70,8 @@ export async function openSession(services, { user, initialProfile, onAccountDel
   async function eraseLocalData() {
     await close();
     await services.deleteSqlite(fileName);
+    await eraseAccountFiles(services.files, user.uid);
   }
 
-  return { user, database, profileStore, sync, updateProfile, close, eraseLocalData };
+  return { user, database, profileStore, mediaStore, reportArchive, sync, updateProfile, close, eraseLocalData };
 }

@@ -1,6 +1,5 @@
 import { shareAsync } from 'expo-sharing';
-
-const EXPORT_DIRECTORY = 'exports';
+import { EXPORT_DIRECTORY } from './mediaStore';
 
 /** Writes a file for another app to read, in place of the previous one, and returns its URI. */
 export async function writeExportFile(files, fileName, bytes) {

@@ -23,4 +23,8 @@ export const COLLECTIONS = [
     clearedOnDelete: { inputs: '{}', result: null },
     pageSize: 25,
   },
+  {
+    name: 'reports',
+    columns: ['projectId', 'fileId', 'fileUrl', 'fileName', 'language', 'detail', 'size', 'createdAt'],
+  },
 ];

@@ -19,6 +19,20 @@ const MIGRATIONS = [
   );
   CREATE INDEX projectsByUpdatedAt ON projects (deleted, updatedAt);`,
   `CREATE TABLE syncState (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);`,
+  `CREATE TABLE reports (
+    id TEXT PRIMARY KEY NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    syncedUpdatedAt INTEGER,
+    deleted INTEGER NOT NULL DEFAULT 0,
+    projectId TEXT NOT NULL,
+    fileId TEXT NOT NULL,
+    fileUrl TEXT,
+    fileName TEXT NOT NULL,
+    language TEXT NOT NULL,
+    detail TEXT NOT NULL,
+    size INTEGER NOT NULL,
+    createdAt INTEGER NOT NULL
+  );`,
 ];
 
 /** Applies each pending migration in its own transaction. Refuses a database from a newer release. */

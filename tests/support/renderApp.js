@@ -4,6 +4,7 @@ import { App } from '../../App';
 import { seedProjects } from '../../dev/seedProjects';
 import { createAccountStandIns, STAND_IN_USER } from '../../dev/standIns/accountStandIns';
 import { consoleCrashReports } from '../../dev/standIns/consoleCrashReports';
+import { createMemoryDocumentServices } from '../../dev/standIns/memoryDocumentServices';
 import { createMemorySqlite } from '../../dev/standIns/memorySqlite';
 import { openDatabase } from '../../services/database/openDatabase';
 import { getDatabaseFileName } from '../../services/session';
@@ -12,6 +13,7 @@ import { getDatabaseFileName } from '../../services/session';
 export function createTestServices({ language = 'en', ...accountOptions } = {}) {
   return {
     ...createMemorySqlite(),
+    ...createMemoryDocumentServices(),
     ...createAccountStandIns(accountOptions),
     appVersion: '1.2.3',
     crashReports: consoleCrashReports,
