@@ -42,7 +42,7 @@ function defineLineLoadField(name) {
 }
 
 export const cellularDefinition = {
-  diagramHeight: 210,
+  diagramHeight: 240,
   ResultSummary: ExpansionSummary,
   formGroups: [
     {

@@ -1,4 +1,5 @@
 // Outlines of an expanded beam in mm, with y = 0 at mid-depth.
+import { formatFixed } from '../../utils/format.js';
 import { createRange } from '../../utils/numbers.js';
 
 const ARC_INTERVAL_COUNT = 16;
@@ -30,10 +31,14 @@ export function traceUpperEdge({ shape, openingHeight, openingWidth, postWidth }
 }
 
 /** Closes an upper edge with its mirror image about mid-depth. */
-export function mirrorEdge(edge) {
+function mirrorEdge(edge) {
   return [...edge, ...edge.map(({ x, y }) => ({ x, y: -y })).reverse()];
 }
 
 export function traceOpening(beam, center) {
   return mirrorEdge(traceUpperEdge(beam, center));
+}
+
+export function formatOpeningSize({ shape, openingHeight }) {
+  return `${shape === 'circular' ? 'Ø' : ''}${formatFixed(openingHeight, 0)}`;
 }

@@ -55,7 +55,7 @@ function createWholeBeam({ inputs, method, beam, material, analysis }, shearRule
     const { maximumMoment, maximumShear } = findForceExtremes(analysis.breakpoints, forces);
     return { combination: id, moment: maximumMoment, shear: maximumShear };
   });
-  return { id: 'beam', groupId: 'beam', rules, actions };
+  return { id: 'span', groupId: 'beam', rules, actions };
 }
 
 function listSupports({ inputs, method, beam, material }, stationActions) {

@@ -2,7 +2,7 @@ import { createCanvas } from '../../diagrams/canvas.js';
 import { formatFixed } from '../../utils/format.js';
 import { createRange, MM_PER_M } from '../../utils/numbers.js';
 import { createBeam, createLayout } from './layout.js';
-import { traceOpening, traceRectangle } from './outlines.js';
+import { formatOpeningSize, traceOpening, traceRectangle } from './outlines.js';
 
 const LOAD_ARROW_SPACING = 24;
 const DETAIL_OPENING_COUNT = 3;
@@ -25,7 +25,11 @@ function drawLoads(canvas, inputs, beam, span) {
   };
   if (inputs.deadLoad + inputs.liveLoad > 0) {
     const intervalCount = Math.ceil((canvas.scale * span) / LOAD_ARROW_SPACING);
-    for (const index of createRange(intervalCount + 1)) drawArrow((span * index) / intervalCount, 12);
+    for (const x of createRange(intervalCount + 1).map((index) => (span * index) / intervalCount)) {
+      const isNearPointLoad = ({ position }) =>
+        canvas.scale * Math.abs(position * MM_PER_M - x) < LOAD_ARROW_SPACING / 2;
+      if (!inputs.pointLoads.some(isNearPointLoad)) drawArrow(x, 12);
+    }
   }
   inputs.pointLoads.forEach(({ position }, index) => {
     const tip = drawArrow(position * MM_PER_M, 26);
@@ -59,8 +63,7 @@ function drawEndDetail(beam, layout, viewport) {
   const depthX = corner.x + 22;
   const topY = canvas.project({ x: 0, y: bounds.top }).y;
   canvas.addDimension({ x: depthX, y: topY }, { x: depthX, y: corner.y }, formatFixed(beam.depth, 0));
-  const sizeLabel = `${beam.shape === 'circular' ? 'Ø' : ''}${formatFixed(beam.openingHeight, 0)}`;
-  canvas.addLabel([canvas.project({ x: openings[0].center, y: 0 })], sizeLabel, 'label');
+  canvas.addLabel([canvas.project({ x: openings[0].center, y: 0 })], formatOpeningSize(beam), 'label');
   for (const [start, end] of [
     [0, openings[0].center],
     [openings[0].center, openings[1].center],

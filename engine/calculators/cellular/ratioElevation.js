@@ -7,26 +7,30 @@ import { createRange, findMaximumBy } from '../../utils/numbers.js';
 import { createBeam, createLayout } from './layout.js';
 import { traceOpening, traceRectangle } from './outlines.js';
 
-const PADDING = { top: 10, right: 14, bottom: 18, left: 14 };
-const MAXIMUM_ROW_COUNT = 16;
-const MINIMUM_LABELLED_WIDTH = 29;
+const PADDING = { top: 4, right: 12, bottom: 24, left: 12 };
+const MINIMUM_OPENINGS_PER_ROW = 4;
+const MINIMUM_LABELLED_WIDTH = 26;
 
 // The distance between rows, in beam depths.
-const ROW_PITCH = 1.3;
+const ROW_PITCH = 1.35;
 
 // The width of the bar that marks a post, as a fraction of the width of an inner post.
-const POST_MARKER_SHARE = 0.5;
+const POST_MARKER_SHARE = 0.35;
 
-/** Splits the openings into `rowCount` rows or fewer. A row ends after the whole post that follows its last opening. */
+/** Splits the span into `rowCount` rows of similar length. A row ends just past the marker of a post. */
 function splitRows(beam, { openings, span }, rowCount) {
-  const perRow = Math.ceil(openings.length / rowCount);
-  const rows = createRange(Math.ceil(openings.length / perRow)).map((rowIndex) => {
-    const firstIndex = rowIndex * perRow;
-    const endIndex = Math.min(firstIndex + perRow, openings.length);
-    const getEdge = (index) => openings[index].center - beam.openingWidth / 2;
-    const start = rowIndex === 0 ? 0 : getEdge(firstIndex);
-    return { firstIndex, endIndex, start, end: endIndex === openings.length ? span : getEdge(endIndex) };
-  });
+  const getBreak = (index) => openings[index].center - beam.openingWidth / 2 - beam.postWidth / 5;
+  const innerIndices = createRange(rowCount - 1).map((rowIndex) =>
+    Math.round((((rowIndex + 1) * span) / rowCount - getBreak(0)) / beam.spacing),
+  );
+  const indices = [0, ...innerIndices, openings.length];
+  const breaks = [0, ...innerIndices.map(getBreak), span];
+  const rows = createRange(rowCount).map((rowIndex) => ({
+    firstIndex: indices[rowIndex],
+    endIndex: indices[rowIndex + 1],
+    start: breaks[rowIndex],
+    end: breaks[rowIndex + 1],
+  }));
   const bounds = {
     left: 0,
     right: Math.max(...rows.map(({ start, end }) => end - start)),
@@ -74,7 +78,9 @@ export function drawCellularRatios({ inputs, checks }, viewport) {
   const layout = createLayout(inputs, beam);
   // The padding is left out of this choice, so that zooming in, which keeps the aspect ratio, keeps the rows.
   const { rows, bounds } = findMaximumBy(
-    createRange(MAXIMUM_ROW_COUNT).map((index) => splitRows(beam, layout, index + 1)),
+    createRange(Math.max(1, Math.floor(layout.openings.length / MINIMUM_OPENINGS_PER_ROW))).map((index) =>
+      splitRows(beam, layout, index + 1),
+    ),
     ({ bounds: { right, top, bottom } }) => Math.min(viewport.width / right, viewport.height / (top - bottom)),
   );
   const canvas = createCanvas(viewport, bounds, PADDING);

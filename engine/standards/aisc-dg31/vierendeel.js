@@ -33,7 +33,10 @@ function getTeeCompressiveStrength(tee, L, material, steps) {
 
 function getStemBucklingStress(λ, { E, Fy }, steps) {
   const rootRatio = Math.sqrt(E / Fy);
-  if (λ <= 0.84 * rootRatio) return Fy;
+  if (λ <= 0.84 * rootRatio) {
+    steps?.add('stemBucklingStress', 'F_s = F_y', { F_y: Fy }, Fy, 'MPa', 'AISC F9-17');
+    return Fy;
+  }
   const isSlender = λ > 1.52 * rootRatio;
   const Fs = isSlender ? (1.52 * E) / λ ** 2 : (1.43 - (0.515 * λ) / rootRatio) * Fy;
   const formula = isSlender ? 'F_s = 1.52 * E / λ^2' : 'F_s = (1.43 - 0.515 * λ * sqrt(F_y / E)) * F_y';

@@ -12,6 +12,8 @@ async function captureDetails({ page, capture, language }) {
   await tapTestId(page, 'tab-quantities');
   await capture('quantities');
   await tapTestId(page, 'tab-results');
+  await page.getByTestId('expansion').scrollIntoViewIfNeeded();
+  await capture('expansion');
   await tapTestId(page, 'diagram-ratios');
   await capture('tapped');
   await closeSheet(page, language);
@@ -23,7 +25,7 @@ async function captureDetails({ page, capture, language }) {
 }
 
 async function captureForm({ page, capture }) {
-  await page.getByTestId('field-openingSpacing').fill('640');
+  await page.getByTestId('field-openingSpacing').fill('520');
   await capture('refused');
   await page.getByTestId('field-openingSpacing').fill('580');
   await tapTestId(page, 'group-pointLoads');
