@@ -66,7 +66,12 @@ export function listFoundationQuantities(inputs, types) {
   const getPitDepth = (type) => type.baseDepth + 2 * BEDDING_THICKNESS;
 
   const excavation = sumVolumes((type) => getPlanArea(type) * getPitDepth(type));
-  const depth = Math.max(...types.map(getPitDepth)) / MM_PER_M;
+  const pits = types.map((type) => ({
+    sizeX: type.sizeX / MM_PER_M,
+    sizeY: type.sizeY / MM_PER_M,
+    depth: getPitDepth(type) / MM_PER_M,
+    count: type.count,
+  }));
   const bedding = sumVolumes((type) => getPlanArea(type) * BEDDING_THICKNESS);
   const concrete = sumVolumes(
     (type) => getPlanArea(type) * type.thickness + type.columnSizeX * type.columnSizeY * getPedestalHeight(type),
@@ -79,7 +84,7 @@ export function listFoundationQuantities(inputs, types) {
   const pileCount = sumBy(types, (type) => type.count * (type.piles?.count ?? 0));
   const { pileType, pileSize, pileLength } = inputs;
   return [
-    { id: 'excavation', kind: 'excavation', depth, quantity: excavation, unit: 'm³' },
+    { id: 'excavation', kind: 'excavation', pits, quantity: excavation, unit: 'm³' },
     {
       id: 'pile',
       kind: 'pile',
