@@ -90,6 +90,32 @@ service cloud.firestore {
         && isTime(data.createdAt);
     }
 
+    function isRate(value) {
+      return value == null || (value is number && value >= 0 && value <= 100000000);
+    }
+
+    function isBoqItem(data) {
+      return isId(data.projectId)
+        && data.position is number
+        && isText(data.category, 40)
+        && isText(data.description, 200)
+        && isText(data.unit, 20)
+        && isText(data.note, 500)
+        && data.quantity is number && data.quantity >= 0 && data.quantity < 1000000000000
+        && isRate(data.rate) && isRate(data.materialRate) && isRate(data.labourRate)
+        && (data.priceId == null || isId(data.priceId))
+        && data.hasCustomRate in [0, 1]
+        && data.source in ['manual', 'calc', 'ai']
+        && (data.sourceProjectId == null || isId(data.sourceProjectId))
+        && (data.sourceLine == null || isJsonText(data.sourceLine, 2000))
+        && data.needsReview in [0, 1]
+        && (data.conflictOf == null || isId(data.conflictOf));
+    }
+
+    function isPrice(data) {
+      return isId(data.priceId) && isRate(data.materialRate) && isRate(data.labourRate);
+    }
+
     // A second phone reads its marker to learn that it must erase its local data.
     match /deletions/{uid} {
       allow get: if isSignedInAs(uid);
@@ -108,6 +134,22 @@ service cloud.firestore {
           && isSyncedRecord(id, ['tool', 'name', 'site', 'owner', 'inputs', 'result', 'status', 'maxRatio',
                                  'engineVersion', 'conflictOf', 'createdAt'])
           && (isTombstone() || isProject(request.resource.data));
+      }
+
+      match /boqItems/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isOwner(uid)
+          && isSyncedRecord(id, ['projectId', 'position', 'category', 'description', 'unit', 'note', 'quantity', 'rate',
+                                 'materialRate', 'labourRate', 'priceId', 'hasCustomRate', 'source', 'sourceProjectId',
+                                 'sourceLine', 'needsReview', 'conflictOf'])
+          && (isTombstone() || isBoqItem(request.resource.data));
+      }
+
+      match /prices/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isOwner(uid)
+          && isSyncedRecord(id, ['priceId', 'materialRate', 'labourRate'])
+          && (isTombstone() || isPrice(request.resource.data));
       }
 
       match /reports/{id} {

@@ -11,13 +11,17 @@ export function useDatabase() {
   return use(DatabaseContext);
 }
 
-/** Queries the records that match `filter`. A screen that is not focused reloads when it is shown again. */
-export function useRecordList(collection, filter = {}) {
+/**
+ * Queries the records that match `filter`, and passes them through the optional `select`. A screen that is not focused
+ * reloads when it is shown again.
+ */
+export function useRecordList(collection, filter = {}, select) {
   const database = useDatabase();
   return useQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: [collection, 'list', filter],
     queryFn: () => database[collection].list(filter),
+    select,
     subscribed: useIsFocused(),
   });
 }

@@ -33,6 +33,39 @@ const MIGRATIONS = [
     size INTEGER NOT NULL,
     createdAt INTEGER NOT NULL
   );`,
+  `CREATE TABLE boqItems (
+    id TEXT PRIMARY KEY NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    syncedUpdatedAt INTEGER,
+    deleted INTEGER NOT NULL DEFAULT 0,
+    projectId TEXT NOT NULL,
+    position REAL NOT NULL,
+    category TEXT NOT NULL,
+    description TEXT NOT NULL,
+    unit TEXT NOT NULL,
+    note TEXT NOT NULL,
+    quantity REAL NOT NULL,
+    rate REAL,
+    materialRate REAL,
+    labourRate REAL,
+    priceId TEXT,
+    hasCustomRate INTEGER NOT NULL,
+    source TEXT NOT NULL,
+    sourceProjectId TEXT,
+    sourceLine TEXT,
+    needsReview INTEGER NOT NULL,
+    conflictOf TEXT
+  );
+  CREATE INDEX boqItemsByProject ON boqItems (projectId, deleted);
+  CREATE TABLE prices (
+    id TEXT PRIMARY KEY NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    syncedUpdatedAt INTEGER,
+    deleted INTEGER NOT NULL DEFAULT 0,
+    priceId TEXT NOT NULL,
+    materialRate REAL,
+    labourRate REAL
+  );`,
 ];
 
 /** Applies each pending migration in its own transaction. Refuses a database from a newer release. */

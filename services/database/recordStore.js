@@ -8,15 +8,22 @@ export function createRecordStore(
 ) {
   const recordColumns = ['id', 'updatedAt', 'syncedUpdatedAt', ...columns];
   const listColumns = recordColumns.filter((column) => !largeColumns.includes(column));
+  const tombstoneValues = { ...clearedOnDelete, deleted: 1 };
+
+  function insertRow(id, values) {
+    const row = [id, Date.now(), null, ...columns.map((column) => values[column] ?? null)];
+    return sqlite.runAsync(
+      `INSERT INTO ${name} (${recordColumns.join(', ')}) VALUES (${row.map(() => '?').join(', ')})`,
+      row,
+    );
+  }
 
   async function updateRow(id, values) {
     const assignments = Object.keys(values).map((column) => `${column} = ?`);
     // An edit raises updatedAt even when the clock is behind the previous write.
-    const row = await enqueue(() =>
-      sqlite.getFirstAsync(
-        `UPDATE ${name} SET ${assignments.join(', ')}, updatedAt = MAX(?, updatedAt + 1) WHERE id = ? AND deleted = 0 RETURNING updatedAt`,
-        [...Object.values(values), Date.now(), id],
-      ),
+    const row = await sqlite.getFirstAsync(
+      `UPDATE ${name} SET ${assignments.join(', ')}, updatedAt = MAX(?, updatedAt + 1) WHERE id = ? AND deleted = 0 RETURNING updatedAt`,
+      [...Object.values(values), Date.now(), id],
     );
     if (!row) throw new Error(`Collection ${name} has no record with id ${id}.`);
     return row.updatedAt;
@@ -40,25 +47,32 @@ export function createRecordStore(
     /** Inserts the collection's columns of `values` under a new id, and returns that id. */
     async create(values) {
       const id = createId();
-      const row = [id, Date.now(), null, ...columns.map((column) => values[column] ?? null)];
-      await enqueue(() =>
-        sqlite.runAsync(
-          `INSERT INTO ${name} (${recordColumns.join(', ')}) VALUES (${row.map(() => '?').join(', ')})`,
-          row,
-        ),
-      );
+      await enqueue(() => insertRow(id, values));
       emitChange({ collection: name, id });
       return id;
     },
 
     async update(id, changes) {
-      const updatedAt = await updateRow(id, changes);
+      const updatedAt = await enqueue(() => updateRow(id, changes));
       emitChange({ collection: name, id, changes: { ...changes, updatedAt } });
     },
 
     async remove(id) {
-      await updateRow(id, { ...clearedOnDelete, deleted: 1 });
+      await enqueue(() => updateRow(id, tombstoneValues));
       emitChange({ collection: name, id });
+    },
+
+    /** Applies all of the writes or none. `updates` is `[{ id, changes }]`. */
+    async writeBatch({ creations = [], updates = [], removedIds = [] }) {
+      if (creations.length + updates.length + removedIds.length === 0) return;
+      await enqueue(() =>
+        sqlite.withTransactionAsync(async () => {
+          for (const values of creations) await insertRow(createId(), values);
+          for (const { id, changes } of updates) await updateRow(id, changes);
+          for (const id of removedIds) await updateRow(id, tombstoneValues);
+        }),
+      );
+      emitChange({ collection: name });
     },
   };
 }

@@ -28,21 +28,26 @@ export function renameProject(database, projectId, name) {
   return database.projects.update(projectId, { name: projectNameSchema.parse(name) });
 }
 
-/** Copies a project under its name followed by `suffix`, shortening the name if needed. Returns the new id. */
+/** Copies a project and its BOQ items under its name followed by `suffix`, shortening the name if needed. Returns the new id. */
 export async function duplicateProject(database, projectId, suffix) {
   const project = await database.projects.get(projectId);
   const characters = [...project.name];
   while (characters.join('').length + suffix.length > MAXIMUM_NAME_LENGTH) characters.pop();
-  return database.projects.create({
+  const items = await database.boqItems.list({ projectId });
+  const copyId = await database.projects.create({
     ...project,
     name: characters.join('') + suffix,
     conflictOf: null,
     createdAt: Date.now(),
   });
+  await database.boqItems.writeBatch({ creations: items.map((item) => ({ ...item, projectId: copyId })) });
+  return copyId;
 }
 
-export function deleteProject(database, projectId) {
-  return database.projects.remove(projectId);
+export async function deleteProject(database, projectId) {
+  await database.projects.remove(projectId);
+  const items = await database.boqItems.list({ projectId });
+  await database.boqItems.writeBatch({ removedIds: items.map((item) => item.id) });
 }
 
 /** Saves edited inputs, which may be invalid drafts. A project that has been run becomes stale. */
