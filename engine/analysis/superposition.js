@@ -4,38 +4,55 @@ import { findForceExtremes } from './memberForces.js';
 
 /**
  * Binds each combination `{ id, terms }` to the solutions of its load cases. `solutions[i]` belongs to `loadCases[i]`.
+ * Combinations with the same `leadingKey` differ only in their last term.
  */
 export function bindCombinations(combinations, loadCases, solutions) {
   const solutionsById = new Map(loadCases.map((loadCase, index) => [loadCase.id, solutions[index]]));
   return combinations.map(({ id, terms }) => ({
     id,
+    leadingKey: JSON.stringify(terms.slice(0, -1)),
     factors: terms.map((term) => term.factor),
     solutions: terms.map((term) => solutionsById.get(term.loadCase)),
   }));
 }
 
-/** Returns a member's `forces` array (memberForces.js) under a bound combination. */
-export function combineMemberForces({ solutions, factors }, memberIndex) {
-  const sum = solutions[0].memberForces[memberIndex].slice();
+function addScaledForces(sum, forces, factor) {
   const size = sum.length;
-  const firstFactor = factors[0];
-  for (let index = 0; index < size; index += 1) sum[index] *= firstFactor;
-  for (let term = 1; term < solutions.length; term += 1) {
-    const forces = solutions[term].memberForces[memberIndex];
-    const factor = factors[term];
-    for (let index = 0; index < size; index += 1) {
-      // Most load terms are zero, and an interpreter skips them faster than it adds them.
-      const value = forces[index];
-      if (value !== 0) sum[index] += factor * value;
-    }
+  for (let index = 0; index < size; index += 1) {
+    // Most load terms are zero, and an interpreter skips them faster than it adds them.
+    const value = forces[index];
+    if (value !== 0) sum[index] += factor * value;
   }
   return sum;
 }
 
+function sumLeadingTerms({ solutions, factors }, memberIndex, termCount) {
+  const sum = solutions[0].memberForces[memberIndex].slice().fill(0);
+  for (let term = 0; term < termCount; term += 1) {
+    addScaledForces(sum, solutions[term].memberForces[memberIndex], factors[term]);
+  }
+  return sum;
+}
+
+/** Returns a member's `forces` array (memberForces.js) under a bound combination. */
+export function combineMemberForces(combination, memberIndex) {
+  return sumLeadingTerms(combination, memberIndex, combination.solutions.length);
+}
+
 /** Returns a member's design demand in N and mm for each bound combination, from an analysis in kN and m. */
 export function listMemberDemands(frame, combinations, memberIndex) {
+  // Consecutive combinations mostly differ in their last term only, so they share the sum of the others.
+  let leadingKey;
+  let leadingSum;
   return combinations.map((combination) => {
-    const extremes = findForceExtremes(frame.breakpoints[memberIndex], combineMemberForces(combination, memberIndex));
+    const { solutions, factors } = combination;
+    const last = solutions.length - 1;
+    if (combination.leadingKey !== leadingKey) {
+      leadingKey = combination.leadingKey;
+      leadingSum = sumLeadingTerms(combination, memberIndex, last);
+    }
+    const forces = addScaledForces(leadingSum.slice(), solutions[last].memberForces[memberIndex], factors[last]);
+    const extremes = findForceExtremes(frame.breakpoints[memberIndex], forces);
     return {
       combination: combination.id,
       tension: extremes.maximumAxial < 0 ? 0 : extremes.maximumAxial * N_PER_KN,

@@ -4,7 +4,7 @@ import { solveFrame } from '../analysis/frameSolver.js';
 import { findForceExtremes } from '../analysis/memberForces.js';
 import { bindCombinations, combineDisplacement, combineMemberForces } from '../analysis/superposition.js';
 import { createCheck } from '../checks.js';
-import { createForceViews, ENVELOPE } from '../diagrams/forceViews.js';
+import { createForceViews } from '../diagrams/forceViews.js';
 import { DEFLECTION_LIMITS } from '../loads/roofing.js';
 import { STEEL_ELASTIC_MODULUS } from '../sections/grades.js';
 import { getEffectiveInertiaRatio } from '../standards/as-nzs-4600/directStrength.js';
@@ -150,18 +150,22 @@ export function recordAnalyzedMemberSteps({ member, demands, deflections }, chec
   else recordMemberSteps(member, demands, check, steps);
 }
 
-export function listCombinationIds({ strength, service }) {
-  return [strength, ...Object.values(service)].flat().map((combination) => combination.id);
+/** Returns the `members` of an explanation, each with the ids of the combinations that act on it. */
+export function describeMembers(analyzedMembers) {
+  return analyzedMembers.map(({ member: { id, groupId }, plane: { strength, service } }) => ({
+    id,
+    groupId,
+    combinationIds: [strength, ...Object.values(service)].flat().map((combination) => combination.id),
+  }));
 }
 
-/** Returns the plots of one member of `plane`. A combination that does not act on the plane gives the envelope. */
 export function getMemberViews(plane, memberIndex, combinationId) {
-  const { getViews, combinationIds } = createForceViews({
+  const { getViews } = createForceViews({
     outline: plane.model,
     frame: plane.frame,
     strengthCombinations: plane.strength,
     serviceCombinations: Object.values(plane.service).flat(),
   });
   const memberId = plane.model.members[memberIndex].id;
-  return getViews({ memberId, combinationId: combinationIds.includes(combinationId) ? combinationId : ENVELOPE });
+  return getViews({ memberId, combinationId });
 }

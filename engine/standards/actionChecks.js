@@ -9,9 +9,13 @@ export const NEGLIGIBLE_DEMAND = 1e-3;
 /** Returns the demand with the largest `action`. A NaN demand is returned as the largest. */
 export function findGoverningDemand(demands, action) {
   let governing = demands[0];
-  for (let index = 1; index < demands.length; index += 1) {
+  let largest = governing[action];
+  for (let index = 1, count = demands.length; index < count; index += 1) {
     const value = demands[index][action];
-    if (value > governing[action] || value !== value) governing = demands[index];
+    if (value > largest || value !== value) {
+      governing = demands[index];
+      largest = value;
+    }
   }
   return governing;
 }

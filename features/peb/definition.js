@@ -6,6 +6,7 @@ import {
   combinationSetField,
   definePressureField,
   defineWindGroup,
+  purlinGroup,
   roofingField,
   summarizeRoofLoads,
 } from '../calculation/services/roofFields';
@@ -46,6 +47,7 @@ export const pebDefinition = {
         ...interiorPlateFields,
       ],
     },
+    purlinGroup,
     {
       id: 'loads',
       icon: 'arrow-down-outline',
@@ -56,7 +58,6 @@ export const pebDefinition = {
         definePressureField('liveLoad'),
         definePressureField('superimposedDeadLoad'),
         definePressureField('wallDeadLoad'),
-        { name: 'purlinMass', type: 'number', unit: 'kg/m' },
         combinationSetField,
       ],
     },
@@ -64,14 +65,12 @@ export const pebDefinition = {
     {
       id: 'bracing',
       icon: 'git-commit-outline',
-      getSummary: (t, { purlinSpacing, girtSpacing, driftLimit }) =>
+      getSummary: (t, { girtSpacing, driftLimit }) =>
         t('bracingSummary', {
-          purlinSpacing: formatDraftNumber(purlinSpacing),
           girtSpacing: formatDraftNumber(girtSpacing),
           driftLimit: formatDraftNumber(driftLimit),
         }),
       fields: [
-        { name: 'purlinSpacing', type: 'number', unit: 'm' },
         { name: 'girtSpacing', type: 'number', unit: 'm' },
         { name: 'rafterBraceSpacing', type: 'number', unit: 'm' },
         { name: 'columnBraceSpacing', type: 'number', unit: 'm' },

@@ -13,7 +13,9 @@ import {
   ceilingField,
   combinationSetField,
   definePressureField,
+  defineSectionField,
   defineWindGroup,
+  purlinGroup,
   roofingField,
   steelGradeField,
   summarizeRoofLoads,
@@ -56,18 +58,13 @@ export const trussDefinition = {
       getSummary: (t, { sections, steelGrade }) =>
         joinDetails(formatSectionName(sections.topChord), formatSectionName(sections.diagonals), steelGrade),
       fields: [
-        ...TRUSS_GROUPS.map((groupId) => ({
-          name: `sections.${groupId}`,
-          labelKey: `group.${groupId}`,
-          type: 'section',
-          isWide: true,
-          families: TRUSS_SECTION_FAMILIES,
-        })),
+        ...TRUSS_GROUPS.map((groupId) => defineSectionField(groupId, TRUSS_SECTION_FAMILIES)),
         steelGradeField,
         { name: 'webConnection', type: 'select', isWide: true, options: WEB_CONNECTIONS },
         { name: 'weldLength', type: 'number', unit: 'mm', isVisible: usesGussets },
       ],
     },
+    purlinGroup,
     {
       id: 'loads',
       icon: 'arrow-down-outline',
@@ -75,7 +72,6 @@ export const trussDefinition = {
       fields: [
         roofingField,
         definePressureField('deadLoad'),
-        { name: 'purlinMass', type: 'number', unit: 'kg/m' },
         definePressureField('superimposedDeadLoad'),
         definePressureField('liveLoad'),
         combinationSetField,
@@ -88,17 +84,12 @@ export const trussDefinition = {
     {
       id: 'bracing',
       icon: 'git-commit-outline',
-      getSummary: (t, { purlinSpacing, bottomBracingSpacing, ceiling }) =>
+      getSummary: (t, { bottomBracingSpacing, ceiling }) =>
         t('bracingSummary', {
-          purlinSpacing: formatDraftNumber(purlinSpacing),
           bracingSpacing: formatDraftNumber(bottomBracingSpacing),
           limit: DEFLECTION_LIMITS[ceiling].live,
         }),
-      fields: [
-        { name: 'purlinSpacing', type: 'number', unit: 'm' },
-        { name: 'bottomBracingSpacing', type: 'number', unit: 'm' },
-        ceilingField,
-      ],
+      fields: [{ name: 'bottomBracingSpacing', type: 'number', unit: 'm' }, ceilingField],
     },
   ],
 };

@@ -2,13 +2,8 @@ import { getDefaultInputs, validateInputs } from '@saoek/engine';
 import { PURLIN_SECTION_FAMILIES } from '@saoek/engine/calculators/purlins/inputs.js';
 import { SIMPLE_GROUPS, SIMPLE_SECTION_FAMILIES } from '@saoek/engine/calculators/simple/inputs.js';
 import { COLD_FORMED_GRADES } from '@saoek/engine/sections/grades.js';
-import { listSectionIds } from '@saoek/engine/sections/library.js';
 import fc from 'fast-check';
-import { generateDecimal } from './trussArbitraries';
-
-function generateSectionId(families) {
-  return fc.constantFrom(...families).chain((family) => fc.constantFrom(...listSectionIds([family])));
-}
+import { generateDecimal, generateSectionId } from './trussArbitraries';
 
 const bays = fc.array(generateDecimal(1, 12), { minLength: 1, maxLength: 3 });
 

@@ -1,4 +1,5 @@
 import { getDefaultInputs } from '@saoek/engine';
+import { PURLIN_SECTION_FAMILIES } from '@saoek/engine/calculators/purlins/inputs.js';
 import {
   ROOF_SHAPES,
   TRUSS_GROUPS,
@@ -14,9 +15,9 @@ export function generateDecimal(minimum, maximum) {
   return fc.integer({ min: Math.round(minimum * 100), max: Math.round(maximum * 100) }).map((value) => value / 100);
 }
 
-const sectionId = fc
-  .constantFrom(...TRUSS_SECTION_FAMILIES)
-  .chain((family) => fc.constantFrom(...listSectionIds([family])));
+export function generateSectionId(families) {
+  return fc.constantFrom(...families).chain((family) => fc.constantFrom(...listSectionIds([family])));
+}
 
 /** Generates valid truss inputs over the whole range of the schema. */
 export const trussInputs = fc
@@ -29,7 +30,10 @@ export const trussInputs = fc
     heelDepth: fc.oneof(fc.constant(0), generateDecimal(0.1, 8)),
     overhang: fc.oneof(fc.constant(0), generateDecimal(0.01, 3)),
     trussSpacing: generateDecimal(0.5, 15),
-    sections: fc.record(Object.fromEntries(TRUSS_GROUPS.map((groupId) => [groupId, sectionId]))),
+    sections: fc.record({
+      ...Object.fromEntries(TRUSS_GROUPS.map((groupId) => [groupId, generateSectionId(TRUSS_SECTION_FAMILIES)])),
+      purlins: generateSectionId(PURLIN_SECTION_FAMILIES),
+    }),
     steelGrade: fc.constantFrom(...STEEL_GRADES),
     webConnection: fc.constantFrom('direct', 'gusset'),
     deadLoad: generateDecimal(0, 5),

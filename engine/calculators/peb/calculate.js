@@ -3,10 +3,13 @@ import { checkWindMethodRange } from '../../loads/windSite.js';
 import { checkTaperedMember } from '../../standards/aisc-dg25/memberChecks.js';
 import { checkProportions } from '../../standards/aisc-dg25/proportions.js';
 import { countIntervals, MM_PER_M } from '../../utils/numbers.js';
+import { PURLIN_EXCLUDED_CHECKS } from '../purlins/basis.js';
+import { designFramePurlins } from '../purlins/framePurlins.js';
 import { listRoofNotices, listWindAssumptions, selectMessages } from '../roofBasis.js';
 import { analyzeFirstOrder, analyzeSecondOrder, listPebReactions } from './analysis.js';
 import { checkColumnSlenderness, createDesignMember, listDemands, toMillimetreSegment } from './designMembers.js';
 import { createPebGeometry } from './geometry.js';
+import { createPebPurlinLayout } from './loadCases.js';
 import { getFrameMass, listPebGroups, listPebQuantities } from './quantities.js';
 import { checkPebServiceability } from './serviceability.js';
 
@@ -15,7 +18,7 @@ const EXCLUDED_CHECKS = [
   'connections',
   'kneePanels',
   'basePlates',
-  'purlins',
+  ...PURLIN_EXCLUDED_CHECKS,
   'girtsAndEndWalls',
   'flangeBraces',
   'longitudinalBracing',
@@ -91,19 +94,21 @@ export function calculatePeb(inputs) {
   const geometry = createPebGeometry(inputs);
   const analysis = analyzeFirstOrder(inputs, geometry);
   const secondOrder = analyzeSecondOrder(analysis);
+  const purlins = designFramePurlins(inputs, createPebPurlinLayout(inputs, geometry));
   const frameCount = countIntervals(inputs.buildingLength, inputs.baySpacing) + 1;
   return {
     checks: [
       ...geometry.members.flatMap((member) => checkPebMember(member, analysis, secondOrder)),
+      ...purlins.checks,
       ...checkPebServiceability(inputs, analysis),
       ...checkMemberFit(inputs, geometry),
       ...checkWindMethodRange(geometry.building),
     ],
-    groups: listPebGroups(geometry),
+    groups: [...listPebGroups(geometry), purlins.group],
     steelMass: getFrameMass(geometry),
     reactions: listPebReactions(analysis),
-    quantities: listPebQuantities(inputs, geometry, frameCount),
-    assumptions: listAssumptions(inputs, geometry, frameCount),
+    quantities: listPebQuantities(inputs, geometry, frameCount, purlins),
+    assumptions: [...listAssumptions(inputs, geometry, frameCount), ...purlins.assumptions],
     excludedChecks: EXCLUDED_CHECKS,
     notices: listRoofNotices(inputs),
   };

@@ -1,13 +1,15 @@
+import { getSection } from '../../sections/library.js';
 import { recordTaperedMemberSteps } from '../../standards/aisc-dg25/memberChecks.js';
 import { isProportionCheck, recordProportionSteps } from '../../standards/aisc-dg25/proportions.js';
 import { recordSteps } from '../../steps.js';
 import { MM_PER_M, toWeight } from '../../utils/numbers.js';
+import { explainWithPurlins } from '../purlins/framePurlins.js';
 import { deriveWindAndCombinations } from '../roofBasis.js';
 import { recordDeflectionSteps } from '../roofDeflection.js';
 import { analyzeFirstOrder, analyzeSecondOrder, getSway, STIFFNESS_FACTOR } from './analysis.js';
 import { checkColumnSlenderness, createDesignMember, listDemands, toMillimetreSegment } from './designMembers.js';
 import { createPebGeometry } from './geometry.js';
-import { getRoofDeadLoad } from './loadCases.js';
+import { createPebPurlinLayout, getRoofDeadLoad } from './loadCases.js';
 import { listSegmentPlates } from './quantities.js';
 import { recordDriftSteps } from './serviceability.js';
 import { createPebViews } from './views.js';
@@ -16,7 +18,8 @@ function recordGravityLoads({ inputs, steelMass }, geometry, steps) {
   const { baySpacing: s, deadLoad, wallDeadLoad, superimposedDeadLoad, liveLoad } = inputs;
   const { length, outerBraces } = geometry.rafter;
   const weightValues = { m: steelMass, g: toWeight(1000) };
-  const roofValues = { w_D: deadLoad, n: outerBraces.length, g_p: toWeight(inputs.purlinMass), L: length, s };
+  const purlinWeight = toWeight(getSection(inputs.sections.purlins).mass);
+  const roofValues = { w_D: deadLoad, n: outerBraces.length, g_p: purlinWeight, L: length, s };
   const roofLoad = getRoofDeadLoad(inputs, geometry);
   const collateralValues = { w_S: superimposedDeadLoad, s };
   steps.add('selfWeight', 'G = m * g / 1000', weightValues, toWeight(steelMass), 'kN', 'AISC B3');
@@ -74,7 +77,7 @@ export function explainPeb(result) {
     else if (check.groupId !== 'scope') recordSegmentSteps(check, steps);
   }
 
-  return {
+  const explanation = {
     members: geometry.members.flatMap(({ segments }) => segments.map(({ id, groupId }) => ({ id, groupId }))),
     getSteps: (check) => recordSteps((steps) => recordCheckSteps(check, steps)),
     getDerivations: () => [
@@ -87,4 +90,5 @@ export function explainPeb(result) {
     ],
     ...createPebViews(inputs, geometry, analysis, secondOrder),
   };
+  return explainWithPurlins(explanation, inputs, createPebPurlinLayout(inputs, geometry));
 }

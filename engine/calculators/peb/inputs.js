@@ -3,6 +3,7 @@ import { COMBINATION_SETS } from '../../loads/combinations.js';
 import { DEFLECTION_LIMITS, ROOFING_TYPES } from '../../loads/roofing.js';
 import { defaultWindInputs, refineWindInputs, windFields } from '../../loads/windSite.js';
 import { addIssue, defineInteger, defineNumber } from '../../validation.js';
+import { purlinFields, purlinSectionId } from '../purlins/inputs.js';
 
 export const BASE_TYPES = ['pinned', 'fixed'];
 export const MAXIMUM_SEGMENT_COUNT = 3;
@@ -57,16 +58,17 @@ export const pebSchema = z
     column: taperedMember,
     rafter: taperedMember,
     interiorColumn: z.object({ webDepth, ...plateFields }),
+    sections: z.object({ purlins: purlinSectionId }),
     steelGrade: z.enum(PLATE_GRADES),
     roofing: z.enum(Object.keys(ROOFING_TYPES)),
     deadLoad: defineNumber(0, 5),
-    purlinMass: defineNumber(0, 60),
     wallDeadLoad: defineNumber(0, 2),
     superimposedDeadLoad: defineNumber(0, 5),
     liveLoad: defineNumber(0, 10),
     combinationSet: z.enum(COMBINATION_SETS),
     ...windFields,
     purlinSpacing: defineNumber(0.3, 3),
+    ...purlinFields,
     girtSpacing: defineNumber(0.3, 30),
     rafterBraceSpacing: defineNumber(0.3, 80),
     columnBraceSpacing: defineNumber(0.3, 30),
@@ -96,16 +98,18 @@ export const defaultPebInputs = {
     ],
   },
   interiorColumn: { webDepth: 250, webThickness: 5, flangeWidth: 220, flangeThickness: 10 },
+  sections: { purlins: 'C-200x75x20x3.2' },
   steelGrade: 'SM490',
+  coldFormedGrade: 'SSC400',
   roofing: 'metalSheet',
   deadLoad: ROOFING_TYPES.metalSheet.deadLoad,
-  purlinMass: 6,
   wallDeadLoad: 0.08,
   superimposedDeadLoad: 0.1,
   liveLoad: 0.5,
   combinationSet: 'envelope',
   ...defaultWindInputs,
   purlinSpacing: 1.25,
+  sagRodCount: 2,
   girtSpacing: 1.5,
   rafterBraceSpacing: 2.5,
   columnBraceSpacing: 3,

@@ -1,11 +1,12 @@
 // The load cases of one frame, in kN and m. Purlins and girts are close enough to act as distributed loads.
 import { getPlateProperties, interpolatePlates } from '../../analysis/taperedSection.js';
 import { createWindCases, getNetRoofPressure } from '../../loads/windCases.js';
-import { STEEL_DENSITY } from '../../sections/library.js';
+import { getSection, STEEL_DENSITY } from '../../sections/library.js';
 import { toWeight } from '../../utils/numbers.js';
 
 /** Returns the dead load of the roofing and purlins in kN per m of rafter. */
-export function getRoofDeadLoad({ deadLoad, purlinMass, baySpacing }, { rafter }) {
+export function getRoofDeadLoad({ deadLoad, sections, baySpacing }, { rafter }) {
+  const purlinMass = getSection(sections.purlins).mass;
   return (deadLoad + (toWeight(purlinMass) * rafter.outerBraces.length) / rafter.length) * baySpacing;
 }
 
@@ -73,4 +74,18 @@ export function createPebLoadCases(inputs, geometry, { model, kneeNodes }) {
     { id: 'notional', nodalLoads: kneeNodes.map((node) => ({ node, forceX: 0.5 })), memberLoads: [] },
   ];
   return { loadCases, liveCases: Object.keys(livePatterns), wind };
+}
+
+/** The ceiling and the services hang from the purlins. */
+export function createPebPurlinLayout({ baySpacing, superimposedDeadLoad, ceiling }, { building, rafter }) {
+  return {
+    building,
+    span: baySpacing,
+    spacing: rafter.spacing,
+    endOverhang: 0,
+    hangingLoad: superimposedDeadLoad,
+    ceiling,
+    lineCount: 2 * rafter.outerBraces.length,
+    slopeLength: 2 * rafter.length,
+  };
 }

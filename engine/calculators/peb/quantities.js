@@ -2,6 +2,7 @@ import { STEEL_DENSITY } from '../../sections/library.js';
 import { getSectionAt } from '../../standards/aisc-dg25/segments.js';
 import { formatNumber } from '../../utils/format.js';
 import { MM_PER_M, sumBy } from '../../utils/numbers.js';
+import { listSteelQuantities } from '../steelQuantities.js';
 
 /** Lists the segments of one whole frame, each with its `length` in m and the `count` of it in the frame. */
 function listFrameSegments({ members }) {
@@ -55,7 +56,7 @@ export function getFrameMass(geometry) {
 }
 
 /** A `plate` quantity also has its `label`, its `thickness` in mm and its `count`, and `length` is their total. */
-export function listPebQuantities(inputs, geometry, frameCount) {
+export function listPebQuantities(inputs, geometry, frameCount, purlins) {
   const segments = listFrameSegments(geometry);
   const plates = segments.flatMap((segment) =>
     listSegmentPlates(segment).map(({ part, count, thickness, size, mass }) => {
@@ -79,10 +80,13 @@ export function listPebQuantities(inputs, geometry, frameCount) {
     ({ taperedSection, length, count }) =>
       (frameCount * count * length * getSectionAt(taperedSection, 0.5).perimeter) / MM_PER_M,
   );
+  const [purlinSteel, purlinPaint] = listSteelQuantities([purlins.steel]);
   const roofArea = 2 * geometry.rafter.length * inputs.buildingLength;
   return [
     ...plates,
-    { id: 'paint', kind: 'paint', quantity: paintArea, unit: 'm²' },
+    purlinSteel,
+    { ...purlinPaint, quantity: purlinPaint.quantity + paintArea },
+    ...purlins.sagRods,
     { id: 'roofing', kind: 'roofing', variant: inputs.roofing, quantity: roofArea, unit: 'm²' },
   ];
 }

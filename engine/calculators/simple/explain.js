@@ -2,7 +2,7 @@ import { createBuildingWindCases } from '../../loads/buildingWind.js';
 import { formatSectionName } from '../../sections/library.js';
 import { recordSteps } from '../../steps.js';
 import { formatFixed } from '../../utils/format.js';
-import { getMemberViews, listCombinationIds, recordAnalyzedMemberSteps } from '../analyzedMember.js';
+import { describeMembers, getMemberViews, recordAnalyzedMemberSteps } from '../analyzedMember.js';
 import { derivePurlinLoads } from '../purlins/basis.js';
 import { deriveCombinations } from '../roofBasis.js';
 import { analyzeSimple } from './analysis.js';
@@ -67,10 +67,10 @@ export function explainSimple(result) {
   const { inputs } = result;
   const { members, geometry, purlinLayout } = analyzeSimple(inputs);
   const membersById = new Map(members.map((analyzed) => [analyzed.member.id, analyzed]));
-  const [frameMember, purlin] = [members[0], members.at(-1)];
   return {
-    members: members.map(({ member: { id, groupId } }) => ({ id, groupId })),
-    combinationIds: [...new Set([frameMember, purlin].flatMap(({ plane }) => listCombinationIds(plane)))],
+    members: describeMembers(members),
+    // The plan and the section do not depend on a combination.
+    combinationIds: [],
     getSteps: (check) =>
       membersById.has(check.memberId)
         ? recordSteps((steps) => recordCheckSteps(membersById.get(check.memberId), check, steps))

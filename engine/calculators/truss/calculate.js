@@ -1,15 +1,17 @@
 import { listMemberDemands } from '../../analysis/superposition.js';
 import { createCheck } from '../../checks.js';
 import { checkWindMethodRange } from '../../loads/windSite.js';
-import { getMaterial } from '../../sections/grades.js';
 import { getSection, GUSSET_THICKNESS } from '../../sections/library.js';
-import { checkSteelMember } from '../../standards/aisc-360-16/memberChecks.js';
+import { selectSection } from '../../sections/selection.js';
+import { checkMember } from '../../standards/memberChecks.js';
 import { countIntervals, MM_PER_M, sumBy } from '../../utils/numbers.js';
+import { PURLIN_EXCLUDED_CHECKS } from '../purlins/basis.js';
+import { designFramePurlins } from '../purlins/framePurlins.js';
 import { listRoofNotices, listWindAssumptions, selectMessages } from '../roofBasis.js';
 import { listSteelQuantities } from '../steelQuantities.js';
 import { analyzeTruss, listTrussReactions } from './analysis.js';
 import { checkTrussDeflection } from './deflection.js';
-import { createDesignMemberFactory } from './designMembers.js';
+import { createDesignMemberFactory, createTrussPurlinLayout } from './designMembers.js';
 import { createTrussGeometry } from './geometry.js';
 import { TRUSS_GROUPS } from './inputs.js';
 
@@ -17,7 +19,7 @@ const EXCLUDED_CHECKS = [
   'seismic',
   'connections',
   'basePlates',
-  'purlins',
+  ...PURLIN_EXCLUDED_CHECKS,
   'supportingColumns',
   'longitudinalBracing',
   'fire',
@@ -46,22 +48,21 @@ function checkChordClearance({ sections }, geometry) {
 function listGroups(inputs, { members }) {
   return TRUSS_GROUPS.map((groupId) => {
     const sectionId = inputs.sections[groupId];
-    const { name, Fy } = getMaterial(inputs.steelGrade, getSection(sectionId));
+    const { name, Fy } = selectSection(inputs, sectionId).material;
     const length = sumBy(members, (member) => (member.groupId === groupId ? member.length : 0));
     return { groupId, sectionId, material: name, yieldStress: Fy, length };
   }).filter((group) => group.length > 0);
 }
 
-function listAssumptions(inputs, geometry, groups, trussCount) {
+function listAssumptions(inputs, purlinLayout, groups, trussCount) {
   const families = groups.map((group) => getSection(group.sectionId).family);
   const uses = (...names) => names.some((name) => families.includes(name));
-  const purlinSpacing = Math.max(...geometry.purlinBays.map((bay) => bay.length));
   const gussetValues = { weldLength: inputs.weldLength, gussetThickness: GUSSET_THICKNESS };
   return [
     ...selectMessages([
       [true, 'trussModel'],
       [true, 'trussSupports'],
-      [true, 'purlinLayout', { purlinSpacing }],
+      [true, 'purlinLayout', { purlinSpacing: purlinLayout.spacing }],
       [true, 'bottomBracing', { spacing: inputs.bottomBracingSpacing }],
       [true, 'memberAmplification'],
       [true, 'patternedLiveLoad'],
@@ -71,15 +72,19 @@ function listAssumptions(inputs, geometry, groups, trussCount) {
       [uses('angle'), 'singleAngles'],
       [uses('doubleAngle'), 'doubleAngles'],
     ]),
-    ...listWindAssumptions(inputs, geometry.building),
+    ...listWindAssumptions(inputs, purlinLayout.building),
     { key: 'trussCount', values: { trussCount } },
   ];
 }
 
-function listQuantities(inputs, geometry, groups, trussCount) {
-  const roofArea = sumBy(geometry.purlinBays, (bay) => bay.length) * inputs.buildingLength;
+function listQuantities(inputs, { slopeLength }, purlins, groups, trussCount) {
+  const roofArea = slopeLength * inputs.buildingLength;
   return [
-    ...listSteelQuantities(groups.map((group) => ({ ...group, length: group.length * trussCount }))),
+    ...listSteelQuantities([
+      ...groups.map((group) => ({ ...group, length: group.length * trussCount })),
+      purlins.steel,
+    ]),
+    ...purlins.sagRods,
     { id: 'roofing', kind: 'roofing', variant: inputs.roofing, quantity: roofArea, unit: 'm²' },
   ];
 }
@@ -89,25 +94,25 @@ export function calculateTruss(inputs) {
   const analysis = analyzeTruss(inputs, geometry);
   const createDesignMember = createDesignMemberFactory(inputs, geometry);
   const memberChecks = geometry.members.flatMap((member, index) =>
-    checkSteelMember(
-      createDesignMember(member),
-      listMemberDemands(analysis.frame, analysis.strengthCombinations, index),
-    ),
+    checkMember(createDesignMember(member), listMemberDemands(analysis.frame, analysis.strengthCombinations, index)),
   );
   const groups = listGroups(inputs, geometry);
+  const purlinLayout = createTrussPurlinLayout(inputs, geometry);
+  const purlins = designFramePurlins(inputs, purlinLayout);
   const trussCount = countIntervals(inputs.buildingLength, inputs.trussSpacing) + 1;
   return {
     checks: [
       ...memberChecks,
+      ...purlins.checks,
       ...checkTrussDeflection(inputs, geometry, analysis),
       ...checkChordClearance(inputs, geometry),
       ...checkWindMethodRange(geometry.building),
     ],
-    groups,
+    groups: [...groups, purlins.group],
     steelMass: sumBy(groups, ({ sectionId, length }) => length * getSection(sectionId).mass),
     reactions: listTrussReactions(analysis, geometry),
-    quantities: listQuantities(inputs, geometry, groups, trussCount),
-    assumptions: listAssumptions(inputs, geometry, groups, trussCount),
+    quantities: listQuantities(inputs, purlinLayout, purlins, groups, trussCount),
+    assumptions: [...listAssumptions(inputs, purlinLayout, groups, trussCount), ...purlins.assumptions],
     excludedChecks: EXCLUDED_CHECKS,
     notices: listRoofNotices(inputs),
   };

@@ -1,19 +1,22 @@
 import { listMemberDemands } from '../../analysis/superposition.js';
 import { createForceViews } from '../../diagrams/forceViews.js';
-import { recordSteelMemberSteps } from '../../standards/aisc-360-16/memberChecks.js';
+import { getSection } from '../../sections/library.js';
+import { recordMemberSteps } from '../../standards/memberChecks.js';
 import { recordSteps } from '../../steps.js';
 import { toRadians, toWeight } from '../../utils/numbers.js';
+import { explainWithPurlins } from '../purlins/framePurlins.js';
+import { getLargestPurlinSpacing } from '../purlins/purlinLoads.js';
 import { deriveWindAndCombinations } from '../roofBasis.js';
 import { recordDeflectionSteps } from '../roofDeflection.js';
 import { analyzeTruss } from './analysis.js';
-import { createDesignMemberFactory } from './designMembers.js';
+import { createDesignMemberFactory, createTrussPurlinLayout } from './designMembers.js';
 import { createTrussOutline } from './drawings.js';
 import { createTrussGeometry } from './geometry.js';
 
 function recordGravityLoads({ inputs, steelMass }, geometry, steps) {
   const s = inputs.trussSpacing;
-  const a = Math.max(...geometry.purlinBays.map((bay) => bay.length));
-  const purlinWeight = toWeight(inputs.purlinMass);
+  const a = getLargestPurlinSpacing(geometry.purlinBays);
+  const purlinWeight = toWeight(getSection(inputs.sections.purlins).mass);
   const cosθ = Math.cos(toRadians(inputs.pitch));
   const deadValues = { w_D: inputs.deadLoad, a, g_p: purlinWeight, s };
   const liveValues = { w_L: inputs.liveLoad, a, cosθ, s };
@@ -48,13 +51,13 @@ export function explainTruss(result) {
     const index = geometry.members.findIndex((member) => member.id === check.memberId);
     if (index >= 0) {
       const member = createDesignMemberFactory(inputs, geometry)(geometry.members[index]);
-      recordSteelMemberSteps(member, listMemberDemands(frame, strengthCombinations, index), check, steps);
+      recordMemberSteps(member, listMemberDemands(frame, strengthCombinations, index), check, steps);
     } else if (check.groupId === 'deflection') {
       recordDeflectionSteps(inputs, check, steps);
     }
   }
 
-  return {
+  const explanation = {
     members: geometry.members.map(({ id, groupId }) => ({ id, groupId })),
     getSteps: (check) => recordSteps((steps) => recordCheckSteps(check, steps)),
     getDerivations: () => [
@@ -68,4 +71,5 @@ export function explainTruss(result) {
       serviceCombinations: Object.values(serviceCombinations).flat(),
     }),
   };
+  return explainWithPurlins(explanation, inputs, createTrussPurlinLayout(inputs, geometry));
 }

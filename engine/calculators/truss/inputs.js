@@ -5,12 +5,23 @@ import { defaultWindInputs, refineWindInputs, windFields } from '../../loads/win
 import { STEEL_GRADES } from '../../sections/grades.js';
 import { listSectionIds } from '../../sections/library.js';
 import { addIssue, defineInteger, defineNumber } from '../../validation.js';
+import { purlinFields, purlinSectionId } from '../purlins/inputs.js';
 
 export const TRUSS_TYPES = ['pratt', 'howe', 'warren', 'fink'];
 export const ROOF_SHAPES = ['gable', 'monoPitch', 'parallelChord'];
 export const WEB_CONNECTIONS = ['direct', 'gusset'];
 export const TRUSS_GROUPS = ['topChord', 'bottomChord', 'diagonals', 'verticals'];
-export const TRUSS_SECTION_FAMILIES = ['tube', 'pipe', 'angle', 'doubleAngle', 'channel', 'h', 'i'];
+export const TRUSS_SECTION_FAMILIES = [
+  'tube',
+  'pipe',
+  'angle',
+  'doubleAngle',
+  'lippedChannel',
+  'pairedLippedChannel',
+  'channel',
+  'h',
+  'i',
+];
 
 const MINIMUM_HEEL_DEPTH = 0.1;
 const sectionId = z.enum(listSectionIds(TRUSS_SECTION_FAMILIES));
@@ -33,13 +44,15 @@ export const trussSchema = z
     heelDepth: defineNumber(0, 8),
     overhang: defineNumber(0, 3),
     trussSpacing: defineNumber(0.5, 15),
-    sections: z.object(Object.fromEntries(TRUSS_GROUPS.map((groupId) => [groupId, sectionId]))),
+    sections: z.object({
+      ...Object.fromEntries(TRUSS_GROUPS.map((groupId) => [groupId, sectionId])),
+      purlins: purlinSectionId,
+    }),
     steelGrade: z.enum(STEEL_GRADES),
     webConnection: z.enum(WEB_CONNECTIONS),
     weldLength: defineNumber(40, 1000),
     roofing: z.enum(Object.keys(ROOFING_TYPES)),
     deadLoad: defineNumber(0, 5),
-    purlinMass: defineNumber(0, 60),
     superimposedDeadLoad: defineNumber(0, 5),
     liveLoad: defineNumber(0, 10),
     combinationSet: z.enum(COMBINATION_SETS),
@@ -47,6 +60,7 @@ export const trussSchema = z
     eaveHeight: defineNumber(2, 40),
     buildingLength: defineNumber(3, 300),
     purlinSpacing: defineNumber(0.3, 3),
+    ...purlinFields,
     bottomBracingSpacing: defineNumber(0.3, 80),
     ceiling: z.enum(Object.keys(DEFLECTION_LIMITS)),
   })
@@ -67,13 +81,14 @@ export const defaultTrussInputs = {
     bottomChord: 'SHS-75x75x4',
     diagonals: 'SHS-60x60x2.3',
     verticals: 'SHS-50x50x2.3',
+    purlins: 'C-150x65x20x3.2',
   },
   steelGrade: 'SS400',
+  coldFormedGrade: 'SSC400',
   webConnection: 'direct',
   weldLength: 150,
   roofing: 'metalSheet',
   deadLoad: ROOFING_TYPES.metalSheet.deadLoad,
-  purlinMass: 4.5,
   superimposedDeadLoad: 0.1,
   liveLoad: 0.5,
   combinationSet: 'envelope',
@@ -81,6 +96,7 @@ export const defaultTrussInputs = {
   eaveHeight: 5,
   buildingLength: 30,
   purlinSpacing: 1,
+  sagRodCount: 2,
   bottomBracingSpacing: 3,
   ceiling: 'other',
 };

@@ -4,7 +4,7 @@ import { toWeight } from '../../utils/numbers.js';
 import { createRoofLoader, createUniformLoad } from '../purlins/purlinLoads.js';
 
 function createDeadCase(inputs, geometry, loader) {
-  const loadCase = loader.createDeadCase(inputs.deadLoad, inputs.purlinMass);
+  const loadCase = loader.createDeadCase(inputs.deadLoad, getSection(inputs.sections.purlins).mass);
   geometry.members.forEach(({ groupId }, member) => {
     loadCase.memberLoads.push(
       createUniformLoad(member, 'globalY', -toWeight(getSection(inputs.sections[groupId]).mass)),

@@ -1,4 +1,5 @@
 // Form fields and groups that the roof calculators share.
+import { MAXIMUM_SAG_ROD_COUNT, PURLIN_SECTION_FAMILIES } from '@saoek/engine/calculators/purlins/inputs.js';
 import { COMBINATION_SETS } from '@saoek/engine/loads/combinations.js';
 import { DEFLECTION_LIMITS, ROOFING_TYPES } from '@saoek/engine/loads/roofing.js';
 import {
@@ -9,7 +10,8 @@ import {
   LOCATIONS,
   WIND_GROUPS,
 } from '@saoek/engine/loads/windSite.js';
-import { listMaterialNames, STEEL_GRADES } from '@saoek/engine/sections/grades.js';
+import { COLD_FORMED_GRADES, listMaterialNames, STEEL_GRADES } from '@saoek/engine/sections/grades.js';
+import { formatSectionName } from '@saoek/engine/sections/library.js';
 import { formatNumber } from '@saoek/engine/utils/format.js';
 import { toWeight } from '@saoek/engine/utils/numbers.js';
 import { formatDraftNumber } from '../../../utils/parseNumber';
@@ -75,6 +77,29 @@ export const roofingField = {
 export const ceilingField = { name: 'ceiling', type: 'select', isWide: true, options: Object.keys(DEFLECTION_LIMITS) };
 
 export const combinationSetField = { name: 'combinationSet', type: 'select', isWide: true, options: COMBINATION_SETS };
+
+/** Returns the picker of `sections.<groupId>`. */
+export function defineSectionField(groupId, families) {
+  return { name: `sections.${groupId}`, labelKey: `group.${groupId}`, type: 'section', isWide: true, families };
+}
+
+export const purlinGroup = {
+  id: 'purlins',
+  icon: 'reorder-four-outline',
+  getSummary: (t, { sections, purlinSpacing }) =>
+    t('purlinSummary', { section: formatSectionName(sections.purlins), spacing: formatDraftNumber(purlinSpacing) }),
+  fields: [
+    defineSectionField('purlins', PURLIN_SECTION_FAMILIES),
+    { name: 'purlinSpacing', type: 'number', unit: 'm' },
+    { name: 'sagRodCount', type: 'number', step: { size: 1, minimum: 0, maximum: MAXIMUM_SAG_ROD_COUNT } },
+    {
+      name: 'coldFormedGrade',
+      type: 'select',
+      isWide: true,
+      getOptions: () => COLD_FORMED_GRADES.map((grade) => ({ value: grade, label: grade })),
+    },
+  ],
+};
 
 export function summarizeRoofLoads(t, { roofing, deadLoad, liveLoad }) {
   return t('loadSummary', {

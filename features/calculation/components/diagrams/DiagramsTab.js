@@ -11,6 +11,10 @@ import { formatMemberName, joinDetails } from '../../services/resultText';
 
 const PLOT_HEIGHT = 140;
 
+function listCombinationIds({ members, combinationIds }, memberId) {
+  return members.find((member) => member.id === memberId)?.combinationIds ?? combinationIds;
+}
+
 export function DiagramsTab() {
   const { tool, definition, getExplanation } = useEditor();
   const { t } = useTranslation(tool);
@@ -19,7 +23,9 @@ export function DiagramsTab() {
   const [selectedCombinationId, selectCombination] = useState(ENVELOPE);
   // A new result may no longer have the selected member or combination.
   const memberId = explanation.members.some((member) => member.id === selectedMemberId) ? selectedMemberId : null;
-  const combinationId = explanation.combinationIds.includes(selectedCombinationId) ? selectedCombinationId : ENVELOPE;
+  const combinationId = listCombinationIds(explanation, memberId).includes(selectedCombinationId)
+    ? selectedCombinationId
+    : ENVELOPE;
   const views = useMemo(
     () => explanation.getViews({ memberId, combinationId }),
     [explanation, memberId, combinationId],
@@ -34,7 +40,7 @@ export function DiagramsTab() {
   ];
   const combinationOptions = [
     { value: ENVELOPE, label: t('envelope') },
-    ...explanation.combinationIds.map((id) => ({ value: id, label: id })),
+    ...listCombinationIds(explanation, memberId).map((id) => ({ value: id, label: id })),
   ];
 
   return (
@@ -50,14 +56,16 @@ export function DiagramsTab() {
             style={styles.selector}
           />
         )}
-        <SelectField
-          label={t('column.combination')}
-          options={combinationOptions}
-          value={combinationId}
-          onChange={selectCombination}
-          testID="select-combination"
-          style={styles.selector}
-        />
+        {combinationOptions.length > 1 && (
+          <SelectField
+            label={t('column.combination')}
+            options={combinationOptions}
+            value={combinationId}
+            onChange={selectCombination}
+            testID="select-combination"
+            style={styles.selector}
+          />
+        )}
       </View>
       {views.map(({ name, unit, caption, draw, series }, index) => (
         <DiagramCard
