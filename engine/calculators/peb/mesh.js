@@ -4,15 +4,15 @@ import { sliceSegments, sortDistinctPositions } from '../../standards/aisc-dg25/
 import { countIntervals, createRange, interpolate, MM_PER_M } from '../../utils/numbers.js';
 import { getMemberPoint } from './geometry.js';
 
-// P-δ needs at least this many elements in a member, and a taper needs its depth to change little within one.
+// P-δ needs at least this many elements in a member, and a taper needs one for each such factor in its depth.
 const MINIMUM_ELEMENT_COUNT = 4;
-const MAXIMUM_DEPTH_RATIO = 1.3;
+const DEPTH_RATIO_PER_ELEMENT = 1.3;
 
 function divideSegment({ start, end, taperedSection }, memberLength) {
   const depthChange = Math.abs(Math.log(taperedSection.end.webHeight / taperedSection.start.webHeight));
   const count = Math.max(
     countIntervals(end - start, memberLength / MINIMUM_ELEMENT_COUNT),
-    countIntervals(depthChange, Math.log(MAXIMUM_DEPTH_RATIO)),
+    countIntervals(depthChange, Math.log(DEPTH_RATIO_PER_ELEMENT)),
   );
   return createRange(count).map((index) => interpolate(start, end, (index + 1) / count));
 }

@@ -12,7 +12,7 @@ import { useEditor } from '../../hooks/useEditor';
 import { formatReactionTable, formatTable, translateMessage } from '../../services/resultText';
 import { StepList } from './StepList';
 
-const COLUMN_WIDTH = { minimum: 62, maximum: 150, perCharacter: 8 };
+const COLUMN_WIDTH = { minimum: 62, maximum: 150, perCharacter: 8.5 };
 
 /** Sizes each column from its longest cell. */
 function FittedTable({ columns, rows }) {
