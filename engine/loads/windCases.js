@@ -141,3 +141,8 @@ export function getNetRoofPressure(windCase, span, startX, endX) {
   const leftFraction = clamp((windCase.roofBoundary - startX) / (endX - startX), 0, 1);
   return interpolate(windCase.rightRoof, windCase.leftRoof, leftFraction) - windCase.internal;
 }
+
+/** Returns `wind` with only the cases in `windCaseIds`, or with all of them if it is undefined. */
+export function selectWindCases(wind, windCaseIds) {
+  return windCaseIds ? { ...wind, cases: wind.cases.filter((windCase) => windCaseIds.includes(windCase.id)) } : wind;
+}

@@ -3,6 +3,7 @@ import { explainCellularBeam } from './explain.js';
 import { cellularSchema, defaultCellularInputs } from './inputs.js';
 import { drawCellularPreview } from './preview.js';
 import { drawCellularRatios } from './ratioElevation.js';
+import { cellularSizing } from './sizing.js';
 
 export const cellularCalculator = {
   schema: cellularSchema,
@@ -11,4 +12,5 @@ export const cellularCalculator = {
   explain: explainCellularBeam,
   drawPreview: drawCellularPreview,
   drawRatios: drawCellularRatios,
+  sizing: cellularSizing,
 };

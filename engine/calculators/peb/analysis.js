@@ -46,9 +46,9 @@ function addNotionalLoads(combinations, mesh, solutionsById, windCaseIds) {
 }
 
 /** Solves every load case to first order at nominal stiffness, and binds the combinations to the solutions. */
-export function analyzeFirstOrder(inputs, geometry) {
+export function analyzeFirstOrder(inputs, geometry, selectedWindCaseIds) {
   const mesh = createPebMesh(inputs, geometry);
-  const { loadCases, liveCases, wind } = createPebLoadCases(inputs, geometry, mesh);
+  const { loadCases, liveCases, wind } = createPebLoadCases(inputs, geometry, mesh, selectedWindCaseIds);
   const frame = solveFrame(mesh.model, loadCases);
   const solutionsById = new Map(loadCases.map(({ id }, index) => [id, frame.solutions[index]]));
   const bind = (combinations) => bindCombinations(combinations, loadCases, frame.solutions);

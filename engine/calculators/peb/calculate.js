@@ -90,9 +90,9 @@ function listAssumptions(inputs, { column, rafter, building }, frameCount) {
   ];
 }
 
-export function calculatePeb(inputs) {
+export function calculatePeb(inputs, windCaseIds) {
   const geometry = createPebGeometry(inputs);
-  const analysis = analyzeFirstOrder(inputs, geometry);
+  const analysis = analyzeFirstOrder(inputs, geometry, windCaseIds);
   const secondOrder = analyzeSecondOrder(analysis);
   const purlins = designFramePurlins(inputs, createPebPurlinLayout(inputs, geometry));
   const frameCount = countIntervals(inputs.buildingLength, inputs.baySpacing) + 1;

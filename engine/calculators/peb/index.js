@@ -2,6 +2,7 @@ import { calculatePeb } from './calculate.js';
 import { drawPebPreview, drawPebRatios } from './drawings.js';
 import { explainPeb } from './explain.js';
 import { defaultPebInputs, pebSchema } from './inputs.js';
+import { pebSizing } from './sizing.js';
 
 export const pebCalculator = {
   schema: pebSchema,
@@ -10,4 +11,5 @@ export const pebCalculator = {
   explain: explainPeb,
   drawPreview: drawPebPreview,
   drawRatios: drawPebRatios,
+  sizing: pebSizing,
 };

@@ -1,7 +1,7 @@
 // The load cases of one frame, in kN and m. Purlins and girts are close enough to act as distributed loads.
 import { getPlateProperties, interpolatePlates } from '../../analysis/taperedSection.js';
-import { createWindCases, getNetRoofPressure } from '../../loads/windCases.js';
 import { getSection, STEEL_DENSITY } from '../../sections/library.js';
+import { createWindCases, getNetRoofPressure, selectWindCases } from '../../loads/windCases.js';
 import { toWeight } from '../../utils/numbers.js';
 
 /** Returns the dead load of the roofing and purlins in kN per m of rafter. */
@@ -57,7 +57,7 @@ function createWindCase(windCase, { span, baySpacing }, model) {
 }
 
 /** Returns the `loadCases`, the ids of the `liveCases` and the `wind`. The `notional` case is 1 kN at the knees. */
-export function createPebLoadCases(inputs, geometry, { model, kneeNodes }) {
+export function createPebLoadCases(inputs, geometry, { model, kneeNodes }, selectedWindCaseIds) {
   const createPlanCase = (id, pressure, isLoaded) =>
     createLoadCase(id, model, 'globalY', ({ kind }, startX, endX) =>
       kind === 'rafter' && isLoaded((startX + endX) / 2)
@@ -65,7 +65,7 @@ export function createPebLoadCases(inputs, geometry, { model, kneeNodes }) {
         : 0,
     );
   const livePatterns = listLivePatterns(inputs);
-  const wind = createWindCases(inputs, geometry.building);
+  const wind = selectWindCases(createWindCases(inputs, geometry.building), selectedWindCaseIds);
   const loadCases = [
     createDeadCase(inputs, geometry, model),
     createPlanCase('superimposedDead', inputs.superimposedDeadLoad, livePatterns.live),

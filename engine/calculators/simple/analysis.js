@@ -1,6 +1,7 @@
 import { createBuildingWindCases } from '../../loads/buildingWind.js';
 import { createStrengthCombinations } from '../../loads/combinations.js';
 import { createServiceCombinations } from '../../loads/serviceCombinations.js';
+import { selectWindCases } from '../../loads/windCases.js';
 import { getSection } from '../../sections/library.js';
 import { selectSection } from '../../sections/selection.js';
 import { checkAnalyzedMember } from '../analyzedMember.js';
@@ -28,9 +29,9 @@ function createPurlinLayout(geometry) {
 }
 
 /** Follows every load case from the purlins to the column bases. `members` are those of analyzedMember.js. */
-export function analyzeSimple(inputs) {
+export function analyzeSimple(inputs, selectedWindCaseIds) {
   const geometry = createSimpleGeometry(inputs);
-  const wind = createBuildingWindCases(inputs, geometry.building);
+  const wind = selectWindCases(createBuildingWindCases(inputs, geometry.building), selectedWindCaseIds);
   const windCaseIds = wind.cases.map((windCase) => windCase.id);
   const basis = {
     inputs,

@@ -80,8 +80,8 @@ function listQuantities({ inputs, geometry: { rafterLine, rafters, length, endOv
   ];
 }
 
-export function calculateSimple(inputs) {
-  const analysis = analyzeSimple(inputs);
+export function calculateSimple(inputs, windCaseIds) {
+  const analysis = analyzeSimple(inputs, windCaseIds);
   const groupPieces = listGroupPieces(inputs, analysis.geometry);
   const groups = listGroups(inputs, groupPieces);
   const hasSplices = groupPieces.some(({ pieces }) => pieces.some((piece) => piece > STOCK_LENGTH + 1e-9));

@@ -3,6 +3,7 @@ import { drawSimplePreview, drawSimpleRatios } from './drawings.js';
 import { explainSimple } from './explain.js';
 import { simpleSchema } from './inputs.js';
 import { createTemplateInputs, getTemplateAnswers } from './templates.js';
+import { simpleSizing } from './sizing.js';
 
 export const simpleCalculator = {
   schema: simpleSchema,
@@ -11,4 +12,5 @@ export const simpleCalculator = {
   explain: explainSimple,
   drawPreview: drawSimplePreview,
   drawRatios: drawSimpleRatios,
+  sizing: simpleSizing,
 };

@@ -33,8 +33,8 @@ function createFrameModel(inputs, { nodes, members, supportNodes }) {
 }
 
 /** Solves every load case of a truss, and binds the strength and service combinations to the solutions. */
-export function analyzeTruss(inputs, geometry) {
-  const { loadCases, wind } = createTrussLoadCases(inputs, geometry);
+export function analyzeTruss(inputs, geometry, selectedWindCaseIds) {
+  const { loadCases, wind } = createTrussLoadCases(inputs, geometry, selectedWindCaseIds);
   const frame = solveFrame(createFrameModel(inputs, geometry), loadCases);
   const bind = (combinations) => bindCombinations(combinations, loadCases, frame.solutions);
   const windCaseIds = wind.cases.map((windCase) => windCase.id);

@@ -89,9 +89,9 @@ function listQuantities(inputs, { slopeLength }, purlins, groups, trussCount) {
   ];
 }
 
-export function calculateTruss(inputs) {
+export function calculateTruss(inputs, windCaseIds) {
   const geometry = createTrussGeometry(inputs);
-  const analysis = analyzeTruss(inputs, geometry);
+  const analysis = analyzeTruss(inputs, geometry, windCaseIds);
   const createDesignMember = createDesignMemberFactory(inputs, geometry);
   const memberChecks = geometry.members.flatMap((member, index) =>
     checkMember(createDesignMember(member), listMemberDemands(analysis.frame, analysis.strengthCombinations, index)),

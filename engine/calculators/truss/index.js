@@ -2,6 +2,7 @@ import { calculateTruss } from './calculate.js';
 import { drawTrussPreview, drawTrussRatios } from './drawings.js';
 import { explainTruss } from './explain.js';
 import { defaultTrussInputs, trussSchema } from './inputs.js';
+import { trussSizing } from './sizing.js';
 
 export const trussCalculator = {
   schema: trussSchema,
@@ -10,4 +11,5 @@ export const trussCalculator = {
   explain: explainTruss,
   drawPreview: drawTrussPreview,
   drawRatios: drawTrussRatios,
+  sizing: trussSizing,
 };

@@ -1,4 +1,4 @@
-import { createWindCases } from '../../loads/windCases.js';
+import { createWindCases, selectWindCases } from '../../loads/windCases.js';
 import { getSection } from '../../sections/library.js';
 import { toWeight } from '../../utils/numbers.js';
 import { createRoofLoader, createUniformLoad } from '../purlins/purlinLoads.js';
@@ -37,12 +37,12 @@ function createWindCase(windCase, { span, trussSpacing }, geometry, loader, endP
 }
 
 /** Returns the load cases of one interior truss in kN and m, with the `wind` that its wind cases come from. */
-export function createTrussLoadCases(inputs, geometry) {
+export function createTrussLoadCases(inputs, geometry, selectedWindCaseIds) {
   const loader = createRoofLoader(geometry, inputs.pitch, inputs.trussSpacing);
   const endPosts = geometry.members.flatMap(({ isEndPost, startNode, length }, member) =>
     isEndPost ? [{ member, length, isLeft: startNode === geometry.supportNodes[0] }] : [],
   );
-  const wind = createWindCases(inputs, geometry.building);
+  const wind = selectWindCases(createWindCases(inputs, geometry.building), selectedWindCaseIds);
   const loadCases = [
     createDeadCase(inputs, geometry, loader),
     createCeilingCase(inputs, geometry),

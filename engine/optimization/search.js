@@ -1,0 +1,148 @@
+// A local search over the variables that a calculator describes (docs/auto-size.md). Every function is a generator
+// that yields after each unit of work, and returns a better design or null.
+import { applyCandidates, findCriticalWindCases, isBetter } from './evaluation.js';
+import { rankCombinations } from './moveCombination.js';
+
+// Forces shift when a section changes. A candidate whose estimate at the present forces exceeds its limit by more than
+// this factor is taken to fail without a new analysis.
+const ESTIMATE_MARGIN = 1.25;
+
+// A candidate that deflects this much more than its limit rules out the lighter candidates that are no stiffer.
+const DEFLECTION_MARGIN = 1.1;
+
+const HEAVIER_NEIGHBOR_COUNT = 4;
+const VERIFIED_COMBINATION_COUNT = 4;
+
+function* findFirstBetter({ evaluate }, incumbent, inputsList, windCaseIds) {
+  for (const inputs of inputsList) {
+    const mayBeBetter = !windCaseIds || isBetter(evaluate(inputs, windCaseIds), incumbent);
+    if (mayBeBetter && isBetter(evaluate(inputs), incumbent)) return evaluate(inputs);
+    yield;
+  }
+  return null;
+}
+
+/** `designs` are whole inputs in order of mass. Returns the first that passes, or else the closest. */
+export function* searchDesignList({ evaluate, getMass }, incumbent, designs) {
+  let best = incumbent;
+  for (const inputs of designs) {
+    if (best.violation === 0 && getMass(inputs) >= best.mass) break;
+    const design = evaluate(inputs);
+    if (isBetter(design, best)) best = design;
+    yield;
+  }
+  return best;
+}
+
+/** Returns the lightest candidate whose estimate meets its limit, or else the one with the least estimate. */
+function* findLightestCandidate({ lighter, current, heavier, estimateRatio }, targetRatio) {
+  const candidates = [...[...lighter].reverse(), ...(current ? [current] : []), ...heavier];
+  for (const candidate of candidates) {
+    if (estimateRatio(candidate, targetRatio) <= targetRatio) return candidate;
+    yield;
+  }
+  let closest = { ratio: Infinity };
+  for (const candidate of candidates.reverse()) {
+    const ratio = estimateRatio(candidate, closest.ratio);
+    if (ratio < closest.ratio) closest = { ratio, candidate };
+    yield;
+  }
+  return closest.candidate;
+}
+
+/** Gives every variable that has an estimate its lightest candidate at once. */
+function* resizeByEstimates(problem, incumbent, variables) {
+  const candidates = [];
+  for (const variable of variables.filter(({ estimateRatio }) => estimateRatio)) {
+    candidates.push(yield* findLightestCandidate(variable, problem.targetRatio));
+  }
+  return yield* findFirstBetter(problem, incumbent, [applyCandidates(incumbent.inputs, candidates.filter(Boolean))]);
+}
+
+function isPlausible({ estimateRatio }, candidate, targetRatio) {
+  const limit = ESTIMATE_MARGIN * targetRatio;
+  return !estimateRatio || estimateRatio(candidate, limit) <= limit;
+}
+
+function* measureLighterMoves({ targetRatio }, variable, measure) {
+  const moves = [];
+  const tooFlexible = [];
+  for (const candidate of variable.lighter) {
+    yield;
+    const isRuledOut = tooFlexible.some((other) =>
+      candidate.inertias.every((inertia, axis) => inertia <= other.inertias[axis]),
+    );
+    if (isRuledOut || !isPlausible(variable, candidate, targetRatio)) continue;
+    const move = measure(candidate);
+    const deflectsTooMuch = move.design.result.checks.some(
+      ({ unit, ratio }) => unit === 'mm' && ratio > DEFLECTION_MARGIN * targetRatio,
+    );
+    if (candidate.inertias && deflectsTooMuch) tooFlexible.push(candidate);
+    moves.push(move);
+  }
+  return moves;
+}
+
+/** Measures the nearest heavier candidates. With `includesDistant`, it continues at doubling distances. */
+function* measureHeavierMoves({ targetRatio }, variable, measure, includesDistant) {
+  const moves = [];
+  for (let index = 0; index < variable.heavier.length; index += moves.length < HEAVIER_NEIGHBOR_COUNT ? 1 : index) {
+    if (moves.length >= HEAVIER_NEIGHBOR_COUNT && !includesDistant) break;
+    const candidate = variable.heavier[index];
+    if (isPlausible(variable, candidate, targetRatio)) moves.push(measure(candidate));
+    yield;
+  }
+  return moves;
+}
+
+/** A lighter move that passes in its own group and fails elsewhere may pass if another group becomes heavier. */
+function hasTradeOff(variable, moves) {
+  return (
+    !variable.estimateRatio ||
+    moves.some(({ design }) => design.violation > 0 && design.groupRatios.get(variable.groupId) <= 1)
+  );
+}
+
+/** Measures single changes under the critical wind cases, then tries their best combinations and each on its own. */
+function* improveByMoves(problem, incumbent, variables, windCaseIds) {
+  const measure = (candidate) => ({
+    candidate,
+    design: problem.evaluate(applyCandidates(incumbent.inputs, [candidate]), windCaseIds),
+  });
+  const isFailing = incumbent.violation > 0;
+  const movesByVariable = [];
+  for (const variable of variables) {
+    movesByVariable.push(
+      isFailing && variable.estimateRatio ? [] : yield* measureLighterMoves(problem, variable, measure),
+    );
+  }
+  if (isFailing || variables.some((variable, index) => hasTradeOff(variable, movesByVariable[index]))) {
+    for (const [index, variable] of variables.entries()) {
+      movesByVariable[index].push(...(yield* measureHeavierMoves(problem, variable, measure, isFailing)));
+    }
+  }
+  const combinations = rankCombinations(problem.evaluate(incumbent.inputs, windCaseIds), movesByVariable)
+    .slice(0, VERIFIED_COMBINATION_COUNT)
+    .map((candidates) => applyCandidates(incumbent.inputs, candidates));
+  const singles = movesByVariable
+    .flat()
+    .map((move) => move.design)
+    .sort((first, second) => first.violation - second.violation || first.mass - second.mass);
+  return yield* findFirstBetter(
+    problem,
+    incumbent,
+    [...combinations, ...singles.map((design) => design.inputs)],
+    windCaseIds,
+  );
+}
+
+/** Returns a better design near `incumbent`, or null at a local optimum. The outcome depends on `incumbent` alone. */
+export function* improveDesign(problem, incumbent) {
+  const windCaseIds = findCriticalWindCases(incumbent);
+  const variables = problem.listVariables(incumbent.inputs, windCaseIds);
+  if (variables.length === 0) return null;
+  return (
+    (yield* resizeByEstimates(problem, incumbent, variables)) ??
+    (yield* improveByMoves(problem, incumbent, variables, windCaseIds))
+  );
+}

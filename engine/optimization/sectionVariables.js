@@ -1,0 +1,79 @@
+// The sizing problem of a calculator whose variables are the library sections in `inputs.sections`.
+import { getSection, listSectionIds } from '../sections/library.js';
+import { sumBy } from '../utils/numbers.js';
+
+/** The `family` option that allows every family of each group. */
+export const ANY_FAMILY = 'any';
+
+// The fit ratio of a section outside the selected family. Any value above 1 makes the design unacceptable.
+const WRONG_FAMILY_RATIO = 2;
+
+function listAllowedFamilies(offeredFamilies, section, family) {
+  if (family === ANY_FAMILY) return offeredFamilies;
+  return [offeredFamilies.includes(family) ? family : section.family];
+}
+
+/** Returns the largest ratio of `checkItem(item)` over `items`, stopping at the first that exceeds `limit`. */
+export function findLargestRatio(items, checkItem, limit) {
+  let largest = 0;
+  for (let index = 0; index < items.length && largest <= limit; index += 1) {
+    for (const check of checkItem(items[index])) largest = Math.max(largest, check.ratio);
+  }
+  return largest;
+}
+
+/**
+ * `getFamilies(groupId)` gives the families that a group offers. `createEstimator(inputs, windCaseIds)` analyses once
+ * and returns `estimate(groupId, sectionId, limit)`: the group's ratio with that section at the analysed forces, which
+ * may stop early above `limit`.
+ */
+export function describeSectionProblem(
+  { getFamilies, createEstimator },
+  result,
+  { family, depthLimit = Infinity, lockedGroupIds = [] },
+) {
+  const sectionGroups = result.groups.filter((group) => group.sectionId);
+  const freeGroups = sectionGroups.filter(({ groupId }) => !lockedGroupIds.includes(groupId));
+  const getGroupSection = (inputs, groupId) => getSection(inputs.sections[groupId]);
+  const getAllowedFamilies = (inputs, groupId) =>
+    listAllowedFamilies(getFamilies(groupId), getGroupSection(inputs, groupId), family);
+
+  function listVariables(inputs, windCaseIds) {
+    const estimate = createEstimator(inputs, windCaseIds);
+    return freeGroups.map(({ groupId }) => {
+      const { id, mass } = getGroupSection(inputs, groupId);
+      const candidates = listSectionIds(getAllowedFamilies(inputs, groupId))
+        .map(getSection)
+        .filter((section) => section.depth <= depthLimit)
+        .sort((first, second) => first.mass - second.mass)
+        .map((section) => ({
+          section,
+          inertias: [section.Ix, section.Iy],
+          changes: { [`sections.${groupId}`]: section.id },
+        }));
+      return {
+        groupId,
+        lighter: candidates.filter(({ section }) => section.mass < mass).reverse(),
+        current: candidates.find(({ section }) => section.id === id),
+        heavier: candidates.filter(({ section }) => section.mass >= mass && section.id !== id),
+        estimateRatio: ({ section }, limit) => estimate(groupId, section.id, limit),
+      };
+    });
+  }
+
+  function listFitRatios(inputs) {
+    return Object.fromEntries(
+      freeGroups.map(({ groupId }) => {
+        const section = getGroupSection(inputs, groupId);
+        const isInFamily = getAllowedFamilies(inputs, groupId).includes(section.family);
+        return [groupId, isInFamily ? Math.max(0.5, section.depth / depthLimit) : WRONG_FAMILY_RATIO];
+      }),
+    );
+  }
+
+  return {
+    listVariables,
+    listFitRatios,
+    getMass: (inputs) => sumBy(sectionGroups, ({ groupId, length }) => length * getGroupSection(inputs, groupId).mass),
+  };
+}
