@@ -51,7 +51,7 @@ export function* searchSections(tool, inputs, options = {}) {
   const problem = createProblem(tool, initialResult, options);
   const counter = { roundCount: 0 };
   let design = yield* findLocalOptimum(problem, initialResult.inputs, counter);
-  while (design.violation > 0 && !options.family && getSizing(tool).families) {
+  while (design.violation > 0 && !options.family) {
     const widerDesign = yield* findLocalOptimum(
       createProblem(tool, initialResult, { ...options, family: ANY_FAMILY }),
       design.inputs,

@@ -1,4 +1,5 @@
 // The sizing problem of a calculator whose variables are the library sections in `inputs.sections`.
+import { PURLIN_SECTION_FAMILIES } from '../calculators/purlins/inputs.js';
 import { getSection, listSectionIds } from '../sections/library.js';
 import { sumBy } from '../utils/numbers.js';
 
@@ -8,27 +9,16 @@ export const ANY_FAMILY = 'any';
 // The fit ratio of a section outside the selected family. Any value above 1 makes the design unacceptable.
 const WRONG_FAMILY_RATIO = 2;
 
-function listAllowedFamilies(offeredFamilies, section, family) {
-  if (family === ANY_FAMILY) return offeredFamilies;
-  return [offeredFamilies.includes(family) ? family : section.family];
+/** The selected `family` is for the frame, so the purlins keep their own. */
+function listAllowedFamilies(families, groupId, section, family) {
+  if (groupId === 'purlins') return family === ANY_FAMILY ? PURLIN_SECTION_FAMILIES : [section.family];
+  if (family === ANY_FAMILY) return families;
+  return [families.includes(family) ? family : section.family];
 }
 
-/** Returns the largest ratio of `checkItem(item)` over `items`, stopping at the first that exceeds `limit`. */
-export function findLargestRatio(items, checkItem, limit) {
-  let largest = 0;
-  for (let index = 0; index < items.length && largest <= limit; index += 1) {
-    for (const check of checkItem(items[index])) largest = Math.max(largest, check.ratio);
-  }
-  return largest;
-}
-
-/**
- * `getFamilies(groupId)` gives the families that a group offers. `createEstimator(inputs, windCaseIds)` analyses once
- * and returns `estimate(groupId, sectionId, limit)`: the group's ratio with that section at the analysed forces, which
- * may stop early above `limit`.
- */
+/** `families` are those that every group but the purlins offers. `createEstimator(inputs, windCaseIds)` analyses once. */
 export function describeSectionProblem(
-  { getFamilies, createEstimator },
+  { families, createEstimator },
   result,
   { family, depthLimit = Infinity, lockedGroupIds = [] },
 ) {
@@ -36,7 +26,7 @@ export function describeSectionProblem(
   const freeGroups = sectionGroups.filter(({ groupId }) => !lockedGroupIds.includes(groupId));
   const getGroupSection = (inputs, groupId) => getSection(inputs.sections[groupId]);
   const getAllowedFamilies = (inputs, groupId) =>
-    listAllowedFamilies(getFamilies(groupId), getGroupSection(inputs, groupId), family);
+    listAllowedFamilies(families, groupId, getGroupSection(inputs, groupId), family);
 
   function listVariables(inputs, windCaseIds) {
     const estimate = createEstimator(inputs, windCaseIds);

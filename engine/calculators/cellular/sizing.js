@@ -1,7 +1,10 @@
 // The opening limits depend on the parent section, so the search lists whole beams instead of separate variables.
+import { UNBOUNDED_RATIO } from '../../checks.js';
 import { getSection, listSectionIds } from '../../sections/library.js';
+import { calculateCellularBeam } from './calculate.js';
 import { cellularSchema, PARENT_SECTION_FAMILIES } from './inputs.js';
 import { createBeam } from './layout.js';
+import { getTypicalOpenings } from './typicalOpenings.js';
 
 // Opening height over parent depth, deepest beam first; then the post width over the opening height.
 const HEIGHT_RATIOS = [1.3, 1.2, 1.1, 1, 0.9, 0.8, 0.7];
@@ -47,4 +50,17 @@ function describeProblem(_result, { depthLimit = Infinity, lockedGroupIds = [] }
   };
 }
 
-export const cellularSizing = { extraLockIds: ['openings'], describeProblem };
+/** Like the form, a parent that does not suit the present openings takes typical ones. With neither it has no ratio. */
+function createEstimator(inputs) {
+  return function estimate(_groupId, parentSection) {
+    const design = { ...inputs, parentSection };
+    const validDesign = [design, { ...design, ...getTypicalOpenings(design) }].find(
+      (candidate) => cellularSchema.safeParse(candidate).success,
+    );
+    return validDesign
+      ? Math.max(...calculateCellularBeam(validDesign).checks.map((check) => check.ratio))
+      : UNBOUNDED_RATIO;
+  };
+}
+
+export const cellularSizing = { extraLockIds: ['openings'], createEstimator, describeProblem };

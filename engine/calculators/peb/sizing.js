@@ -1,8 +1,12 @@
 // The variables of a portal frame are its plate sizes and the web depth at each end of a segment, in mm.
+import { createMemberEstimator } from '../../optimization/estimators.js';
 import { applyCandidates } from '../../optimization/evaluation.js';
+import { describeSectionProblem } from '../../optimization/sectionVariables.js';
 import { clamp } from '../../utils/numbers.js';
+import { analyzePurlins } from '../purlins/analysis.js';
 import { createPebGeometry } from './geometry.js';
 import { FLANGE_THICKNESSES, WEB_THICKNESSES } from './inputs.js';
+import { createPebPurlinLayout } from './loadCases.js';
 import { getFrameMass } from './quantities.js';
 
 function listMultiples(step, minimum, maximum) {
@@ -97,10 +101,19 @@ function listStartingFrames(inputs, dimensions, depthLimit) {
   });
 }
 
-function describeProblem(result, { depthLimit = Infinity, lockedGroupIds = [] }) {
+function createPurlinEstimator(inputs) {
+  return createMemberEstimator(
+    inputs,
+    analyzePurlins(inputs, createPebPurlinLayout(inputs, createPebGeometry(inputs))),
+  );
+}
+
+function describeProblem(result, options) {
+  const { depthLimit = Infinity, lockedGroupIds = [] } = options;
+  const purlins = describeSectionProblem({ createEstimator: createPurlinEstimator }, result, options);
   const dimensions = listDimensions(result.inputs, lockedGroupIds);
 
-  function listVariables(inputs) {
+  function listPlateVariables(inputs) {
     return dimensions.map((dimension) => {
       const size = readPath(inputs, dimension.paths[0]);
       const toCandidates = (neighbor) => (neighbor ? [createCandidate(dimension, neighbor)] : []);
@@ -112,7 +125,7 @@ function describeProblem(result, { depthLimit = Infinity, lockedGroupIds = [] })
     });
   }
 
-  function listFitRatios(inputs) {
+  function listDepthRatios(inputs) {
     const freeGroups = listPlateGroups(inputs).filter(({ groupId }) => !lockedGroupIds.includes(groupId));
     return Object.fromEntries(
       freeGroups.flatMap(({ groupId, plates, depthPaths }) =>
@@ -125,11 +138,11 @@ function describeProblem(result, { depthLimit = Infinity, lockedGroupIds = [] })
   }
 
   return {
-    listVariables,
-    listFitRatios,
+    listVariables: (inputs) => [...listPlateVariables(inputs), ...purlins.listVariables(inputs)],
+    listFitRatios: (inputs) => ({ ...listDepthRatios(inputs), ...purlins.listFitRatios(inputs) }),
     listDesigns: (inputs, isPassing) => (isPassing ? [] : listStartingFrames(inputs, dimensions, depthLimit)),
-    getMass: (inputs) => getFrameMass(createPebGeometry(inputs)),
+    getMass: (inputs) => getFrameMass(createPebGeometry(inputs)) + purlins.getMass(inputs),
   };
 }
 
-export const pebSizing = { describeProblem };
+export const pebSizing = { createEstimator: createPurlinEstimator, describeProblem };

@@ -1,9 +1,11 @@
 import { listMemberDemands } from '../../analysis/superposition.js';
-import { describeSectionProblem, findLargestRatio } from '../../optimization/sectionVariables.js';
+import { createMemberEstimator, findLargestRatio } from '../../optimization/estimators.js';
+import { describeSectionProblem } from '../../optimization/sectionVariables.js';
 import { getSection } from '../../sections/library.js';
 import { checkMember } from '../../standards/memberChecks.js';
+import { analyzePurlins } from '../purlins/analysis.js';
 import { analyzeTruss } from './analysis.js';
-import { createDesignMemberFactory } from './designMembers.js';
+import { createDesignMemberFactory, createTrussPurlinLayout } from './designMembers.js';
 import { createTrussGeometry } from './geometry.js';
 import { TRUSS_SECTION_FAMILIES } from './inputs.js';
 
@@ -24,12 +26,19 @@ function createEstimator(inputs, windCaseIds) {
     .map((member, index) => ({ member, demands: listMemberDemands(frame, strengthCombinations, index) }))
     .map((item) => ({ ...item, force: getLargestAxialForce(item) }))
     .sort((first, second) => second.force - first.force);
-  return (groupId, sectionId, limit) =>
-    findLargestRatio(
-      members.filter(({ member }) => member.groupId === groupId),
+  const estimatePurlins = createMemberEstimator(
+    inputs,
+    analyzePurlins(inputs, createTrussPurlinLayout(inputs, geometry)),
+  );
+  return function estimate(groupId, sectionId, limit) {
+    if (groupId === 'purlins') return estimatePurlins(groupId, sectionId, limit);
+    return findLargestRatio(
+      members,
+      groupId,
       ({ member, demands }) => checkMember(createDesignMember(member, sectionId), demands),
       limit,
     );
+  };
 }
 
 /** A hollow web member that is welded to a chord must be no wider than that chord, unless the user locked both. */
@@ -49,13 +58,11 @@ function listWidthRatios(inputs, groupIds, lockedGroupIds) {
   );
 }
 
-const sectionSizing = { getFamilies: () => TRUSS_SECTION_FAMILIES, createEstimator };
-
 export const trussSizing = {
   families: TRUSS_SECTION_FAMILIES,
   createEstimator,
   describeProblem(result, options) {
-    const problem = describeSectionProblem(sectionSizing, result, options);
+    const problem = describeSectionProblem(trussSizing, result, options);
     const groupIds = result.groups.map((group) => group.groupId);
     const listFitRatios = (inputs) => ({
       ...problem.listFitRatios(inputs),
