@@ -39,9 +39,9 @@ export function createMemoryCloud() {
         .slice(0, pageSize);
     },
 
-    async pushRecord(collectionName, record, expectedUpdatedAt) {
+    async pushRecord(collectionName, record, syncedUpdatedAt) {
       const stored = getRecords(collectionName).get(record.id);
-      if (stored && stored.updatedAt !== expectedUpdatedAt) return stored;
+      if (stored && stored.updatedAt > (syncedUpdatedAt ?? -1)) return stored;
       if (stored && record.updatedAt <= stored.updatedAt) throw new ServiceError('refused');
       writeRecord(collectionName, record);
       return null;

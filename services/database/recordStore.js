@@ -18,7 +18,18 @@ export function createRecordStore(
     );
   }
 
-  async function updateRow(id, values) {
+  /** Copies the record to a marked duplicate unless its `column` holds one of `values`. */
+  async function keepUnseenVersion(id, { column, values }) {
+    const copiedColumns = ['updatedAt', ...columns.filter((copied) => copied !== 'conflictOf')].join(', ');
+    await sqlite.runAsync(
+      `INSERT INTO ${name} (id, conflictOf, ${copiedColumns}) SELECT ?, id, ${copiedColumns} FROM ${name}
+       WHERE id = ? AND deleted = 0 AND ${column} NOT IN (${values.map(() => '?').join(', ')})`,
+      [createId(), id, ...values],
+    );
+  }
+
+  async function updateRow(id, values, seen) {
+    if (seen) await keepUnseenVersion(id, seen);
     const assignments = Object.keys(values).map((column) => `${column} = ?`);
     // An edit raises updatedAt even when the clock is behind the previous write.
     const row = await sqlite.getFirstAsync(
@@ -52,8 +63,12 @@ export function createRecordStore(
       return id;
     },
 
-    async update(id, changes) {
-      const updatedAt = await enqueue(() => updateRow(id, changes));
+    /**
+     * An editor passes `seen`: the `values` of one `column` that it has shown. A stored version with another value was
+     * pulled in the meantime, and is kept as a marked duplicate.
+     */
+    async update(id, changes, seen) {
+      const updatedAt = await enqueue(() => updateRow(id, changes, seen));
       emitChange({ collection: name, id, changes: { ...changes, updatedAt } });
     },
 

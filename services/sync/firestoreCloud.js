@@ -56,12 +56,12 @@ export function connectFirestoreCloud(firestore, uid) {
       return (await sendRequest(getDocs(pageQuery))).docs.map(convertToRecord);
     },
 
-    /** Writes `record` and returns null, unless the server's version is not `expectedUpdatedAt`: then returns that. */
-    pushRecord(collectionName, record, expectedUpdatedAt) {
+    /** Writes `record` and returns null, or returns the server's version if that is newer than `syncedUpdatedAt`. */
+    pushRecord(collectionName, record, syncedUpdatedAt) {
       const reference = doc(userReference, collectionName, record.id);
       async function compareAndSet(transaction) {
         const snapshot = await transaction.get(reference);
-        if (snapshot.exists() && snapshot.get('updatedAt') !== expectedUpdatedAt) return convertToRecord(snapshot);
+        if (snapshot.exists() && snapshot.get('updatedAt') > (syncedUpdatedAt ?? -1)) return convertToRecord(snapshot);
         transaction.set(reference, { ...record, serverUpdatedAt: serverTimestamp() });
         return null;
       }

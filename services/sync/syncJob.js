@@ -11,7 +11,7 @@ const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
  */
 export function createSyncJob({ runSync, countPending, onAccountDeleted, reportError }) {
   const status = createStore(() => ({ state: 'syncing', pendingCount: 0 }));
-  let isOnline = false;
+  let isOnline = null;
   let isStopped = false;
   let isRunning = false;
   let isRerunRequested = false;
@@ -78,6 +78,7 @@ export function createSyncJob({ runSync, countPending, onAccountDeleted, reportE
     syncNow,
 
     setOnline(isConnected) {
+      if (isConnected === isOnline) return;
       isOnline = isConnected;
       if (!isOnline) status.setState({ state: 'offline' });
       syncNow();

@@ -10,6 +10,7 @@ export function useDraftPersistence(project, { values, setValues }) {
   const database = useDatabase();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const latestJson = useRef(project.inputs);
+  const storedJson = useRef(project.inputs);
   // The inputs that this form has written and not yet seen come back, oldest first.
   const pendingWrites = useRef([]);
 
@@ -18,9 +19,13 @@ export function useDraftPersistence(project, { values, setValues }) {
     latestJson.current = json;
   }
 
+  function listSeenInputs() {
+    return [storedJson.current, ...pendingWrites.current];
+  }
+
   function saveDraft() {
     recordWrite(JSON.stringify(values));
-    saveProjectInputs(database, project, values).then(
+    saveProjectInputs(database, project, values, listSeenInputs()).then(
       () => setHasSaveFailed(false),
       () => setHasSaveFailed(true),
     );
@@ -29,7 +34,7 @@ export function useDraftPersistence(project, { values, setValues }) {
   async function saveResult(result) {
     recordWrite(JSON.stringify(result.inputs));
     setValues(result.inputs);
-    await saveProjectResult(database, project.id, result);
+    await saveProjectResult(database, project.id, result, listSeenInputs());
     setHasSaveFailed(false);
   }
 
@@ -39,6 +44,7 @@ export function useDraftPersistence(project, { values, setValues }) {
   useEffect(() => saveChangedDraft(), [values]);
 
   useEffect(() => {
+    storedJson.current = project.inputs;
     const writeIndex = pendingWrites.current.indexOf(project.inputs);
     if (writeIndex >= 0) {
       pendingWrites.current.splice(0, writeIndex + 1);

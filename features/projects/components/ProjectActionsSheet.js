@@ -5,7 +5,7 @@ import { ActionSheet, ConfirmSheet } from '../../../components/common/ActionShee
 import { Sheet } from '../../../components/common/Sheet';
 import { useDatabase } from '../../../hooks/useRecords';
 import { showToast } from '../../../hooks/useToast';
-import { deleteProject, duplicateProject, renameProject } from '../services/projectRepository';
+import { deleteProject, duplicateProject, keepConflictingCopy, renameProject } from '../services/projectRepository';
 import { ProjectNameForm } from './ProjectNameForm';
 
 /** Offers `extraActions`, then rename, duplicate and delete. `onDeleted` is optional. */
@@ -16,6 +16,11 @@ export function ProjectActionsSheet({ project, extraActions = [], onDeleted, onC
   const duplication = useMutation({
     mutationFn: () => duplicateProject(database, project.id, t('copySuffix')),
     onSuccess: () => showToast({ message: t('duplicated') }),
+    onError: () => showToast({ message: t('saveFailed') }),
+    onSettled: onClose,
+  });
+  const keeping = useMutation({
+    mutationFn: () => keepConflictingCopy(database, project.id),
     onError: () => showToast({ message: t('saveFailed') }),
     onSettled: onClose,
   });
@@ -52,12 +57,20 @@ export function ProjectActionsSheet({ project, extraActions = [], onDeleted, onC
     );
   }
   const actions = [
+    ...(project.conflictOf
+      ? [{ icon: 'git-branch-outline', label: t('conflict.keep'), onPress: () => keeping.mutate() }]
+      : []),
     ...extraActions,
     { icon: 'create-outline', label: t('rename'), onPress: () => setStep('rename') },
     { icon: 'copy-outline', label: t('duplicate'), onPress: () => duplication.mutate() },
     { icon: 'trash-outline', label: t('delete'), isDestructive: true, onPress: () => setStep('delete') },
   ];
   return (
-    <ActionSheet title={project.name} subtitle={t(`tool.${project.tool}.name`)} actions={actions} onClose={onClose} />
+    <ActionSheet
+      title={project.name}
+      subtitle={t(project.conflictOf ? 'conflict.message' : `tool.${project.tool}.name`)}
+      actions={actions}
+      onClose={onClose}
+    />
   );
 }

@@ -50,21 +50,41 @@ export async function deleteProject(database, projectId) {
   await database.boqItems.writeBatch({ removedIds: items.map((item) => item.id) });
 }
 
-/** Saves edited inputs, which may be invalid drafts. A project that has been run becomes stale. */
-export function saveProjectInputs(database, project, inputs) {
-  return database.projects.update(project.id, {
-    inputs: JSON.stringify(inputs),
-    status: project.status === 'draft' ? 'draft' : 'stale',
-  });
+/** Removes the mark of a conflicting copy. */
+export function keepConflictingCopy(database, projectId) {
+  return database.projects.update(projectId, { conflictOf: null });
+}
+
+function describeSeenInputs(seenInputs) {
+  return seenInputs && { column: 'inputs', values: seenInputs };
+}
+
+/**
+ * Saves edited inputs, which may be invalid drafts. A project that has been run becomes stale. `seenInputs` lists the
+ * JSON that the editor knows of; any other stored inputs came from another phone, and are kept as a conflicting copy.
+ */
+export function saveProjectInputs(database, project, inputs, seenInputs) {
+  return database.projects.update(
+    project.id,
+    {
+      inputs: JSON.stringify(inputs),
+      status: project.status === 'draft' ? 'draft' : 'stale',
+    },
+    describeSeenInputs(seenInputs),
+  );
 }
 
 /** Saves a result together with the inputs that it was calculated from. */
-export function saveProjectResult(database, projectId, result) {
-  return database.projects.update(projectId, {
-    inputs: JSON.stringify(result.inputs),
-    result: JSON.stringify(result),
-    status: 'calculated',
-    maxRatio: result.maxRatio,
-    engineVersion: result.engineVersion,
-  });
+export function saveProjectResult(database, projectId, result, seenInputs) {
+  return database.projects.update(
+    projectId,
+    {
+      inputs: JSON.stringify(result.inputs),
+      result: JSON.stringify(result),
+      status: 'calculated',
+      maxRatio: result.maxRatio,
+      engineVersion: result.engineVersion,
+    },
+    describeSeenInputs(seenInputs),
+  );
 }
