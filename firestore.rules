@@ -128,6 +128,14 @@ service cloud.firestore {
         && isProfile(request.resource.data)
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['email', 'displayName', 'language']);
 
+      match /chatThreads/{id} {
+        allow read: if isOwner(uid);
+      }
+
+      match /chatMessages/{id} {
+        allow read: if isOwner(uid);
+      }
+
       match /projects/{id} {
         allow read: if isOwner(uid);
         allow create, update: if isOwner(uid)

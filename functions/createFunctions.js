@@ -1,5 +1,7 @@
 import { createAccountDeletionFunctions } from './accountDeletion.js';
+import { createChatFunctions } from './chat/chatFunctions.js';
 import { createMediaFunctions } from './media.js';
+import { createPlanFunctions } from './plans/planFunctions.js';
 import { createSignInFunctions } from './signIn.js';
 
 /** Returns every Cloud Function by name. docs/server.md lists the `dependencies`. */
@@ -8,5 +10,7 @@ export function createFunctions(dependencies) {
     ...createSignInFunctions(dependencies),
     ...createAccountDeletionFunctions(dependencies),
     ...createMediaFunctions(dependencies),
+    ...createPlanFunctions(dependencies),
+    ...createChatFunctions(dependencies),
   };
 }

@@ -4,7 +4,8 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onInit } from 'firebase-functions/v2/core';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
-import { readConfiguration, SECRET_NAMES } from './configuration.js';
+import { createOpenAiProvider } from './ai/openAiProvider.js';
+import { readAiSettings, readConfiguration, SECRET_NAMES } from './configuration.js';
 import { createFunctions } from './createFunctions.js';
 import { createMailer } from './mailer.js';
 import { createFirestoreMediaRepository } from './media/firestoreRepository.js';
@@ -38,6 +39,8 @@ export const api = createFunctions({
   firestore: getFirestore(app),
   getTime: Date.now,
   getCodeSecret: () => getConfiguration().SIGN_IN_CODE_SECRET,
+  getPrices: () => getConfiguration().PLAN_PRICES,
+  aiProvider: createOpenAiProvider(() => readAiSettings(process.env)),
   mailer: createMailer(getSmtpSettings),
   mediaRepository: createFirestoreMediaRepository({ firestore: getFirestore(app), getTime: Date.now }),
 });

@@ -14,7 +14,7 @@ console.log('Starting the Firebase emulators...');
 process.exitCode = await runWithBackend({
   stateDirectory,
   useFreePorts: true,
-  variables: { SAOEK_INBOX_PATH: inboxPath },
+  variables: { SAOEK_INBOX_PATH: inboxPath, SAOEK_REAL_AI: 'false' },
   onOutput: (line) => appendFileSync(logPath, `${line}\n`),
   onMail: (mail) => appendFileSync(inboxPath, `${JSON.stringify(mail)}\n`),
   prepareProgram: () => [jestCli, ...process.argv.slice(2)],

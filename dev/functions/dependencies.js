@@ -3,7 +3,9 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createMailer } from '../../functions/mailer.js';
+import { createStandInProvider } from './ai/standInProvider.js';
 import { createDirectoryMediaRepository } from './directoryMediaRepository.js';
+import { DEV_PRICES } from './prices.js';
 
 function getInboxSettings() {
   return { from: 'SaoEk <no-reply@saoek.test>', host: '127.0.0.1', port: Number(process.env.SAOEK_INBOX_PORT) };
@@ -17,6 +19,8 @@ export function createDevDependencies() {
     firestore: getFirestore(app),
     getTime: Date.now,
     getCodeSecret: () => 'development-sign-in-code-secret',
+    getPrices: () => DEV_PRICES,
+    aiProvider: createStandInProvider(),
     mailer: createMailer(getInboxSettings),
     mediaRepository: createDirectoryMediaRepository(() => join(process.env.SAOEK_STATE_DIRECTORY, 'media')),
   };

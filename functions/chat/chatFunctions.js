@@ -1,0 +1,86 @@
+import { chatRequestSchema, REPORT_REASONS } from '@saoek/engine/chat.js';
+import { METERED_FUNCTIONS } from '@saoek/engine/plans.js';
+import { z } from 'zod';
+import { createRefusal, defineUserCallable } from '../common/callable.js';
+import { getUserDocument } from '../common/documents.js';
+import { createServerRecord, createTombstone, getNextUpdatedAt } from '../common/serverRecord.js';
+import { defineMeteredCallable, getStoredReplyDocument } from '../plans/quota.js';
+import { modelAnswerSchema, resolveAnswer } from './answer.js';
+import { createInstructions, createQuestionMessage } from './prompt.js';
+import { createExchange, getMessages, getThreads, readHistory, readThread } from './threads.js';
+
+const PROVIDER_TIMEOUT_MS = 75000;
+const FUNCTION_TIMEOUT_SECONDS = 90;
+const MAX_OUTPUT_TOKENS = 8000;
+
+const deleteThreadSchema = z.object({ threadId: z.uuid() });
+const reportSchema = z.object({ requestId: z.uuid(), reason: z.enum(REPORT_REASONS) });
+
+export function createChatFunctions(dependencies) {
+  const { aiProvider, firestore, getTime } = dependencies;
+
+  async function answerQuestion({ uid, data }) {
+    const { threadId, requestId, question, calculation } = data;
+    await readThread(firestore, uid, threadId);
+    const { output, tokenCount } = await aiProvider.generateObject({
+      task: 'chat',
+      instructions: createInstructions(data.language),
+      messages: [...(await readHistory(firestore, uid, threadId)), createQuestionMessage(data)],
+      schema: modelAnswerSchema,
+      maxOutputTokens: MAX_OUTPUT_TOKENS,
+      timeoutMs: PROVIDER_TIMEOUT_MS,
+    });
+    const { citations, ...content } = resolveAnswer(output, data);
+    return createExchange(dependencies, {
+      uid,
+      // The thread is read again, because it can be deleted while the model runs.
+      thread: await readThread(firestore, uid, threadId),
+      requestId,
+      projectId: calculation?.projectId ?? null,
+      question,
+      answer: { content: { ...content, projectName: calculation?.projectName ?? null }, citations, tokenCount },
+    });
+  }
+
+  /** Erases the text of the thread and its messages, including the stored replies. Tombstones remain for sync. */
+  async function deleteThread({ uid, data: { threadId } }) {
+    const thread = await getThreads(firestore, uid).doc(threadId).get();
+    const messages = await getMessages(firestore, uid).where('threadId', '==', threadId).get();
+    const batch = firestore.batch();
+    for (const document of [thread, ...messages.docs]) batch.set(document.ref, createTombstone(document, getTime()));
+    for (const requestId of new Set(messages.docs.map((message) => message.get('requestId')))) {
+      for (const name of Object.keys(METERED_FUNCTIONS)) {
+        batch.delete(getStoredReplyDocument(firestore, uid, name, requestId));
+      }
+    }
+    await batch.commit();
+    return {};
+  }
+
+  /** Keeps a copy of the reply for the operator, and returns the message with its `reportedAt`. */
+  function reportReply({ uid, data: { requestId, reason } }) {
+    return firestore.runTransaction(async (transaction) => {
+      const stored = await transaction.get(getMessages(firestore, uid).doc(`${requestId}-assistant`));
+      if (!stored.exists || stored.get('deleted')) {
+        throw createRefusal('not-found', 'messageMissing', `Request ${requestId} has no reply.`);
+      }
+      const reportedAt = getTime();
+      const { serverUpdatedAt: _serverUpdatedAt, ...fields } = stored.data();
+      const message = { ...fields, reportedAt, updatedAt: getNextUpdatedAt(stored, reportedAt) };
+      const report = getUserDocument(firestore, uid).collection('replyReports').doc(requestId);
+      transaction.set(report, { reason, text: message.text, reportedAt });
+      transaction.set(stored.ref, createServerRecord(message));
+      return { message };
+    });
+  }
+
+  return {
+    chat: defineMeteredCallable(
+      dependencies,
+      { name: 'chat', schema: chatRequestSchema, options: { timeoutSeconds: FUNCTION_TIMEOUT_SECONDS } },
+      answerQuestion,
+    ),
+    deleteThread: defineUserCallable(dependencies, { schema: deleteThreadSchema }, deleteThread),
+    reportReply: defineUserCallable(dependencies, { schema: reportSchema }, reportReply),
+  };
+}
