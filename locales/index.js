@@ -7,6 +7,7 @@ const NAMESPACES = {
   peb: { en: require('./en/peb.json'), th: require('./th/peb.json') },
   projects: { en: require('./en/projects.json'), th: require('./th/projects.json') },
   settings: { en: require('./en/settings.json'), th: require('./th/settings.json') },
+  simple: { en: require('./en/simple.json'), th: require('./th/simple.json') },
   steel: { en: require('./en/steel.json'), th: require('./th/steel.json') },
   sync: { en: require('./en/sync.json'), th: require('./th/sync.json') },
   truss: { en: require('./en/truss.json'), th: require('./th/truss.json') },

@@ -4,6 +4,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { Toast } from '../components/common/Toast';
 import { colors } from '../constants/theme';
 import { ProjectScreen } from '../screens/ProjectScreen';
+import { TemplateScreen } from '../screens/TemplateScreen';
 import { MainTabs } from './MainTabs';
 
 const Stack = createStackNavigator();
@@ -21,6 +22,7 @@ export function RootNavigator() {
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Main" component={MainTabs} />
           <Stack.Screen name="Project" component={ProjectScreen} getId={({ params }) => params.projectId} />
+          <Stack.Screen name="Template" component={TemplateScreen} />
         </Stack.Navigator>
       </PortalProvider>
       <Toast />

@@ -10,6 +10,7 @@ const EDITORS = {
   truss: CalculatorScreen,
   cellular: CalculatorScreen,
   peb: CalculatorScreen,
+  simple: CalculatorScreen,
 };
 
 /** Opens the editor of the project `route.params.projectId`. */

@@ -5,7 +5,7 @@ import { QueryState } from '../components/common/QueryState';
 import { Screen, ScreenHeader } from '../components/common/Screen';
 import { UnderlineTabs } from '../components/common/UnderlineTabs';
 import { spacing } from '../constants/theme';
-import { TOOLS } from '../constants/tools';
+import { TEMPLATE_TOOL, TOOLS } from '../constants/tools';
 import { NewProjectSheet } from '../features/projects/components/NewProjectSheet';
 import { ProjectList } from '../features/projects/components/ProjectList';
 import { OfflineBanner, SyncButton } from '../features/sync/components/SyncStatus';
@@ -21,6 +21,16 @@ export function ProjectsScreen({ navigation, route }) {
   const openProject = useCallback((projectId) => navigation.navigate('Project', { projectId }), [navigation]);
   const tabs = [{ id: ALL_TOOLS, label: t('allTools') }, ...TOOLS.map((id) => ({ id, label: t(`tool.${id}.name`) }))];
 
+  function openTemplate() {
+    setIsCreating(false);
+    navigation.navigate('Template');
+  }
+
+  function startProject() {
+    if (tool === TEMPLATE_TOOL) openTemplate();
+    else setIsCreating(true);
+  }
+
   function openNewProject(projectId) {
     setIsCreating(false);
     openProject(projectId);
@@ -34,7 +44,7 @@ export function ProjectsScreen({ navigation, route }) {
           variant="dark"
           icon="add"
           label={t('newProject')}
-          onPress={() => setIsCreating(true)}
+          onPress={startProject}
           style={{ minHeight: 44, marginRight: spacing.md }}
         />
       </ScreenHeader>
@@ -45,14 +55,13 @@ export function ProjectsScreen({ navigation, route }) {
       />
       <OfflineBanner />
       <QueryState query={query}>
-        {(projects) => (
-          <ProjectList projects={projects} tool={tool} onOpen={openProject} onCreate={() => setIsCreating(true)} />
-        )}
+        {(projects) => <ProjectList projects={projects} tool={tool} onOpen={openProject} onCreate={startProject} />}
       </QueryState>
       {isCreating && (
         <NewProjectSheet
           initialTool={tool}
           projects={query.data ?? []}
+          onOpenTemplate={openTemplate}
           onCreated={openNewProject}
           onClose={() => setIsCreating(false)}
         />

@@ -1,5 +1,6 @@
 import { cellularDefinition } from '../cellular/definition';
 import { pebDefinition } from '../peb/definition';
+import { simpleDefinition } from '../simple/definition';
 import { trussDefinition } from '../truss/definition';
 
 // docs/architecture.md describes what a definition supplies.
@@ -7,4 +8,5 @@ export const CALCULATOR_DEFINITIONS = {
   truss: trussDefinition,
   cellular: cellularDefinition,
   peb: pebDefinition,
+  simple: simpleDefinition,
 };

@@ -1,13 +1,13 @@
 import { createBuildingWindCases } from '../../loads/buildingWind.js';
 import { formatSectionName } from '../../sections/library.js';
 import { recordSteps } from '../../steps.js';
-import { formatFixed } from '../../utils/format.js';
 import { describeMembers, getMemberViews, recordAnalyzedMemberSteps } from '../analyzedMember.js';
 import { derivePurlinLoads } from '../purlins/basis.js';
 import { deriveCombinations } from '../roofBasis.js';
 import { analyzeSimple } from './analysis.js';
 import { recordColumnSwaySteps, recordSwayAmplifiers } from './columnMembers.js';
 import { drawSimplePlan, drawSimpleSection } from './drawings.js';
+import { formatCuts } from './pieces.js';
 
 const ROOF_SURFACES = ['leftRoof', 'rightRoof'];
 const WALL_SURFACES = ['leftWall', 'rightWall', 'frontWall', 'backWall'];
@@ -26,16 +26,6 @@ function deriveWind(inputs, building) {
     { name: 'windPressure', steps: recordSteps((steps) => createBuildingWindCases(inputs, building, steps)) },
     { name: 'windCases', table: { columns: ['loadCase', 'description', ...surfaces], rows } },
   ];
-}
-
-/** Formats `cuts`, which are sorted, as `2 × 2.500 + 0.900`. */
-export function formatCuts(cuts) {
-  return [...new Set(cuts)]
-    .map((cut) => {
-      const count = cuts.filter((candidate) => candidate === cut).length;
-      return `${count > 1 ? `${count} × ` : ''}${formatFixed(cut, 3)}`;
-    })
-    .join(' + ');
 }
 
 function deriveCuttingList({ cuttingList }) {

@@ -1,5 +1,6 @@
 // The pieces of steel that make up the building, and how to cut them from stock lengths.
 import { getSection } from '../../sections/library.js';
+import { formatFixed } from '../../utils/format.js';
 import { createRange, sumBy } from '../../utils/numbers.js';
 import { countPurlins } from '../purlins/purlinLoads.js';
 import { listSimpleGroups } from './inputs.js';
@@ -93,4 +94,14 @@ export function createCuttingList(groupPieces) {
     const patterns = packCuts(cuts);
     return { sectionId, groupIds, barCount: sumBy(patterns, (pattern) => pattern.barCount), patterns };
   });
+}
+
+/** Formats `cuts`, which are sorted, as `2 × 2.500 + 0.900`. */
+export function formatCuts(cuts) {
+  return [...new Set(cuts)]
+    .map((cut) => {
+      const count = cuts.filter((candidate) => candidate === cut).length;
+      return `${count > 1 ? `${count} × ` : ''}${formatFixed(cut, 3)}`;
+    })
+    .join(' + ');
 }

@@ -8,10 +8,11 @@ function describeIssue(t, values, issue) {
   return translateMessage(t, 'validation', invalidText === undefined ? issue : { key: parseNumber(invalidText).error });
 }
 
-/** Returns the Formik errors of draft `values`: the first message at each invalid path. */
+/** Converts the validation `issues` of draft `values` to Formik errors: the first message at each invalid path. */
+export function toFormErrors(t, values, issues) {
+  return issues.reduceRight((errors, issue) => setIn(errors, issue.path, describeIssue(t, values, issue)), {});
+}
+
 export function findDraftErrors(t, tool, values) {
-  return validateInputs(tool, values).issues.reduceRight(
-    (errors, issue) => setIn(errors, issue.path, describeIssue(t, values, issue)),
-    {},
-  );
+  return toFormErrors(t, values, validateInputs(tool, values).issues);
 }

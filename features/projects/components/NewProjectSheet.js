@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionRow } from '../../../components/common/SelectField';
 import { Sheet } from '../../../components/common/Sheet';
 import { ToolIcon } from '../../../components/common/ToolIcon';
-import { TOOLS } from '../../../constants/tools';
+import { TEMPLATE_TOOL, TOOLS } from '../../../constants/tools';
 import { useDatabase } from '../../../hooks/useRecords';
 import { createProject } from '../services/projectRepository';
 import { ProjectNameForm } from './ProjectNameForm';
@@ -17,7 +17,7 @@ function suggestName(baseName, projects) {
 }
 
 /** Asks for the tool, unless `initialTool` is set, and then for the name. */
-export function NewProjectSheet({ initialTool, projects, onCreated, onClose }) {
+export function NewProjectSheet({ initialTool, projects, onOpenTemplate, onCreated, onClose }) {
   const { t } = useTranslation('projects');
   const database = useDatabase();
   const [tool, setTool] = useState(initialTool);
@@ -32,7 +32,12 @@ export function NewProjectSheet({ initialTool, projects, onCreated, onClose }) {
     return (
       <Sheet title={t('newProject')} subtitle={t('chooseTool')} onClose={onClose}>
         {TOOLS.map((value) => (
-          <OptionRow key={value} option={describeTool(value)} isSelected={false} onSelect={setTool} />
+          <OptionRow
+            key={value}
+            option={describeTool(value)}
+            isSelected={false}
+            onSelect={value === TEMPLATE_TOOL ? onOpenTemplate : setTool}
+          />
         ))}
       </Sheet>
     );

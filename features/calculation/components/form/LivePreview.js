@@ -10,11 +10,17 @@ import { colors, spacing } from '../../../../constants/theme';
 
 const PREVIEW_HEIGHT = 184;
 
-/** Draws the draft as it is typed. While the draft is invalid, the last valid drawing stays, dimmed. */
-export function LivePreview({ tool }) {
+/**
+ * Draws the draft as it is typed. While the draft is invalid, the last valid drawing stays, dimmed. A form whose values
+ * are not the inputs passes `parseValues`, which returns the inputs or null.
+ */
+export function LivePreview({ tool, parseValues }) {
   const { t } = useTranslation(tool);
   const values = useDeferredValue(useFormikContext().values);
-  const inputs = useMemo(() => validateInputs(tool, values).inputs, [tool, values]);
+  const inputs = useMemo(
+    () => (parseValues ? parseValues(values) : validateInputs(tool, values).inputs),
+    [tool, parseValues, values],
+  );
   const [drawnInputs, setDrawnInputs] = useState(inputs);
   if (inputs && inputs !== drawnInputs) setDrawnInputs(inputs);
   const draw = useCallback((viewport) => getCalculator(tool).drawPreview(drawnInputs, viewport), [tool, drawnInputs]);

@@ -14,7 +14,7 @@ import { DiagramSvg } from '../../../../components/diagram/DiagramSvg';
 import { spacing } from '../../../../constants/theme';
 import { filterByQuery } from '../../../../utils/search';
 
-function SectionDrawing({ sectionId, size }) {
+export function SectionDrawing({ sectionId, size }) {
   return <DiagramSvg diagram={drawSection(sectionId, { width: size, height: size })} />;
 }
 

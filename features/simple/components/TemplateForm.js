@@ -1,0 +1,99 @@
+import { getTemplateAnswers } from '@saoek/engine/calculators/simple/templates.js';
+import { useMutation } from '@tanstack/react-query';
+import { Formik } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { ScreenFooter } from '../../../components/common/Screen';
+import { spacing } from '../../../constants/theme';
+import { useDatabase } from '../../../hooks/useRecords';
+import { showToast } from '../../../hooks/useToast';
+import { yieldToUi } from '../../../utils/scheduling';
+import { FieldGrid } from '../../calculation/components/form/InputForm';
+import { KEYBOARD_CLEARANCE } from '../../calculation/components/form/InputsTab';
+import { LivePreview } from '../../calculation/components/form/LivePreview';
+import { provinceField, roofingField } from '../../calculation/services/roofFields';
+import { createTemplateProject, findAnswerErrors, parseTemplateInputs } from '../services/templateProject';
+import { TemplatePicker } from './TemplatePicker';
+
+const FIELDS = [
+  {
+    name: 'templateId',
+    Component: TemplatePicker,
+    isWide: true,
+    getHint: (t, templateId) => t(`templateDescription.${templateId}`),
+    getLinkedValues: (templateId, { province }) => ({ ...getTemplateAnswers(templateId), province }),
+  },
+  { name: 'width', type: 'number', unit: 'm' },
+  { name: 'length', type: 'number', unit: 'm' },
+  { name: 'eaveHeight', type: 'number', unit: 'm' },
+  { ...provinceField, isWide: false, labelKey: 'field.siteProvince' },
+  { ...roofingField, getLinkedValues: undefined },
+];
+
+const INITIAL_ANSWERS = getTemplateAnswers('carport');
+
+/** Asks the questions of a template and creates its project. `onCreated` receives the project's id. */
+export function TemplateForm({ onCreated }) {
+  const { t } = useTranslation('simple');
+  const database = useDatabase();
+  const mutation = useMutation({
+    mutationFn: async ({ answers, shouldCalculate }) => {
+      await yieldToUi();
+      return createTemplateProject(database, t, answers, shouldCalculate);
+    },
+    onSuccess: (projectId) => onCreated(projectId),
+    onError: () => showToast({ message: t('runFailed') }),
+  });
+
+  function submitAnswers(answers, shouldCalculate) {
+    Keyboard.dismiss();
+    if (parseTemplateInputs(answers)) mutation.mutate({ answers, shouldCalculate });
+    else showToast({ message: t('fixInputs') });
+  }
+
+  return (
+    <Formik initialValues={INITIAL_ANSWERS} validate={(answers) => findAnswerErrors(t, answers)}>
+      {({ values }) => (
+        <>
+          <KeyboardAwareScrollView
+            bottomOffset={KEYBOARD_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+          >
+            <LivePreview tool="simple" parseValues={parseTemplateInputs} />
+            <Card style={styles.card}>
+              <FieldGrid tool="simple" fields={FIELDS} />
+            </Card>
+          </KeyboardAwareScrollView>
+          <ScreenFooter>
+            <Button
+              variant="secondary"
+              label={t('editDetails')}
+              testID="edit-details"
+              disabled={mutation.isPending}
+              onPress={() => submitAnswers(values, false)}
+              style={styles.action}
+            />
+            <Button
+              icon="play-outline"
+              label={t('calculate')}
+              testID="calculate-template"
+              isLoading={mutation.isPending}
+              onPress={() => submitAnswers(values, true)}
+              style={styles.action}
+            />
+          </ScreenFooter>
+        </>
+      )}
+    </Formik>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  card: { margin: spacing.lg },
+  action: { flex: 1 },
+});

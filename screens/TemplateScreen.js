@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { Screen, ScreenHeader } from '../components/common/Screen';
+import { TemplateForm } from '../features/simple/components/TemplateForm';
+
+/** Starts a simple structure from a few answers, and then gives way to its editor. */
+export function TemplateScreen({ navigation }) {
+  const { t } = useTranslation('simple');
+  return (
+    <Screen>
+      <ScreenHeader title={t('tool.simple.name')} subtitle={t('templateSubtitle')} onBack={navigation.goBack} />
+      <TemplateForm onCreated={(projectId) => navigation.replace('Project', { projectId })} />
+    </Screen>
+  );
+}
