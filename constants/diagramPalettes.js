@@ -12,6 +12,16 @@ function defineMemberRoles(roleColors) {
   );
 }
 
+/** Returns the role of a footing in each status. `fill` replaces the tint of its outline. */
+function defineFootingRoles(statusColors, fill) {
+  return Object.fromEntries(
+    Object.entries(statusColors).map(([status, color]) => [
+      `${status}Footing`,
+      { color, width: 1.5, fill: fill ?? `${color}1F` },
+    ]),
+  );
+}
+
 const light = {
   ...defineMemberRoles({
     pass: colors.pass,
@@ -20,6 +30,12 @@ const light = {
     tension: colors.primary,
     compression: '#7C3AED',
   }),
+  ...defineFootingRoles({ pass: colors.pass, warning: colors.warning, fail: colors.fail, unchecked: colors.textMuted }),
+  gridLine: { color: colors.fieldBorder, width: 1, dash: '7 3 1 3' },
+  column: { color: colors.text, width: 0, fill: colors.text },
+  pile: { color: colors.textSecondary, width: 1, fill: `${colors.fieldBorder}B3` },
+  rebar: { color: colors.primary, width: 1.6, fill: colors.primary },
+  rebarThin: { color: colors.primary, width: 0.8 },
   background: { color: colors.card, width: 0, fill: colors.card },
   member: { color: colors.text, width: 2.5, fill: colors.tableHeader },
   plate: { color: colors.text, width: 1.2, fill: colors.tableHeader },
@@ -47,6 +63,15 @@ const light = {
 const blueprint = {
   ...light,
   ...defineMemberRoles({ pass: '#4ADE80', warning: '#FBBF24', fail: '#F87171' }),
+  ...defineFootingRoles(
+    { pass: '#4ADE80', warning: '#FBBF24', fail: '#F87171', unchecked: colors.onNavyMuted },
+    colors.navyPanel,
+  ),
+  selectedFooting: { color: colors.onNavy, width: 1.5, fill: colors.primary },
+  emptyPoint: { color: '#8395AE', width: 1, fill: colors.navy },
+  gridLine: { color: '#51627A', width: 1, dash: '7 3 1 3' },
+  column: { color: colors.onNavy, width: 0, fill: colors.onNavy },
+  pile: { color: colors.onNavy, width: 1 },
   background: { color: colors.navy, width: 0, fill: colors.navy },
   member: { color: colors.onNavy, width: 2.5, fill: colors.navyPanel },
   plate: { color: colors.onNavy, width: 1.2, fill: `${colors.onNavyAccent}40` },

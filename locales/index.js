@@ -4,6 +4,7 @@ const NAMESPACES = {
   calculation: { en: require('./en/calculation.json'), th: require('./th/calculation.json') },
   cellular: { en: require('./en/cellular.json'), th: require('./th/cellular.json') },
   common: { en: require('./en/common.json'), th: require('./th/common.json') },
+  foundation: { en: require('./en/foundation.json'), th: require('./th/foundation.json') },
   peb: { en: require('./en/peb.json'), th: require('./th/peb.json') },
   projects: { en: require('./en/projects.json'), th: require('./th/projects.json') },
   settings: { en: require('./en/settings.json'), th: require('./th/settings.json') },

@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { Toast } from '../components/common/Toast';
 import { colors } from '../constants/theme';
+import { useLoadLinkWatcher } from '../features/foundation/hooks/useLoadLinkWatcher';
 import { ProjectScreen } from '../screens/ProjectScreen';
 import { TemplateScreen } from '../screens/TemplateScreen';
 import { MainTabs } from './MainTabs';
@@ -16,6 +17,7 @@ const THEME = {
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 export function RootNavigator() {
+  useLoadLinkWatcher();
   return (
     <NavigationContainer theme={THEME}>
       <PortalProvider>

@@ -1,14 +1,16 @@
 import { CalculatorEditor } from '../features/calculation/components/CalculatorEditor';
 import { CALCULATOR_DEFINITIONS } from '../features/calculation/definitions';
+import { AddFootingsRow } from '../features/foundation/components/AddFootingsRow';
+import { ImportLoadsButton } from '../features/foundation/components/ImportLoadsButton';
 
 // What other features add to every calculator. Each is a list of components that read `useEditor()`.
 const SLOTS = {
   // Buttons beside Run.
-  inputActions: [],
+  inputActions: [ImportLoadsButton],
   // Buttons under the Results and Diagrams tabs.
   resultActions: [],
   // Rows under the member groups.
-  resultSuggestions: [],
+  resultSuggestions: [AddFootingsRow],
   // Buttons under the Quantities tab.
   quantityActions: [],
 };

@@ -11,6 +11,7 @@ const EDITORS = {
   cellular: CalculatorScreen,
   peb: CalculatorScreen,
   simple: CalculatorScreen,
+  foundation: CalculatorScreen,
 };
 
 /** Opens the editor of the project `route.params.projectId`. */

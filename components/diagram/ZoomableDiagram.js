@@ -3,17 +3,18 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { colors, radii, spacing, TOUCH_TARGET } from '../../constants/theme';
+import { colors, spacing, TOUCH_TARGET } from '../../constants/theme';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { IconButton } from '../common/Button';
 import { INITIAL_CAMERA, panCamera, toDiagramFraction, zoomCamera } from './camera';
+import { DiagramControls } from './DiagramControls';
 import { DiagramSvg } from './DiagramSvg';
 
 /**
  * Fills its parent with `draw(viewport)`, which the user can pinch and pan. After a zoom the diagram is drawn again at
  * the larger size, so lines keep their width and more labels fit.
  */
-export function ZoomableDiagram({ draw, palette, label, onSelectMember }) {
+export function ZoomableDiagram({ draw, palette = 'light', label, onSelectMember, testID }) {
   const { t } = useTranslation();
   const [size, onLayout] = useLayoutSize(useWindowDimensions());
   const [camera, setCamera] = useState(INITIAL_CAMERA);
@@ -41,9 +42,12 @@ export function ZoomableDiagram({ draw, palette, label, onSelectMember }) {
     .onFinalize(() => setPinchStartZoom(null));
   const pan = Gesture.Pan()
     .runOnJS(true)
+    // A diagram that fits has nowhere to pan, so a scroll view around it keeps the drag.
+    .enabled(camera.zoom > 1)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => setCamera((current) => panCamera(current, size, changeX, changeY)));
-  const tap = Gesture.Tap().runOnJS(true).onStart(selectMemberAt);
+  const tap = Gesture.Tap().runOnJS(true).withTestId(`${testID}-tap`).onStart(selectMemberAt);
+  const iconColor = palette === 'light' ? colors.text : colors.onNavy;
   const viewBox = [
     camera.x * diagram.width,
     camera.y * diagram.height,
@@ -52,30 +56,27 @@ export function ZoomableDiagram({ draw, palette, label, onSelectMember }) {
   ];
 
   return (
-    <View style={styles.container} onLayout={onLayout}>
+    <View style={styles.container} testID={testID} onLayout={onLayout}>
       <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), tap)}>
         <View accessible role="img" aria-label={label} collapsable={false} style={StyleSheet.absoluteFill}>
           <DiagramSvg diagram={diagram} palette={palette} size={size} viewBox={viewBox.join(' ')} />
         </View>
       </GestureDetector>
-      <View style={styles.controls}>
-        <IconButton icon="remove" label={t('zoomOut')} disabled={camera.zoom === 1} onPress={() => zoomAt(0.5)} />
-        <IconButton icon="add" label={t('zoomIn')} onPress={() => zoomAt(2)} />
-      </View>
+      <DiagramControls palette={palette} style={styles.controls}>
+        <IconButton
+          icon="remove"
+          color={iconColor}
+          label={t('zoomOut')}
+          disabled={camera.zoom === 1}
+          onPress={() => zoomAt(0.5)}
+        />
+        <IconButton icon="add" color={iconColor} label={t('zoomIn')} onPress={() => zoomAt(2)} />
+      </DiagramControls>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  controls: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.lg,
-    flexDirection: 'row',
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-    borderRadius: radii.button,
-    backgroundColor: colors.card,
-  },
+  controls: { right: spacing.md },
 });

@@ -1,4 +1,5 @@
 import { cellularDefinition } from '../cellular/definition';
+import { foundationDefinition } from '../foundation/definition';
 import { pebDefinition } from '../peb/definition';
 import { simpleDefinition } from '../simple/definition';
 import { trussDefinition } from '../truss/definition';
@@ -9,4 +10,5 @@ export const CALCULATOR_DEFINITIONS = {
   cellular: cellularDefinition,
   peb: pebDefinition,
   simple: simpleDefinition,
+  foundation: foundationDefinition,
 };

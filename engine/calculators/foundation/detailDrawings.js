@@ -53,7 +53,7 @@ export function drawTypePlan(inputs, type, viewport) {
   const { cover, pileSize } = inputs;
   const bounds = { left: -sizeX / 2, right: sizeX / 2, bottom: -sizeY / 2, top: sizeY / 2 };
   const sketch = createSketch(viewport, bounds, { top: 28, right: 92, bottom: 28, left: 48 });
-  sketch.addFill(traceRectangle(ORIGIN, sizeX, sizeY), 'concrete');
+  sketch.addFill(traceRectangle(ORIGIN, sizeX, sizeY), 'plate');
   const barYs = spreadBars(bottomBars.countX, sizeY, cover, bottomBars.diameter);
   const barXs = spreadBars(bottomBars.countY, sizeX, cover, bottomBars.diameter);
   for (const y of barYs)
@@ -120,7 +120,7 @@ function drawMatSection(sketch, { cover }, type, mat, faceY, inward) {
   );
   for (const x of spreadBars(mat.countY, type.sizeX, cover + mat.diameter, mat.diameter)) {
     const point = sketch.at(x, levelX);
-    sketch.canvas.addCircle({ x: point.x, y: point.y + dotOffset }, 1.2, 'rebarDot');
+    sketch.canvas.addCircle({ x: point.x, y: point.y + dotOffset }, 0.6, 'rebar');
   }
   const text = mat.countX === mat.countY ? formatMat(mat) : `${mat.countX}×${formatBars(mat.countY, mat.diameter)}`;
   sketch.addCallout(sketch.at(end, levelX), type.sizeX / 2, text, 5 * -inward);
@@ -156,7 +156,7 @@ export function drawTypeSection(inputs, type, viewport) {
     { x: halfColumn, y: thickness },
     { x: halfColumn, y: top },
   ];
-  sketch.addFill([...halfOutline, ...halfOutline.map(({ x, y }) => ({ x: -x, y })).reverse()], 'concrete');
+  sketch.addFill([...halfOutline, ...halfOutline.map(({ x, y }) => ({ x: -x, y })).reverse()], 'plate');
   for (const x of new Set(listTypePiles(type).map((pile) => pile.x))) {
     const head = getPileEmbedment(type.piles.count);
     sketch.addFill(traceRectangle({ x, y: (head + bottom) / 2 }, inputs.pileSize, head - bottom), 'pile');

@@ -7,9 +7,16 @@ import { formatLineLetter, formatPointId, getGridLines } from './grid.js';
 import { layOutPiles } from './pileGroup.js';
 
 const PADDING = { top: 34, right: 28, bottom: 10, left: 66 };
+// The editor's controls lie along the bottom edge.
+const EDITOR_PADDING = { ...PADDING, top: 42, bottom: 60 };
 const BUBBLE_RADIUS = 9;
 const BUBBLE_OFFSET = 20;
+const EMPTY_POINT_RADIUS = 7;
+const SMALLEST_SIDE = 5;
 const SMALLEST_PILE_RADIUS = 1;
+
+// The symbol of a footing that has not been designed yet.
+const UNDESIGNED_TYPE = { sizeX: 1200, sizeY: 1200, piles: null };
 
 /** Returns the closed outline of a rectangle that is centred on `{ x, y }`. */
 export function traceRectangle({ x, y }, width, height) {
@@ -55,7 +62,7 @@ function drawGrid(canvas, inputs, lines, margin, project) {
         { x, y: bubbleY + BUBBLE_RADIUS },
         { x, y: end.y },
       ],
-      'guide',
+      'gridLine',
     );
   for (const y of ys)
     canvas.addLine(
@@ -63,7 +70,7 @@ function drawGrid(canvas, inputs, lines, margin, project) {
         { x: bubbleX + BUBBLE_RADIUS, y },
         { x: end.x, y },
       ],
-      'guide',
+      'gridLine',
     );
   xs.reduce((previous, x, index) => addBubble({ x, y: bubbleY }, `${index + 1}`, previous), null);
   ys.reduce((previous, y, index) => addBubble({ x: bubbleX, y }, formatLineLetter(index), previous), null);
@@ -80,30 +87,68 @@ function drawGrid(canvas, inputs, lines, margin, project) {
   });
 }
 
-/** `designs` maps a point id to `{ type, status }`. A footing without one is drawn as its column. */
-function drawLayout(inputs, designs, viewport) {
-  const lines = getGridLines(inputs);
-  const largestSize = Math.max(1000, ...[...designs.values()].flatMap(({ type }) => [type.sizeX, type.sizeY]));
-  const margin = largestSize / 2 / MM_PER_M + 0.2;
-  const bounds = { left: -margin, right: lines.x.at(-1) + margin, bottom: -lines.y.at(-1) - margin, top: margin };
-  const canvas = createCanvas(viewport, bounds, PADDING);
-  const project = (x, y) => canvas.project({ x, y: -y });
+function drawEmptyPoints(canvas, { footings }, lines, project) {
+  const occupiedIds = new Set(footings.map(formatPointId));
+  lines.y.forEach((y, yIndex) =>
+    lines.x.forEach((x, xIndex) => {
+      const id = formatPointId({ xIndex, yIndex });
+      if (occupiedIds.has(id)) return;
+      const centre = project(x, y);
+      canvas.addCircle(centre, EMPTY_POINT_RADIUS, 'emptyPoint');
+      const arm = EMPTY_POINT_RADIUS / 2;
+      const cross = [
+        [-arm, 0],
+        [arm, 0],
+        [0, 0],
+        [0, -arm],
+        [0, arm],
+      ];
+      canvas.addLine(
+        cross.map(([offsetX, offsetY]) => ({ x: centre.x + offsetX, y: centre.y + offsetY })),
+        'dimension',
+        id,
+      );
+    }),
+  );
+}
+
+function drawFooting(canvas, footing, centre, { type = UNDESIGNED_TYPE, status }, { pileSize, isSelected }) {
+  const id = formatPointId(footing);
   const scale = canvas.scale / MM_PER_M;
-  drawGrid(canvas, inputs, lines, margin, project);
-  for (const footing of inputs.footings) {
+  const [width, height] = [type.sizeX, type.sizeY].map((size) => Math.max(SMALLEST_SIDE, scale * size));
+  const outline = traceRectangle(centre, width, height);
+  canvas.addPolygon(outline, isSelected ? 'selectedFooting' : `${status ?? 'unchecked'}Footing`, id);
+  const pileRadius = (scale * pileSize) / 2;
+  for (const { x, y } of pileRadius >= SMALLEST_PILE_RADIUS ? listTypePiles(type) : []) {
+    canvas.addCircle({ x: centre.x + scale * x, y: centre.y + scale * y }, pileRadius, 'pile');
+  }
+  const columnSides = [footing.columnSizeX, footing.columnSizeY].map((side) => Math.max(2, scale * side));
+  canvas.addPolygon(traceRectangle(centre, ...columnSides), 'column', id);
+  if (!type.id) return;
+  // A failure is marked in the label too, so that it does not depend on colour.
+  const text = status === 'fail' ? `${type.id} ×` : type.id;
+  const position = { x: centre.x + width / 2 + 3.5 * text.length + 4, y: centre.y - Math.max(8, height / 2 - 5) };
+  canvas.addLabel([position], text, 'label');
+}
+
+/**
+ * Draws `layout`, which holds the `spacingsX`, `spacingsY`, `footings` and `pileSize` of the inputs. `designs` maps a
+ * point id to its `{ type, status }`. With `selectedIds` the plan is an editor's, and shows the empty grid points.
+ */
+export function drawLayout(layout, designs, viewport, selectedIds) {
+  const lines = getGridLines(layout);
+  const types = [UNDESIGNED_TYPE, ...[...designs.values()].map((design) => design.type)];
+  const margin = Math.max(...types.flatMap((type) => [type.sizeX, type.sizeY])) / 2 / MM_PER_M + 0.2;
+  const bounds = { left: -margin, right: lines.x.at(-1) + margin, bottom: -lines.y.at(-1) - margin, top: margin };
+  const canvas = createCanvas(viewport, bounds, selectedIds ? EDITOR_PADDING : PADDING);
+  const project = (x, y) => canvas.project({ x, y: -y });
+  drawGrid(canvas, layout, lines, margin, project);
+  if (selectedIds) drawEmptyPoints(canvas, layout, lines, project);
+  for (const footing of layout.footings) {
     const id = formatPointId(footing);
     const centre = project(lines.x[footing.xIndex], lines.y[footing.yIndex]);
-    const columnSides = [footing.columnSizeX, footing.columnSizeY].map((side) => Math.max(3, scale * side));
-    canvas.addPolygon(traceRectangle(centre, ...columnSides), 'column');
-    if (!designs.has(id)) continue;
-    const { type, status } = designs.get(id);
-    canvas.addLine(traceRectangle(centre, scale * type.sizeX, scale * type.sizeY), `${status}Thin`, id);
-    const pileRadius = (scale * inputs.pileSize) / 2;
-    for (const { x, y } of pileRadius >= SMALLEST_PILE_RADIUS ? listTypePiles(type) : []) {
-      canvas.addCircle({ x: centre.x + scale * x, y: centre.y + scale * y }, pileRadius, 'pile');
-    }
-    const labelX = centre.x + (scale * type.sizeX) / 2 + 4 * type.id.length + 4;
-    canvas.addLabel([{ x: labelX, y: centre.y - Math.max(8, (scale * type.sizeY) / 2 - 5) }], type.id, 'label');
+    const isSelected = selectedIds?.includes(id);
+    drawFooting(canvas, footing, centre, designs.get(id) ?? {}, { pileSize: layout.pileSize, isSelected });
   }
   return canvas.toDiagram();
 }

@@ -1,6 +1,6 @@
 // Chooses the plan of a footing at a given thickness. A `trial` is `{ inputs, footing, column, longAxis, profile,
 // loads, extraEdge }`. A plan has its `size` in mm, its `pileLayout` if any, and the `checks` and `subject` that justify it.
-import { createRange, findMaximumBy, MM_PER_M } from '../../utils/numbers.js';
+import { clamp, createRange, findMaximumBy, MM_PER_M } from '../../utils/numbers.js';
 import { OTHER_AXIS } from './grid.js';
 import { MAXIMUM_PILE_COUNT } from './inputs.js';
 import { doChecksPass, evaluateChecks, getLargestRatio } from './outcomes.js';
@@ -92,20 +92,25 @@ function createPilePlan({ inputs, footing, column, longAxis, loads, extraEdge },
   return { size, pileLayout: { count, spacing, longAxis }, checks: PILE_CHECKS, subject };
 }
 
-/** The design never hands an applied moment to a tie beam, which it does not check. Only a locked count does. */
-function getLeastPileCount({ inputs, longAxis, loads }) {
+/**
+ * Lists the pile counts worth trying. An applied moment is never left to a tie beam, which is not checked, nor put on
+ * three piles, which would give mirrored columns different caps. Only a locked count does either.
+ */
+function listPileCounts({ inputs, longAxis, loads }) {
   const hasMoment = (axis) => loads.service.some((load) => (axis === 'x' ? load.momentX : load.momentY) !== 0);
   const heaviestLoad = Math.max(...loads.service.map((load) => load.columnLoad));
-  const countForLoad = Math.min(MAXIMUM_PILE_COUNT, Math.ceil(heaviestLoad / inputs.pileCompression));
-  if (hasMoment(OTHER_AXIS[longAxis])) return Math.max(3, countForLoad);
-  return Math.max(hasMoment(longAxis) ? 2 : 1, countForLoad);
+  const leastCount = clamp(Math.ceil(heaviestLoad / inputs.pileCompression), 1, MAXIMUM_PILE_COUNT);
+  const excludedCounts = [
+    ...(hasMoment(longAxis) ? [1, 3] : []),
+    ...(hasMoment(OTHER_AXIS[longAxis]) ? [1, 2, 3] : []),
+  ];
+  return createRange(MAXIMUM_PILE_COUNT + 1).filter((count) => count >= leastCount && !excludedCounts.includes(count));
 }
 
 /** Returns the cap with the fewest piles at the closest spacing that passes, or else the one closest to passing. */
 export function sizePilePlan(trial) {
   const { pileCount, pileSpacing } = trial.footing.locks;
-  const leastCount = pileCount ?? getLeastPileCount(trial);
-  const counts = pileCount ? [pileCount] : createRange(MAXIMUM_PILE_COUNT + 1).slice(leastCount);
+  const counts = pileCount ? [pileCount] : listPileCounts(trial);
   const spacings = pileSpacing
     ? [pileSpacing]
     : SPACING_RATIOS.map((ratio) => roundUp(ratio * trial.inputs.pileSize, CAP_SIZE_STEP));

@@ -1,6 +1,6 @@
 // Converts the reactions of a truss, PEB or Simple Structure result to unfactored loads on footings.
 import { createWindCases } from '../../loads/windCases.js';
-import { countIntervals, createRange, MM_PER_M } from '../../utils/numbers.js';
+import { clamp, countIntervals, createRange, MM_PER_M } from '../../utils/numbers.js';
 import { createTrussGeometry } from '../truss/geometry.js';
 import { CONCRETE_UNIT_WEIGHT } from './materials.js';
 import { roundUp } from './planSizing.js';
@@ -13,10 +13,15 @@ const FRAME_SPACING_INPUTS = { truss: 'trussSpacing', peb: 'baySpacing' };
 // CpCg of a column that stands in the open: a drag coefficient of 2 and a gust factor of 2.
 const OPEN_COLUMN_COEFFICIENT = 4;
 
+/** Returns the weight in kN/m of a square concrete column whose side is `size` mm. */
+export function getConcreteColumnWeight(size) {
+  return roundTo(CONCRETE_UNIT_WEIGHT * (size / MM_PER_M) ** 2, 2);
+}
+
 /** Returns square concrete columns with a side of a twelfth of their height. */
 export function getDefaultTrussColumns({ eaveHeight }) {
-  const size = Math.min(2000, Math.max(250, roundUp((eaveHeight * MM_PER_M) / 12, 50)));
-  return { size, weight: Math.round((10 * CONCRETE_UNIT_WEIGHT * size * size) / MM_PER_M ** 2) / 10, hasWalls: true };
+  const size = clamp(roundUp((eaveHeight * MM_PER_M) / 12, 50), 250, 2000);
+  return { size, weight: getConcreteColumnWeight(size), hasWalls: true };
 }
 
 /**

@@ -23,7 +23,7 @@ function EditorBody({ project, definition, slots }) {
   const { result, isFresh, getExplanation } = useProjectResult(project);
   const [tabId, selectTab] = useState(isFresh ? 'results' : 'inputs');
   const { saveResult, hasSaveFailed, retrySave } = useDraftPersistence(project, form);
-  const { run, isRunning } = useRun({ tool, values: form.values, saveResult, selectTab });
+  const { run, isRunning } = useRun({ tool, definition, values: form.values, saveResult, selectTab });
 
   const tabs = definition.tabs ?? Object.values(STANDARD_TABS);
   const { Component: Tab } = tabs.find((tab) => tab.id === tabId);

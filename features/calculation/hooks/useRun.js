@@ -4,15 +4,18 @@ import * as Haptics from 'expo-haptics';
 import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useDatabase } from '../../../hooks/useRecords';
 import { showToast } from '../../../hooks/useToast';
 import { yieldToUi } from '../../../utils/scheduling';
+import { translateMessage } from '../services/resultText';
 
 /**
  * Returns `run(inputs?)`, which calculates and saves `inputs`, or the draft `values` by default. It shows the results
  * tab, or the inputs tab if an input is invalid.
  */
-export function useRun({ tool, values, saveResult, selectTab }) {
+export function useRun({ tool, definition, values, saveResult, selectTab }) {
   const { t } = useTranslation(tool);
+  const database = useDatabase();
   const latestValues = useRef(values);
   useLayoutEffect(() => {
     latestValues.current = values;
@@ -23,7 +26,7 @@ export function useRun({ tool, values, saveResult, selectTab }) {
     await yieldToUi();
     const candidate = inputs ?? latestValues.current;
     if (validateInputs(tool, candidate).issues.length > 0) return null;
-    const result = calculateProject(tool, candidate);
+    const result = calculateProject(tool, (await definition.prepareRun?.(database, candidate)) ?? candidate);
     await saveResult(result);
     return result;
   }
@@ -35,7 +38,8 @@ export function useRun({ tool, values, saveResult, selectTab }) {
       selectTab(result ? 'results' : 'inputs');
       if (!result) showToast({ message: t('fixInputs') });
     },
-    onError: () => showToast({ message: t('runFailed') }),
+    onError: ({ issues }) =>
+      showToast({ message: issues ? translateMessage(t, 'validation', issues[0]) : t('runFailed') }),
   });
   return { run: (inputs) => mutation.mutate(inputs), isRunning: mutation.isPending };
 }

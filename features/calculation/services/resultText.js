@@ -23,6 +23,11 @@ export function formatMemberName(t, memberId) {
   return t(`member.${memberId}`, { defaultValue: memberId });
 }
 
+/** Returns a group's display name. Footing types such as F1 need no translation. */
+export function formatGroupName(t, groupId) {
+  return t(`group.${groupId}`, { defaultValue: groupId });
+}
+
 export function formatCheckTitle(t, check) {
   return `${formatMemberName(t, check.memberId)} · ${t(`check.${check.checkName}`)}`;
 }
@@ -48,7 +53,7 @@ export function describeFailure(t, check) {
     ? t(`cause.${check.cause}`)
     : t(`failure.${check.checkName}`, { defaultValue: t('failure.default') });
   return t('failureSentence', {
-    group: t(`group.${check.groupId}`),
+    group: formatGroupName(t, check.groupId),
     member: formatMemberName(t, check.memberId),
     problem,
   });
@@ -102,13 +107,17 @@ export function formatReactionTable(t, reactions) {
 }
 
 /** Returns the `title`, `detail` and `amount` of a row of `result.quantities`. */
-export function formatQuantityItem(t, { kind, groupId, sectionId, label, variant, count, length, quantity, unit }) {
+export function formatQuantityItem(
+  t,
+  { kind, groupId, sectionId, label, variant, size, count, length, quantity, unit },
+) {
   const variantName = variant && t(`option.${kind}.${variant}`, { defaultValue: variant });
   return {
     title: sectionId ? formatSectionName(sectionId) : (label ?? t(`quantity.${kind}`)),
     detail: joinDetails(
-      groupId && t(`group.${groupId}`, { defaultValue: groupId }),
+      groupId && formatGroupName(t, groupId),
       variantName,
+      size && `${size} mm`,
       count && t('pieceCount', { total: count }),
       length && `${formatFixed(length, 1)} ${t('unit.m')}`,
     ),

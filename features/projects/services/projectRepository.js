@@ -28,15 +28,20 @@ export function renameProject(database, projectId, name) {
   return database.projects.update(projectId, { name: projectNameSchema.parse(name) });
 }
 
-/** Copies a project and its BOQ items under its name followed by `suffix`, shortening the name if needed. Returns the new id. */
+/** Returns `name` followed by `suffix`, shortening the name if needed. */
+export function appendToName(name, suffix) {
+  const characters = [...name];
+  while (characters.join('').length + suffix.length > MAXIMUM_NAME_LENGTH) characters.pop();
+  return characters.join('') + suffix;
+}
+
+/** Copies a project and its BOQ items under its name followed by `suffix`. Returns the new id. */
 export async function duplicateProject(database, projectId, suffix) {
   const project = await database.projects.get(projectId);
-  const characters = [...project.name];
-  while (characters.join('').length + suffix.length > MAXIMUM_NAME_LENGTH) characters.pop();
   const items = await database.boqItems.list({ projectId });
   const copyId = await database.projects.create({
     ...project,
-    name: characters.join('') + suffix,
+    name: appendToName(project.name, suffix),
     conflictOf: null,
     createdAt: Date.now(),
   });

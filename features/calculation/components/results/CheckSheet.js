@@ -15,6 +15,7 @@ import {
   formatCheckRatio,
   formatCheckTitle,
   formatCheckValues,
+  formatGroupName,
   formatGroupSection,
   formatMemberName,
   joinDetails,
@@ -71,7 +72,7 @@ export function CheckSheet({ memberId, initialCheck, onClose }) {
       <Sheet
         isTall
         title={formatMemberName(t, memberId)}
-        subtitle={joinDetails(groupId && t(`group.${groupId}`), sectionName)}
+        subtitle={joinDetails(groupId && formatGroupName(t, groupId), sectionName)}
         onClose={onClose}
       >
         <BottomSheetFlatList

@@ -9,7 +9,13 @@ import { Text } from '../../../../components/common/Text';
 import { DiagramCard } from '../../../../components/diagram/DiagramCard';
 import { colors, spacing } from '../../../../constants/theme';
 import { useEditor } from '../../hooks/useEditor';
-import { formatCheckValues, formatClause, joinDetails, translateMessage } from '../../services/resultText';
+import {
+  formatCheckValues,
+  formatClause,
+  formatGroupName,
+  joinDetails,
+  translateMessage,
+} from '../../services/resultText';
 import { Slot } from '../Slot';
 import { CheckRow } from './CheckRow';
 import { CheckSheet } from './CheckSheet';
@@ -27,7 +33,7 @@ function GroupTable({ tool, checks, onSelectCheck }) {
           tool={tool}
           check={check}
           index={index}
-          title={t(`group.${check.groupId}`)}
+          title={formatGroupName(t, check.groupId)}
           subtitle={joinDetails(
             t(`check.${check.checkName}`),
             check.unit === 'mm' ? formatCheckValues(t, check) : formatClause(t, check.clause),
@@ -63,8 +69,8 @@ export function ResultsTab() {
       <GroupTable tool={tool} checks={result.checks} onSelectCheck={selectCheck} />
       <Slot name="resultSuggestions" />
       {definition.ResultSummary && <definition.ResultSummary />}
-      {result.notices.map((notice) => (
-        <Banner key={notice.key} message={translateMessage(t, 'notice', notice)} />
+      {result.notices.map((notice, index) => (
+        <Banner key={index} message={translateMessage(t, 'notice', notice)} />
       ))}
       <ResultDetails />
       <Text variant="caption" color={colors.textMuted}>

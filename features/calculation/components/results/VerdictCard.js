@@ -7,11 +7,17 @@ import { Badge } from '../../../../components/common/Badge';
 import { Card } from '../../../../components/common/Card';
 import { Text } from '../../../../components/common/Text';
 import { colors, spacing, statusStyles } from '../../../../constants/theme';
-import { describeFailure, formatCheckRatio, formatCheckTitle, joinDetails } from '../../services/resultText';
+import {
+  describeFailure,
+  formatCheckRatio,
+  formatCheckTitle,
+  joinDetails,
+  translateMessage,
+} from '../../services/resultText';
 
 /** A stale result keeps its numbers but gives no verdict, because the inputs have changed since. */
 export function VerdictCard({ tool, result, isFresh }) {
-  const { t } = useTranslation(tool);
+  const { t, i18n } = useTranslation(tool);
   const { checks, pass, steelMass } = result;
   const governingCheck = findMaximumBy(checks, (check) => check.ratio);
   const status = isFresh ? getRatioStatus(result.maxRatio) : 'neutral';
@@ -19,6 +25,8 @@ export function VerdictCard({ tool, result, isFresh }) {
   const counts = { total: checks.length, failed: checks.filter((check) => !check.pass).length };
   const mass = steelMass > 0 && t('steelMass', { mass: formatFixed(steelMass, 0) });
   const verdict = t(pass ? 'pass' : 'fail');
+  // A notice with a `verdictNote` is a condition that the verdict depends on.
+  const conditions = result.notices.filter(({ key }) => i18n.exists(`verdictNote.${key}`, { ns: tool }));
 
   return (
     <Card testID="verdict" style={[styles.card, { borderLeftColor: color }]}>
@@ -37,6 +45,11 @@ export function VerdictCard({ tool, result, isFresh }) {
           mass,
         )}
       </Text>
+      {conditions.map((notice) => (
+        <Text key={notice.key} variant="smallLabel" color={colors.warning}>
+          {translateMessage(t, 'verdictNote', notice)}
+        </Text>
+      ))}
     </Card>
   );
 }

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { NumberField } from '../../../components/common/NumberField';
+
+/** A number that may be left empty. The placeholder says what empty means. */
+export function OptionalNumberField({ tool, field, onChange, ...props }) {
+  const { t } = useTranslation(tool);
+  return (
+    <NumberField
+      {...props}
+      unit={field.unit}
+      isSigned={field.isSigned}
+      placeholder={t(field.placeholderKey)}
+      onChange={(value) => onChange(value.invalidText?.trim() === '' ? undefined : value)}
+    />
+  );
+}
