@@ -7,6 +7,7 @@ const NAMESPACES = {
   foundation: { en: require('./en/foundation.json'), th: require('./th/foundation.json') },
   peb: { en: require('./en/peb.json'), th: require('./th/peb.json') },
   projects: { en: require('./en/projects.json'), th: require('./th/projects.json') },
+  report: { en: require('./en/report.json'), th: require('./th/report.json') },
   settings: { en: require('./en/settings.json'), th: require('./th/settings.json') },
   simple: { en: require('./en/simple.json'), th: require('./th/simple.json') },
   steel: { en: require('./en/steel.json'), th: require('./th/steel.json') },

@@ -5,6 +5,7 @@ import { Toast } from '../components/common/Toast';
 import { colors } from '../constants/theme';
 import { useLoadLinkWatcher } from '../features/foundation/hooks/useLoadLinkWatcher';
 import { ProjectScreen } from '../screens/ProjectScreen';
+import { ReportScreen } from '../screens/ReportScreen';
 import { TemplateScreen } from '../screens/TemplateScreen';
 import { MainTabs } from './MainTabs';
 
@@ -24,6 +25,7 @@ export function RootNavigator() {
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Main" component={MainTabs} />
           <Stack.Screen name="Project" component={ProjectScreen} getId={({ params }) => params.projectId} />
+          <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Template" component={TemplateScreen} />
         </Stack.Navigator>
       </PortalProvider>

@@ -2,13 +2,14 @@ import { CalculatorEditor } from '../features/calculation/components/CalculatorE
 import { CALCULATOR_DEFINITIONS } from '../features/calculation/definitions';
 import { AddFootingsRow } from '../features/foundation/components/AddFootingsRow';
 import { ImportLoadsButton } from '../features/foundation/components/ImportLoadsButton';
+import { ReportButton } from '../features/report/components/ReportButton';
 
 // What other features add to every calculator. Each is a list of components that read `useEditor()`.
 const SLOTS = {
   // Buttons beside Run.
   inputActions: [ImportLoadsButton],
   // Buttons under the Results and Diagrams tabs.
-  resultActions: [],
+  resultActions: [ReportButton],
   // Rows under the member groups.
   resultSuggestions: [AddFootingsRow],
   // Buttons under the Quantities tab.

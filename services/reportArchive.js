@@ -46,11 +46,11 @@ export function createReportArchive({ files, createId }, { uid, database, mediaS
     uploadFailures,
     remove,
 
-    /** `fields` are the record's `projectId`, `fileName`, `language` and `detail`. */
+    /** `fields` are the record's `projectId`, `fileName`, `language` and `detail`. Returns its id. */
     async add(bytes, fields) {
       const report = { ...fields, fileId: createId(), size: bytes.length, createdAt: Date.now() };
       await files.documents.write(getPath(report), bytes);
-      await database.reports.create(report);
+      return database.reports.create(report);
     },
 
     /** Returns the PDF. Rejects with `notUploaded` while it is only on the phone that exported it. */

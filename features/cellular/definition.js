@@ -41,6 +41,13 @@ function defineLineLoadField(name) {
   };
 }
 
+function listPointLoadFacts(t, pointLoads) {
+  return pointLoads.map(({ position, deadLoad, liveLoad }, index) => [
+    `${t('pointLoadTitle', { name: `P${index + 1}` })} @ ${position} m`,
+    `D = ${deadLoad} kN, L = ${liveLoad} kN`,
+  ]);
+}
+
 export const cellularDefinition = {
   diagramHeight: 240,
   ResultSummary: ExpansionSummary,
@@ -75,7 +82,7 @@ export const cellularDefinition = {
               positions: pointLoads.map(({ position }) => formatDraftNumber(position)).join(', '),
             }),
       fields: [
-        { name: 'pointLoads', isWide: true, Component: PointLoadsField },
+        { name: 'pointLoads', isWide: true, Component: PointLoadsField, listReportFacts: listPointLoadFacts },
         { name: 'isBracedAtPointLoads', type: 'switch', isWide: true, isVisible: hasPointLoads },
       ],
     },

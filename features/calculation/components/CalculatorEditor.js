@@ -7,6 +7,7 @@ import { UnderlineTabs } from '../../../components/common/UnderlineTabs';
 import { spacing } from '../../../constants/theme';
 import { formatRecentDate } from '../../../utils/dates';
 import { ProjectHeader } from '../../projects/components/ProjectHeader';
+import { useSavedReportsAction } from '../../report/hooks/useSavedReportsAction';
 import { useDraftPersistence } from '../hooks/useDraftPersistence';
 import { EditorContext } from '../hooks/useEditor';
 import { useProjectResult } from '../hooks/useProjectResult';
@@ -24,6 +25,7 @@ function EditorBody({ project, definition, slots }) {
   const [tabId, selectTab] = useState(isFresh ? 'results' : 'inputs');
   const { saveResult, hasSaveFailed, retrySave } = useDraftPersistence(project, form);
   const { run, isRunning } = useRun({ tool, definition, values: form.values, saveResult, selectTab });
+  const savedReportsAction = useSavedReportsAction(project.id);
 
   const tabs = definition.tabs ?? Object.values(STANDARD_TABS);
   const { Component: Tab } = tabs.find((tab) => tab.id === tabId);
@@ -34,7 +36,7 @@ function EditorBody({ project, definition, slots }) {
 
   return (
     <EditorContext value={editor}>
-      <ProjectHeader project={project} detail={detail} hasBorder={false} />
+      <ProjectHeader project={project} detail={detail} extraActions={[savedReportsAction]} hasBorder={false} />
       <UnderlineTabs
         tabs={tabs.map(({ id }) => ({ id, label: t(`tab.${id}`) }))}
         selectedId={tabId}

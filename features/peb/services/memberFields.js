@@ -56,7 +56,11 @@ export function defineMemberGroup(memberName, idPrefix, icon) {
       return summarizePlates(t, [startWebDepth, ...segments.map((segment) => segment.endWebDepth)], segments);
     },
     fields: [
-      { name: `${memberName}.segments`, Component: SegmentCountField },
+      {
+        name: `${memberName}.segments`,
+        Component: SegmentCountField,
+        listReportFacts: (t, segments) => [[t(`field.${memberName}.segments`), String(segments.length)]],
+      },
       { name: `${memberName}.startWebDepth`, type: 'number', unit: 'mm' },
       ...createRange(MAXIMUM_SEGMENT_COUNT).flatMap((index) => defineSegmentFields(memberName, idPrefix, index)),
     ],
