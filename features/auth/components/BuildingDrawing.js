@@ -5,7 +5,7 @@ import { colors, spacing } from '../../../constants/theme';
 const WIDTH = 240;
 const HEIGHT = 150;
 // The window height that the name, the card and the margins need. A short window leaves no room for the drawing.
-const RESERVED_HEIGHT = 660;
+const RESERVED_HEIGHT = 560;
 const MINIMUM_HEIGHT = 60;
 
 const WEB = 'M45 39V50L70 28V50L95 17V50L120 6V50L145 17V50L170 28V50L195 39V50';

@@ -82,7 +82,7 @@ export const scenes = [
       await capture('3-sign-out');
       await closeSheet(page, language);
       await tap('settings:deletion.action');
-      await page.getByLabel('DELETE').fill('DELETE');
+      await page.getByRole('textbox', { name: 'DELETE' }).fill('DELETE');
       await capture('4-delete');
       await tap('settings:deletion.confirm');
       await capture('5-deleted');
