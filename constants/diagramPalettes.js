@@ -1,12 +1,13 @@
 // A palette maps the role of a diagram primitive to its `color`, line `width`, optional `dash`, and `fill`.
 import { colors } from './theme';
 
-/** Returns a role, its thin variant, which secondary members use, and its solid variant. */
+/** Returns a role, its thin and hairline variants, which secondary members and purlins use, and its solid variant. */
 function defineMemberRoles(roleColors) {
   return Object.fromEntries(
     Object.entries(roleColors).flatMap(([role, color]) => [
       [role, { color, width: 3, fill: `${color}26` }],
       [`${role}Thin`, { color, width: 1.6, fill: `${color}26` }],
+      [`${role}Hairline`, { color, width: 0.6 }],
       [`${role}Solid`, { color, width: 1, fill: color }],
     ]),
   );

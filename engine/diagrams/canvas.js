@@ -63,6 +63,20 @@ export function createCanvas(viewport, bounds, padding) {
     return false;
   }
 
+  /** Adds a label that hides the shapes drawn so far behind it. Returns whether there was room for it. */
+  function addBackedLabel(position, text, role) {
+    if (!addLabel([position], text, role)) return false;
+    const { left, right, top, bottom } = labelBoxes.at(-1);
+    const corners = [
+      { x: left - 2, y: top },
+      { x: right + 2, y: top },
+      { x: right + 2, y: bottom },
+      { x: left - 2, y: bottom },
+    ];
+    addPolygon(corners, 'background');
+    return true;
+  }
+
   function addArrow(tail, tip, role) {
     const length = Math.hypot(tip.x - tail.x, tip.y - tail.y);
     const unitX = (tip.x - tail.x) / length;
@@ -86,15 +100,7 @@ export function createCanvas(viewport, bounds, padding) {
         'dimension',
       );
     }
-    const middle = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
-    const { left, right, top, bottom } = getLabelBox({ ...middle, text });
-    const corners = [
-      { x: left - 2, y: top },
-      { x: right + 2, y: top },
-      { x: right + 2, y: bottom },
-      { x: left - 2, y: bottom },
-    ];
-    if (addLabel([middle], text, 'label')) addPolygon(corners, 'background');
+    addBackedLabel({ x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 }, text, 'label');
   }
 
   /** Adds a `pin`, `roller` or `fixed` support symbol below a point. */
@@ -115,6 +121,7 @@ export function createCanvas(viewport, bounds, padding) {
     addPolygon,
     addCircle,
     addLabel,
+    addBackedLabel,
     addArrow,
     addDimension,
     addSupport,

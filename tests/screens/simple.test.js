@@ -21,7 +21,7 @@ test('five taps from Home give a passing 6 × 6 m carport in Chiang Mai', async 
   fireEvent.press(await screen.findByRole('radio', { name: /Chiang Mai/ }));
   await pressTestId('calculate-template');
 
-  expect(within(await screen.findByTestId('verdict')).getByText(/^Strong enough/)).toBeOnTheScreen();
+  expect(within(await screen.findByTestId('verdict')).getByText(/^The steel is strong enough/)).toBeOnTheScreen();
   expect(await readOnlyProject(database)).toMatchObject({
     name: 'Carport 6 × 6 m',
     status: 'calculated',
@@ -100,4 +100,12 @@ test('the cutting list counts the 6 m lengths to buy', async () => {
   await pressTestId('tab-quantities');
   const eavesBeams = within(await screen.findByTestId('stock-RHS-125x75x4'));
   expect(eavesBeams.getByText('2 lengths, each cut to 2 × 3.000 m')).toBeOnTheScreen();
+});
+
+test('the reactions show one column at a time', async () => {
+  await openProject({ tool: 'simple', status: 'calculated' });
+  await pressTestId('detail-reactions');
+  await pressTestId('tab-B2');
+  expect(screen.getAllByText('Dead')).toHaveLength(1);
+  expect(screen.getAllByText('A1')).toHaveLength(1);
 });

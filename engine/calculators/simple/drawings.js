@@ -6,7 +6,7 @@ import { interpolate } from '../../utils/numbers.js';
 import { createSimpleGeometry, getGridLetter } from './geometry.js';
 import { listWireframeLines } from './wireframe.js';
 
-const THIN_GROUPS = ['rafters', 'purlins'];
+const ROLE_SUFFIXES = { rafters: 'Thin', purlins: 'Hairline' };
 
 // The axes are foreshortened unequally, so that the columns of a square grid do not hide each other.
 const projectIsometric = ({ x, y, z }) => ({ x: 0.94 * x - 0.6 * z, y: y - 0.16 * x - 0.32 * z });
@@ -31,23 +31,23 @@ function drawRatioLines({ canvas, toPixels }, lines, checks) {
     .map((line) => ({ ...line, ratio: governingChecks.get(line.id).ratio }))
     .sort((first, second) => first.ratio - second.ratio);
   for (const { id, groupId, start, end, ratio } of ranked) {
-    const role = `${getRatioStatus(ratio)}${THIN_GROUPS.includes(groupId) ? 'Thin' : ''}`;
+    const role = `${getRatioStatus(ratio)}${ROLE_SUFFIXES[groupId] ?? ''}`;
     const points = [toPixels(start), toPixels(end)];
     if (points[0].x !== points[1].x || points[0].y !== points[1].y) canvas.addLine(points, role, id);
-    else canvas.addCircle(points[0], groupId === 'purlins' ? 1.5 : 4, getRatioStatus(ratio), id);
+    else canvas.addCircle(points[0], groupId === 'purlins' ? 2 : 4, `${getRatioStatus(ratio)}Solid`, id);
   }
   const labelledGroups = new Set();
   for (const { groupId, start, end, ratio } of ranked.reverse()) {
     if (labelledGroups.has(groupId)) continue;
     const position = getMidpoint(toPixels(start), toPixels(end));
-    if (canvas.addLabel([position], formatRatio(ratio), getRatioStatus(ratio))) labelledGroups.add(groupId);
+    if (canvas.addBackedLabel(position, formatRatio(ratio), getRatioStatus(ratio))) labelledGroups.add(groupId);
   }
 }
 
 /** Creates the isometric canvas with the floor grid and the overall dimensions. */
 function layOutIsometric(geometry, lines, viewport) {
   const { gridXs, gridZs, width, length, building } = geometry;
-  const layout = layOutLines(lines, projectIsometric, viewport, { top: 10, right: 44, bottom: 16, left: 44 });
+  const layout = layOutLines(lines, projectIsometric, viewport, { top: 10, right: 14, bottom: 16, left: 44 });
   const { canvas, toPixels } = layout;
   const toFloor = (x, z) => toPixels({ x, y: 0, z });
   for (const x of gridXs) canvas.addLine([toFloor(x, 0), toFloor(x, length)], 'guide');
@@ -64,7 +64,7 @@ export function drawSimplePreview(inputs, viewport) {
   const geometry = createSimpleGeometry(inputs);
   const lines = listWireframeLines(geometry);
   const { canvas, toPixels } = layOutIsometric(geometry, lines, viewport);
-  const roles = { purlins: 'dimension', rafters: 'secondaryMember' };
+  const roles = { purlins: 'guide', rafters: 'secondaryMember' };
   for (const { groupId, start, end } of lines.reverse()) {
     canvas.addLine([toPixels(start), toPixels(end)], roles[groupId] ?? 'member');
   }

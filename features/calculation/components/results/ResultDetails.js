@@ -7,12 +7,14 @@ import { DataTable } from '../../../../components/common/DataTable';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Sheet, sheetContentStyle } from '../../../../components/common/Sheet';
 import { Text } from '../../../../components/common/Text';
+import { UnderlineTabs } from '../../../../components/common/UnderlineTabs';
 import { colors, spacing } from '../../../../constants/theme';
 import { useEditor } from '../../hooks/useEditor';
 import { formatReactionTable, formatTable, translateMessage } from '../../services/resultText';
 import { StepList } from './StepList';
 
 const COLUMN_WIDTH = { minimum: 62, maximum: 150, perCharacter: 8.5 };
+const MAXIMUM_LISTED_SUPPORT_COUNT = 3;
 
 /** Sizes each column from its longest cell. */
 function FittedTable({ columns, rows }) {
@@ -42,14 +44,26 @@ function Bullets({ items }) {
   ));
 }
 
+/** A building with many supports shows one at a time, since it has a row for each of them in every load case. */
 function Reactions({ tool, result }) {
   const { t } = useTranslation(tool);
+  const supportIds = [...new Set(result.reactions.map((reaction) => reaction.supportId))];
+  const [selectedId, selectSupport] = useState(supportIds[0]);
+  const hasTabs = supportIds.length > MAXIMUM_LISTED_SUPPORT_COUNT;
+  const reactions = result.reactions.filter(({ supportId }) => !hasTabs || supportId === selectedId);
   return (
     <View style={sheetContentStyle}>
       <Text variant="small" color={colors.textSecondary}>
         {t('reactionsNote')}
       </Text>
-      <FittedTable {...formatReactionTable(t, result.reactions)} />
+      {hasTabs && (
+        <UnderlineTabs
+          tabs={supportIds.map((id) => ({ id, label: id }))}
+          selectedId={selectedId}
+          onSelect={selectSupport}
+        />
+      )}
+      <FittedTable {...formatReactionTable(t, reactions)} />
     </View>
   );
 }

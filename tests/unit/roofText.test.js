@@ -4,11 +4,13 @@ import fc from 'fast-check';
 import { getIn } from 'formik';
 import { resources } from '../../locales';
 import { pebInputs } from '../support/pebArbitraries';
+import { simpleInputs } from '../support/simpleArbitraries';
+import { trussInputs } from '../support/trussArbitraries';
 
-const NAMESPACES = ['peb', 'calculation', 'steel', 'common'];
+const SHARED_NAMESPACES = ['calculation', 'steel', 'common'];
 
-function listMessageKeys(result) {
-  const explanation = explainResult('peb', result);
+function listMessageKeys(tool, result) {
+  const explanation = explainResult(tool, result);
   const derivations = explanation.getDerivations();
   const steps = [
     ...[...findGoverningChecks(result.checks, 'checkName').values()].flatMap(explanation.getSteps),
@@ -18,6 +20,9 @@ function listMessageKeys(result) {
     ...result.checks.flatMap(({ checkName, groupId }) => [`check.${checkName}`, `group.${groupId}`]),
     ...result.checks.flatMap(({ cause, checkName }) => (cause ? `cause.${cause}` : `failure.${checkName}`)),
     ...result.assumptions.map(({ key }) => `assumption.${key}`),
+    ...result.notices.map(({ key }) => `notice.${key}`),
+    ...result.quantities.flatMap(({ kind, sectionId, label }) => (sectionId || label ? [] : `quantity.${kind}`)),
+    ...derivations.flatMap(({ table }) => table?.rows.flat().flatMap((cell) => cell.key ?? []) ?? []),
     ...result.excludedChecks.map((key) => `excluded.${key}`),
     ...derivations.map(({ name }) => `derivation.${name}`),
     ...derivations.flatMap(({ table }) => table?.columns.map((column) => `column.${column}`) ?? []),
@@ -25,8 +30,13 @@ function listMessageKeys(result) {
   ];
 }
 
-test('every key of a portal frame result has a text', () => {
-  const results = fc.sample(pebInputs, { seed: 25, numRuns: 25 }).map((inputs) => calculateProject('peb', inputs));
-  const keys = [...new Set(results.flatMap(listMessageKeys))];
-  expect(keys.filter((key) => !NAMESPACES.some((namespace) => getIn(resources.en[namespace], key)))).toEqual([]);
+test.each([
+  ['truss', trussInputs],
+  ['peb', pebInputs],
+  ['simple', simpleInputs],
+])('every key of a %s result has a text', (tool, arbitrary) => {
+  const results = fc.sample(arbitrary, { seed: 25, numRuns: 25 }).map((inputs) => calculateProject(tool, inputs));
+  const keys = [...new Set(results.flatMap((result) => listMessageKeys(tool, result)))];
+  const namespaces = [tool, ...SHARED_NAMESPACES];
+  expect(keys.filter((key) => !namespaces.some((namespace) => getIn(resources.en[namespace], key)))).toEqual([]);
 });
