@@ -22,7 +22,7 @@ export const foundationDefinition = {
       icon: 'grid-outline',
       getSummary: (t, { spacingsX, spacingsY }) =>
         t('gridSummary', { countX: spacingsX.length + 1, countY: spacingsY.length + 1 }),
-      fields: ['spacingsX', 'spacingsY'].map((name) => ({ name, Component: GridField, isWide: true })),
+      fields: ['spacingsX', 'spacingsY'].map((name) => ({ name, Component: GridField, unit: 'm', isWide: true })),
     },
     ...SITE_GROUPS,
   ],

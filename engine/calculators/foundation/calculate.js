@@ -67,6 +67,10 @@ function listChecks(footings, designs, overlaps) {
   });
 }
 
+function isUnderPlaneFrames({ link }) {
+  return link !== null && link.tool !== 'simple';
+}
+
 function listAssumptions(inputs, hasSpread, hasPiles) {
   const { link, frictionCoefficient, passiveCoefficient } = inputs;
   return selectMessages([
@@ -75,7 +79,7 @@ function listAssumptions(inputs, hasSpread, hasPiles) {
     [true, inputs.combinationSet === 'aisc' ? 'aiscCombinations' : 'envelopeCombinations'],
     [inputs.footings.some(({ loads }) => Object.values(loads.wind).some(Boolean)), 'reversibleWind'],
     [link !== null, 'importedLoads'],
-    [link !== null && link.tool !== 'simple', 'importedFrame'],
+    [isUnderPlaneFrames(inputs), 'importedFrame'],
     [Boolean(link?.columns), link?.columns?.hasWalls ? 'trussColumns' : 'openTrussColumns', link?.columns ?? {}],
     [hasSpread, 'footingStability', { frictionCoefficient, passiveCoefficient }],
     [hasPiles, 'pileModel'],
@@ -83,9 +87,11 @@ function listAssumptions(inputs, hasSpread, hasPiles) {
   ]);
 }
 
-function listNotices({ hasSoilReport, soilCapacity }, types, hasSpread, hasPiles, hasOverlap) {
+function listNotices(inputs, types, hasSpread, hasPiles, hasOverlap) {
+  const { hasSoilReport, soilCapacity } = inputs;
   return selectMessages([
     [hasOverlap, 'combinedFooting'],
+    [isUnderPlaneFrames(inputs), 'bracedBays'],
     [hasSpread && !hasSoilReport, 'assumedSoil', { capacity: ASSUMED_SOIL_CAPACITY }],
     [hasPiles && !hasSoilReport, 'assumedPiles'],
     [

@@ -17,7 +17,7 @@ const BASE_PLATE_MARGIN = 100;
 const PREFERRED_DOWEL_DIAMETER = 16;
 
 // A spread footing with a longer side than this, in mm, is replaced by piles.
-const LARGEST_PRACTICAL_SIZE = 3000;
+const LARGEST_PRACTICAL_SIZE = 2500;
 
 /** Returns a short text that changes whenever the source's inputs or the engine's version do. */
 export function getSourceFingerprint({ engineVersion, inputs }) {

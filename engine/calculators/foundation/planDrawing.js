@@ -14,6 +14,11 @@ const BUBBLE_OFFSET = 20;
 const EMPTY_POINT_RADIUS = 7;
 const SMALLEST_SIDE = 5;
 const SMALLEST_PILE_RADIUS = 1;
+const TYPE_LABEL_WIDTH = 18;
+
+// A plan wider than a phone is zoomed in and may have its grid labels out of view, so each footing names its point.
+const ZOOMED_WIDTH = 700;
+const POINT_LABEL_PITCH = 50;
 
 // The symbol of a footing that has not been designed yet.
 const UNDESIGNED_TYPE = { sizeX: 1200, sizeY: 1200, piles: null };
@@ -112,7 +117,13 @@ function drawEmptyPoints(canvas, { footings }, lines, project) {
   );
 }
 
-function drawFooting(canvas, footing, centre, { type = UNDESIGNED_TYPE, status }, { pileSize, isSelected }) {
+function drawFooting(
+  canvas,
+  footing,
+  centre,
+  { type = UNDESIGNED_TYPE, status },
+  { pileSize, isSelected, pitch, hasPointLabel },
+) {
   const id = formatPointId(footing);
   const scale = canvas.scale / MM_PER_M;
   const [width, height] = [type.sizeX, type.sizeY].map((size) => Math.max(SMALLEST_SIDE, scale * size));
@@ -124,7 +135,8 @@ function drawFooting(canvas, footing, centre, { type = UNDESIGNED_TYPE, status }
   }
   const columnSides = [footing.columnSizeX, footing.columnSizeY].map((side) => Math.max(2, scale * side));
   canvas.addPolygon(traceRectangle(centre, ...columnSides), 'column', id);
-  if (!type.id) return;
+  if (hasPointLabel) canvas.addLabel([{ x: centre.x, y: centre.y + height / 2 + 10 }], id, 'dimension');
+  if (!type.id || pitch < width + TYPE_LABEL_WIDTH) return;
   // A failure is marked in the label too, so that it does not depend on colour.
   const text = status === 'fail' ? `${type.id} ×` : type.id;
   const position = { x: centre.x + width / 2 + 3.5 * text.length + 4, y: centre.y - Math.max(8, height / 2 - 5) };
@@ -142,13 +154,21 @@ export function drawLayout(layout, designs, viewport, selectedIds) {
   const bounds = { left: -margin, right: lines.x.at(-1) + margin, bottom: -lines.y.at(-1) - margin, top: margin };
   const canvas = createCanvas(viewport, bounds, selectedIds ? EDITOR_PADDING : PADDING);
   const project = (x, y) => canvas.project({ x, y: -y });
+  // The mean distance in pixels between the numbered lines.
+  const pitch = lines.x.length > 1 ? (canvas.scale * lines.x.at(-1)) / layout.spacingsX.length : Infinity;
+  const hasPointLabel = viewport.width > ZOOMED_WIDTH && pitch > POINT_LABEL_PITCH;
   drawGrid(canvas, layout, lines, margin, project);
   if (selectedIds) drawEmptyPoints(canvas, layout, lines, project);
   for (const footing of layout.footings) {
     const id = formatPointId(footing);
     const centre = project(lines.x[footing.xIndex], lines.y[footing.yIndex]);
     const isSelected = selectedIds?.includes(id);
-    drawFooting(canvas, footing, centre, designs.get(id) ?? {}, { pileSize: layout.pileSize, isSelected });
+    drawFooting(canvas, footing, centre, designs.get(id) ?? {}, {
+      pileSize: layout.pileSize,
+      isSelected,
+      pitch,
+      hasPointLabel,
+    });
   }
   return canvas.toDiagram();
 }

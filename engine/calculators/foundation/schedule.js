@@ -2,8 +2,9 @@
 import { formatFixed } from '../../utils/format.js';
 import { MM_PER_M } from '../../utils/numbers.js';
 
+/** Prints two decimals, or three when the length is not a whole number of centimetres. */
 export function formatMetres(lengthInMm) {
-  return formatFixed(lengthInMm / MM_PER_M, 2);
+  return formatFixed(lengthInMm / MM_PER_M, Math.round(lengthInMm) % 10 === 0 ? 2 : 3);
 }
 
 export function formatTypeSize({ sizeX, sizeY, thickness }) {

@@ -5,6 +5,7 @@ import {
   selectFootingType,
 } from '@saoek/engine/calculators/foundation/importLoads.js';
 import { getDefaultTrussColumns } from '@saoek/engine/calculators/foundation/sourceLoads.js';
+import { createTemplateInputs, getTemplateAnswers } from '@saoek/engine/calculators/simple/templates.js';
 import { createTrussGeometry } from '@saoek/engine/calculators/truss/geometry.js';
 import { createWindCases } from '@saoek/engine/loads/windCases.js';
 import { findCheck } from '../../support/foundationInputs';
@@ -131,5 +132,21 @@ describe('a truss import', () => {
   test('passes with the default columns and soil', () => {
     const imported = importIntoDefaults(source, getDefaultTrussColumns(source.result.inputs));
     expect(calculateProject('foundation', selectFootingType(imported)).pass).toBe(true);
+  });
+});
+
+describe('on the default soil', () => {
+  const designUnder = (source) => calculateProject('foundation', selectFootingType(importIntoDefaults(source)));
+
+  test('a carport stands on spread footings of at most 1.6 m', () => {
+    const { pass, types } = designUnder(createSource('simple', createTemplateInputs(getTemplateAnswers('carport'))));
+    expect(pass).toBe(true);
+    expect(types.filter((type) => type.piles || type.sizeX > 1600)).toEqual([]);
+  });
+
+  test('a 20 × 40 m portal frame warehouse stands on one type of pile cap', () => {
+    const { pass, types } = designUnder(createSource('peb', { span: 20, buildingLength: 40, baySpacing: 5 }));
+    expect(pass).toBe(true);
+    expect(types).toMatchObject([{ count: 18, piles: { count: expect.any(Number) }, tieBeamMoments: { x: 0, y: 0 } }]);
   });
 });
