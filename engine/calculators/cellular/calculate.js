@@ -1,13 +1,26 @@
+import { formatFixed } from '../../utils/format.js';
 import { MM_PER_M, N_PER_KN } from '../../utils/numbers.js';
 import { LICENSED_DESIGN_LIMITS, selectMessages } from '../roofBasis.js';
 import { checkPart } from './checkRules.js';
 import { createModel, toSteelMass } from './model.js';
+import { formatOpeningSize } from './outlines.js';
 import { describeBracing, listParts } from './parts.js';
 
 const EXCLUDED_CHECKS = ['windUplift', 'seismic', 'connections', 'beamBracing', 'floorVibration', 'fire'];
 
 // The equivalent inertias of both methods understate the shear deflection of a shorter beam.
 const MINIMUM_SPAN_DEPTH_RATIO = 12;
+
+function listGroups({ inputs, beam, layout, material }) {
+  const steel = { material: material.name, yieldStress: material.Fy };
+  const openingLabel = `${formatOpeningSize(beam)} @ ${formatFixed(beam.spacing, 0)} mm`;
+  const postLabel = `${formatFixed(beam.postWidth, 0)} × ${beam.parent.tw} mm`;
+  return [
+    { groupId: 'beam', sectionId: inputs.parentSection, ...steel, length: inputs.span },
+    { groupId: 'openings', label: openingLabel, ...steel, count: layout.openingCount },
+    { groupId: 'posts', label: postLabel, ...steel, count: layout.posts.filter((post) => !post.isSolid).length },
+  ];
+}
 
 function listReactions({ inputs, analysis }) {
   return Object.entries(analysis.reactions).flatMap(([loadCase, reactions]) =>
@@ -99,12 +112,9 @@ function describeExpansion({ beam, layout, inertia }) {
 
 export function calculateCellularBeam(inputs) {
   const model = createModel(inputs);
-  const { name, Fy } = model.material;
   return {
     checks: listParts(model).flatMap(checkPart),
-    groups: [
-      { groupId: 'beam', sectionId: inputs.parentSection, material: name, yieldStress: Fy, length: inputs.span },
-    ],
+    groups: listGroups(model),
     steelMass: model.mass,
     expansion: describeExpansion(model),
     reactions: listReactions(model),

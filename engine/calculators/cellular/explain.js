@@ -1,5 +1,4 @@
 import { sampleForces } from '../../analysis/memberForces.js';
-import { findGoverningChecks } from '../../checks.js';
 import { createEnvelope, createPlotView, ENVELOPE } from '../../diagrams/forceViews.js';
 import { expandCombinations } from '../../loads/combinations.js';
 import { recordSteps } from '../../steps.js';
@@ -35,14 +34,13 @@ function createCombinationTable({ loadFactors }) {
   return { columns: ['combination', 'clause'], rows };
 }
 
-function createOpeningTable({ checks }, { layout }) {
-  const governingChecks = findGoverningChecks(checks, 'memberId');
+function createOpeningTable({ layout }) {
   const rows = layout.openings.map(({ id, center, isFilled }) => [
     id,
-    center / MM_PER_M,
-    isFilled ? { key: 'filledOpening' } : governingChecks.get(id).ratio,
+    center,
+    isFilled ? { key: 'filledOpening' } : '–',
   ]);
-  return { columns: ['opening', 'openingCenter', 'openingRatio'], rows };
+  return { columns: ['opening', 'openingCenter', 'infill'], rows };
 }
 
 /** An envelope of deflections covers service loads only. */
@@ -83,7 +81,7 @@ export function explainCellularBeam(result) {
     getSteps: (check) => recordSteps((steps) => recordCheckSteps(parts, check, steps)),
     getDerivations: () => [
       { name: 'expansion', steps: recordSteps((steps) => recordExpansion(result, model, steps)) },
-      { name: 'openingLayout', table: createOpeningTable(result, model) },
+      { name: 'openingLayout', table: createOpeningTable(model) },
       { name: 'gravityLoads', steps: recordSteps((steps) => recordDeadLoad(model, steps)) },
       { name: 'combinations', table: createCombinationTable(model) },
     ],
