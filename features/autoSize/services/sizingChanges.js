@@ -1,0 +1,44 @@
+import { calculateAmounts } from '@saoek/engine/boq/items.js';
+import { getListedRates } from '@saoek/engine/boq/priceList.js';
+import { listTakeOffLines } from '@saoek/engine/boq/takeOff.js';
+import { findGoverningChecks } from '@saoek/engine/checks.js';
+import { formatFixed } from '@saoek/engine/utils/format.js';
+import { findMaximumBy, sumBy } from '@saoek/engine/utils/numbers.js';
+import { formatGroupSection } from '../../calculation/services/resultText';
+
+/** Returns the steel of the whole building in kg. */
+export function getTotalMass(result) {
+  return sumBy(result.quantities, (item) => (item.unit === 'kg' ? item.quantity : 0));
+}
+
+/** Returns the material and labour cost in baht of the lines that the price list covers. */
+export function getDirectCost(tool, result, priceList) {
+  return sumBy(listTakeOffLines(tool, result.quantities), (line) =>
+    Number(calculateAmounts({ quantity: line.quantity, ...getListedRates(priceList, line.priceId) }).total),
+  );
+}
+
+/** Returns the governing check of a group. A group without checks of its own stands for the whole structure. */
+function findGroupCheck(result, groupId) {
+  return findGoverningChecks(result.checks, 'groupId').get(groupId) ?? findMaximumBy(result.checks, (check) => check.ratio);
+}
+
+/** Pairs the groups of two results as `{ groupId, before, after, isChanged }`; each side is `{ section, check }`. */
+export function compareGroups(beforeResult, afterResult) {
+  return afterResult.groups.map(({ groupId }) => {
+    const [before, after] = [beforeResult, afterResult].map((result) => ({
+      section: formatGroupSection(result.groups.find((group) => group.groupId === groupId)),
+      check: findGroupCheck(result, groupId),
+    }));
+    return { groupId, before, after, isChanged: before.section !== after.section };
+  });
+}
+
+export function hasChanges(beforeResult, afterResult) {
+  return JSON.stringify(beforeResult.inputs) !== JSON.stringify(afterResult.inputs);
+}
+
+/** Formats a whole-number difference with its sign. */
+export function formatChange(change) {
+  return `${Math.round(change) > 0 ? '+' : ''}${formatFixed(change, 0)}`;
+}
