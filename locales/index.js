@@ -1,5 +1,6 @@
 // One namespace a subject. Every file in en/ has a twin with the same keys in th/.
 const NAMESPACES = {
+  autoSize: { en: require('./en/autoSize.json'), th: require('./th/autoSize.json') },
   auth: { en: require('./en/auth.json'), th: require('./th/auth.json') },
   calculation: { en: require('./en/calculation.json'), th: require('./th/calculation.json') },
   cellular: { en: require('./en/cellular.json'), th: require('./th/cellular.json') },

@@ -1,3 +1,5 @@
+import { AutoSizeButton } from '../features/autoSize/components/AutoSizeButton';
+import { SuggestedFix } from '../features/autoSize/components/SuggestedFix';
 import { CalculatorEditor } from '../features/calculation/components/CalculatorEditor';
 import { CALCULATOR_DEFINITIONS } from '../features/calculation/definitions';
 import { AddFootingsRow } from '../features/foundation/components/AddFootingsRow';
@@ -7,11 +9,11 @@ import { ReportButton } from '../features/report/components/ReportButton';
 // What other features add to every calculator. Each is a list of components that read `useEditor()`.
 const SLOTS = {
   // Buttons beside Run.
-  inputActions: [ImportLoadsButton],
+  inputActions: [AutoSizeButton, ImportLoadsButton],
   // Buttons under the Results and Diagrams tabs.
   resultActions: [ReportButton],
   // Rows under the member groups.
-  resultSuggestions: [AddFootingsRow],
+  resultSuggestions: [SuggestedFix, AddFootingsRow],
   // Buttons under the Quantities tab.
   quantityActions: [],
 };

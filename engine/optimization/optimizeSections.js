@@ -2,7 +2,6 @@ import { getCalculator } from '../calculators/registry.js';
 import { calculateProject } from '../project.js';
 import { createEvaluator, isBetter } from './evaluation.js';
 import { improveDesign, searchDesignList } from './search.js';
-import { ANY_FAMILY } from './sectionVariables.js';
 
 function getSizing(tool) {
   const { sizing } = getCalculator(tool);
@@ -41,6 +40,18 @@ function* findLocalOptimum(problem, inputs, counter) {
   return design;
 }
 
+/** Opens every family to the groups that fail, and if that does not help, to all groups. Returns null if neither does. */
+function* searchOtherFamilies(tool, initialResult, options, design, counter) {
+  const groupIds = initialResult.groups.map((group) => group.groupId);
+  const failingGroupIds = groupIds.filter((groupId) => design.groupRatios.get(groupId) > 1);
+  for (const anyFamilyGroupIds of failingGroupIds.length > 0 ? [failingGroupIds, groupIds] : [groupIds]) {
+    const problem = createProblem(tool, initialResult, { ...options, anyFamilyGroupIds });
+    const widerDesign = yield* findLocalOptimum(problem, design.inputs, counter);
+    if (isBetter(widerDesign, design)) return widerDesign;
+  }
+  return null;
+}
+
 /**
  * Searches for the lightest design that meets `options`: `{ targetRatio, family, depthLimit, lockedGroupIds }`. Without
  * a `family`, each group keeps its own unless nothing in it passes. Yields `{ roundCount, mass, isPassing }` after each
@@ -52,12 +63,8 @@ export function* searchSections(tool, inputs, options = {}) {
   const counter = { roundCount: 0 };
   let design = yield* findLocalOptimum(problem, initialResult.inputs, counter);
   while (design.violation > 0 && !options.family) {
-    const widerDesign = yield* findLocalOptimum(
-      createProblem(tool, initialResult, { ...options, family: ANY_FAMILY }),
-      design.inputs,
-      counter,
-    );
-    if (!isBetter(widerDesign, design)) break;
+    const widerDesign = yield* searchOtherFamilies(tool, initialResult, options, design, counter);
+    if (!widerDesign) break;
     design = yield* findLocalOptimum(problem, widerDesign.inputs, counter);
   }
   const result = calculateProject(tool, design.inputs);

@@ -1,5 +1,6 @@
 // A local search over the variables that a calculator describes (docs/auto-size.md). Every function is a generator
 // that yields after each unit of work, and returns a better design or null.
+import { findMaximumBy } from '../utils/numbers.js';
 import { applyCandidates, findCriticalWindCases, isBetter } from './evaluation.js';
 import { rankCombinations } from './moveCombination.js';
 
@@ -83,12 +84,13 @@ function* measureLighterMoves({ targetRatio }, variable, measure) {
   return moves;
 }
 
-/** Measures the nearest heavier candidates. With `includesDistant`, it continues at doubling distances. */
-function* measureHeavierMoves({ targetRatio }, variable, measure, includesDistant) {
+/** Measures the nearest heavier candidates, then the stiffest one in each range of doubling distance. */
+function* measureHeavierMoves({ targetRatio }, variable, measure) {
+  const { heavier } = variable;
   const moves = [];
-  for (let index = 0; index < variable.heavier.length; index += moves.length < HEAVIER_NEIGHBOR_COUNT ? 1 : index) {
-    if (moves.length >= HEAVIER_NEIGHBOR_COUNT && !includesDistant) break;
-    const candidate = variable.heavier[index];
+  for (let start = 0, end = 1; start < heavier.length; start = end) {
+    end = moves.length < HEAVIER_NEIGHBOR_COUNT ? start + 1 : 2 * start;
+    const candidate = findMaximumBy(heavier.slice(start, end), ({ inertias }) => inertias?.[0] ?? 0);
     if (isPlausible(variable, candidate, targetRatio)) moves.push(measure(candidate));
     yield;
   }
@@ -118,7 +120,7 @@ function* improveByMoves(problem, incumbent, variables, windCaseIds) {
   }
   if (isFailing || variables.some((variable, index) => hasTradeOff(variable, movesByVariable[index]))) {
     for (const [index, variable] of variables.entries()) {
-      movesByVariable[index].push(...(yield* measureHeavierMoves(problem, variable, measure, isFailing)));
+      movesByVariable[index].push(...(yield* measureHeavierMoves(problem, variable, measure)));
     }
   }
   const combinations = rankCombinations(problem.evaluate(incumbent.inputs, windCaseIds), movesByVariable)

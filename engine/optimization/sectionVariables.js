@@ -20,13 +20,18 @@ function listAllowedFamilies(families, groupId, section, family) {
 export function describeSectionProblem(
   { families, createEstimator },
   result,
-  { family, depthLimit = Infinity, lockedGroupIds = [] },
+  { family, depthLimit = Infinity, lockedGroupIds = [], anyFamilyGroupIds = [] },
 ) {
   const sectionGroups = result.groups.filter((group) => group.sectionId);
   const freeGroups = sectionGroups.filter(({ groupId }) => !lockedGroupIds.includes(groupId));
   const getGroupSection = (inputs, groupId) => getSection(inputs.sections[groupId]);
   const getAllowedFamilies = (inputs, groupId) =>
-    listAllowedFamilies(families, groupId, getGroupSection(inputs, groupId), family);
+    listAllowedFamilies(
+      families,
+      groupId,
+      getGroupSection(inputs, groupId),
+      anyFamilyGroupIds.includes(groupId) ? ANY_FAMILY : family,
+    );
 
   function listVariables(inputs, windCaseIds) {
     const estimate = createEstimator(inputs, windCaseIds);

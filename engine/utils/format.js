@@ -35,3 +35,8 @@ export function formatQuantity(value, unit = '') {
   const separator = ['', '°'].includes(display.unit) ? '' : ' ';
   return `${formatNumber(value / display.divisor)}${separator}${display.unit}`;
 }
+
+/** Formats a whole-number difference with its sign. */
+export function formatChange(change) {
+  return `${Math.round(change) > 0 ? '+' : ''}${formatFixed(change, 0)}`;
+}

@@ -58,6 +58,7 @@ export const cellularDefinition = {
         {
           name: 'parentSection',
           type: 'section',
+          groupId: 'beam',
           isWide: true,
           families: PARENT_SECTION_FAMILIES,
           getLinkedValues: (parentSection, values) => refitOpenings({ ...values, parentSection }),

@@ -1,11 +1,12 @@
 import { calculateProject, getCalculator, validateInputs } from '@saoek/engine';
+import { createPriceList } from '@saoek/engine/boq/priceList.js';
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/common/Sheet';
+import { useRecordList } from '../../../hooks/useRecords';
 import { showToast } from '../../../hooks/useToast';
-import { usePriceList } from '../../boq/hooks/usePriceList';
 import { useEditor } from '../../calculation/hooks/useEditor';
 import { useApplySections } from '../hooks/useApplySections';
 import { AutoSizePanel } from './AutoSizePanel';
@@ -13,7 +14,8 @@ import { AutoSizePanel } from './AutoSizePanel';
 function AutoSizeSheet({ tool, beforeResult, onClose }) {
   const { t } = useTranslation('autoSize');
   const applySections = useApplySections();
-  const priceList = usePriceList().data;
+  const userRates = useRecordList('prices').data;
+  const priceList = userRates && createPriceList(userRates);
 
   function applyAndClose(inputs) {
     onClose();
@@ -42,7 +44,14 @@ export function AutoSizeButton({ style }) {
 
   return (
     <>
-      <Button variant="secondary" icon="flash-outline" label={t('title')} testID="auto-size" onPress={openSheet} style={style} />
+      <Button
+        variant="secondary"
+        icon="flash-outline"
+        label={t('title')}
+        testID="auto-size"
+        onPress={openSheet}
+        style={style}
+      />
       {beforeResult && <AutoSizeSheet tool={tool} beforeResult={beforeResult} onClose={() => setBeforeResult(null)} />}
     </>
   );

@@ -30,7 +30,17 @@ function SectionsPane({ tool, beforeResult, options, priceList, onApply }) {
   const task = useSearchTask((search) => search(tool, beforeResult.inputs, options));
   const canApply = !task.isSearching && task.data?.meetsLimits && hasChanges(beforeResult, task.data.result);
   return (
-    <Pane footer={<Button icon="checkmark" label={t('apply')} testID="apply-sections" disabled={!canApply} onPress={() => onApply(task.data.inputs)} />}>
+    <Pane
+      footer={
+        <Button
+          icon="checkmark"
+          label={t('apply')}
+          testID="apply-sections"
+          disabled={!canApply}
+          onPress={() => onApply(task.data.inputs)}
+        />
+      }
+    >
       <SearchStatus task={task} title={t('searching')} onRestart={() => task.start()}>
         {(outcome) => <SizingOutcome tool={tool} beforeResult={beforeResult} outcome={outcome} priceList={priceList} />}
       </SearchStatus>
@@ -45,20 +55,46 @@ export function AutoSizePanel({ tool, beforeResult, priceList, onApply }) {
   const [selectedTabId, selectTab] = useState('sections');
   const { options, issues } = parseLimits(limits);
   const tabId = options ? selectedTabId : 'limits';
-  const tabs = ['sections', ...(tool === 'truss' ? ['types'] : []), 'limits'].map((id) => ({ id, label: t(`pane.${id}`) }));
+  const tabs = ['sections', ...(tool === 'truss' ? ['types'] : []), 'limits'].map((id) => ({
+    id,
+    label: t(`pane.${id}`),
+  }));
 
   return (
     <>
       <UnderlineTabs tabs={tabs} selectedId={tabId} onSelect={(id) => options && selectTab(id)} />
-      {tabId === 'sections' && <SectionsPane tool={tool} beforeResult={beforeResult} options={options} priceList={priceList} onApply={onApply} />}
+      {tabId === 'sections' && (
+        <SectionsPane
+          tool={tool}
+          beforeResult={beforeResult}
+          options={options}
+          priceList={priceList}
+          onApply={onApply}
+        />
+      )}
       {tabId === 'types' && (
         <Pane>
           <TrussComparison inputs={beforeResult.inputs} options={options} onApply={onApply} />
         </Pane>
       )}
       {tabId === 'limits' && (
-        <Pane footer={<Button icon="flash-outline" label={t('searchWithLimits')} disabled={!options} onPress={() => selectTab('sections')} />}>
-          <LimitsForm tool={tool} groupIds={beforeResult.groups.map((group) => group.groupId)} limits={limits} issues={issues} onChange={setLimits} />
+        <Pane
+          footer={
+            <Button
+              icon="flash-outline"
+              label={t('searchWithLimits')}
+              disabled={!options}
+              onPress={() => selectTab('sections')}
+            />
+          }
+        >
+          <LimitsForm
+            tool={tool}
+            groupIds={beforeResult.groups.map((group) => group.groupId)}
+            limits={limits}
+            issues={issues}
+            onChange={setLimits}
+          />
         </Pane>
       )}
     </>
@@ -66,5 +102,10 @@ export function AutoSizePanel({ tool, beforeResult, priceList, onApply }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 });

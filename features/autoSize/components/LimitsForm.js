@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '../../../components/common/ChipGroup';
 import { NumberField } from '../../../components/common/NumberField';
 import { spacing } from '../../../constants/theme';
-import { describeIssue } from '../../calculation/services/draftValidation';
+import { toFormErrors } from '../../calculation/services/draftValidation';
 import { CURRENT_FAMILY } from '../services/sizingLimits';
 
 function toggleItem(items, item) {
@@ -16,17 +16,15 @@ function toggleItem(items, item) {
 export function LimitsForm({ tool, groupIds, limits, issues, onChange }) {
   const { t } = useTranslation(tool);
   const { families, extraLockIds = [] } = getCalculator(tool).sizing;
-  const bindNumber = (name) => {
-    const issue = issues.find(({ path }) => path === name);
-    return {
-      label: t(`autoSize:${name}`),
-      hint: t(`autoSize:${name}Hint`),
-      value: limits[name],
-      error: issue && describeIssue(t, limits, issue),
-      onChange: (value) => onChange({ ...limits, [name]: value }),
-      style: styles.number,
-    };
-  };
+  const errors = toFormErrors(t, limits, issues);
+  const bindNumber = (name) => ({
+    label: t(`autoSize:${name}`),
+    hint: t(`autoSize:${name}Hint`),
+    value: limits[name],
+    error: errors[name],
+    onChange: (value) => onChange({ ...limits, [name]: value }),
+    style: styles.number,
+  });
   const familyOptions = families && [
     ...[CURRENT_FAMILY, ANY_FAMILY].map((value) => ({ value, label: t(`autoSize:family.${value}`) })),
     ...families.map((value) => ({ value, label: t(`family.${value}`) })),
@@ -44,7 +42,12 @@ export function LimitsForm({ tool, groupIds, limits, issues, onChange }) {
         <NumberField {...bindNumber('depthLimit')} unit="mm" />
       </View>
       {familyOptions && (
-        <ChipGroup label={t('autoSize:sectionFamily')} options={familyOptions} selectedValues={[limits.family]} onPress={(family) => onChange({ ...limits, family })} />
+        <ChipGroup
+          label={t('autoSize:sectionFamily')}
+          options={familyOptions}
+          selectedValues={[limits.family]}
+          onPress={(family) => onChange({ ...limits, family })}
+        />
       )}
       <ChipGroup
         isMultiple

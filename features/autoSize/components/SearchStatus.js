@@ -24,5 +24,12 @@ export function SearchStatus({ task, title, onRestart, children }) {
     );
   }
   if (task.data) return children(task.data);
-  return <Banner tone={task.isError ? 'error' : 'info'} message={t(task.isError ? 'searchFailed' : 'cancelled')} actionLabel={t('retry')} onAction={onRestart} />;
+  return (
+    <Banner
+      tone={task.isError ? 'error' : 'info'}
+      message={t(task.isError ? 'searchFailed' : 'cancelled')}
+      actionLabel={t('retry')}
+      onAction={onRestart}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import { formatChange } from '@saoek/engine/utils/format.js';
 import { findMaximumBy } from '@saoek/engine/utils/numbers.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import { Text } from '../../../components/common/Text';
 import { colors, spacing } from '../../../constants/theme';
 import { RatioBar } from '../../calculation/components/results/RatioBar';
 import { formatCheckRatio, formatCheckTitle } from '../../calculation/services/resultText';
-import { compareGroups, formatChange, getDirectCost, getTotalMass, hasChanges } from '../services/sizingChanges';
+import { compareGroups, getDirectCost, getTotalMass, hasChanges } from '../services/sizingChanges';
 
 function ChangeCard({ label, change, unit }) {
   return (
@@ -31,7 +32,9 @@ function GroupChange({ tool, change: { groupId, before, after, isChanged }, inde
         </Text>
         <Text variant="label">{after.section}</Text>
         <Text variant="caption" color={colors.textMuted}>
-          {isChanged ? t('autoSize:was', { section: before.section, ratio: formatCheckRatio(before.check) }) : t('autoSize:unchanged')}
+          {isChanged
+            ? t('autoSize:was', { section: before.section, ratio: formatCheckRatio(before.check) })
+            : t('autoSize:unchanged')}
         </Text>
       </View>
       <RatioBar check={after.check} />
@@ -43,8 +46,14 @@ function GroupChange({ tool, change: { groupId, before, after, isChanged }, inde
 export function describeImpasse(t, tool, result) {
   if (result.pass) return t('autoSize:limitsTooTight');
   const check = findMaximumBy(result.checks, (candidate) => candidate.ratio);
-  const adviceKeys = [check.checkName, `${tool}.${check.groupId}`, `${tool}.default`].map((key) => `autoSize:advice.${key}`);
-  return t('autoSize:nothingPasses', { check: formatCheckTitle(t, check), ratio: formatCheckRatio(check), advice: t(adviceKeys) });
+  const adviceKeys = [check.checkName, `${tool}.${check.groupId}`, `${tool}.default`].map(
+    (key) => `autoSize:advice.${key}`,
+  );
+  return t('autoSize:nothingPasses', {
+    check: formatCheckTitle(t, check),
+    ratio: formatCheckRatio(check),
+    advice: t(adviceKeys),
+  });
 }
 
 /** Compares the design before a search with its `outcome`. */
@@ -58,12 +67,19 @@ export function SizingOutcome({ tool, beforeResult, outcome: { result, meetsLimi
       {meetsLimits && !isChanged && <Banner icon="checkmark-circle-outline" message={t('autoSize:alreadyLightest')} />}
       {isChanged && (
         <View style={styles.changes}>
-          <ChangeCard label={t('totalMass')} change={getTotalMass(result) - getTotalMass(beforeResult)} unit={t('unit.kg')} />
+          <ChangeCard
+            label={t('totalMass')}
+            change={getTotalMass(result) - getTotalMass(beforeResult)}
+            unit={t('unit.kg')}
+          />
           {priceList && <ChangeCard label={t('autoSize:cost')} change={costChange} unit={t('autoSize:baht')} />}
         </View>
       )}
       <View>
-        <TableHeader title={t(meetsLimits ? 'autoSize:lightestDesign' : 'autoSize:closestDesign')} trailingTitle={t('ratio')} />
+        <TableHeader
+          title={t(meetsLimits ? 'autoSize:lightestDesign' : 'autoSize:closestDesign')}
+          trailingTitle={t('ratio')}
+        />
         {compareGroups(beforeResult, result).map((change, index) => (
           <GroupChange key={change.groupId} tool={tool} change={change} index={index} />
         ))}
@@ -75,6 +91,12 @@ export function SizingOutcome({ tool, beforeResult, outcome: { result, meetsLimi
 const styles = StyleSheet.create({
   changes: { flexDirection: 'row', gap: spacing.sm },
   changeCard: { flex: 1, gap: 0 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   rowText: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { getCalculator } from '@saoek/engine';
-import { formatRatio } from '@saoek/engine/utils/format.js';
+import { formatChange, formatRatio } from '@saoek/engine/utils/format.js';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
@@ -10,13 +10,15 @@ import { colors } from '../../../constants/theme';
 import { useEditor } from '../../calculation/hooks/useEditor';
 import { useApplySections } from '../hooks/useApplySections';
 import { useSearchTask } from '../hooks/useSearchTask';
-import { compareGroups, formatChange, getTotalMass } from '../services/sizingChanges';
+import { compareGroups, getTotalMass } from '../services/sizingChanges';
 import { SearchStatus } from './SearchStatus';
 import { describeImpasse } from './SizingOutcome';
 
 /** Changes only the groups that fail if that is enough, and otherwise any group. */
 async function findLightestFix(search, tool, { inputs, groups, checks }) {
-  const lockedGroupIds = groups.map((group) => group.groupId).filter((groupId) => checks.every((check) => check.groupId !== groupId || check.pass));
+  const lockedGroupIds = groups
+    .map((group) => group.groupId)
+    .filter((groupId) => checks.every((check) => check.groupId !== groupId || check.pass));
   if (lockedGroupIds.length > 0 && lockedGroupIds.length < groups.length) {
     const outcome = await search(tool, inputs, { lockedGroupIds });
     if (outcome === null || outcome.meetsLimits) return outcome;
@@ -39,7 +41,14 @@ function FixRow({ tool, result }) {
           leading={<Icon name="flash-outline" color={colors.primary} />}
           title={t('autoSize:fixPasses', { ratio: formatRatio(outcome.result.maxRatio), massChange })}
           subtitle={changes.map(({ groupId, after }) => `${t(`group.${groupId}`)}: ${after.section}`).join(' · ')}
-          trailing={<Button variant="link" label={t('autoSize:apply')} testID="apply-fix" onPress={() => applySections(outcome.inputs)} />}
+          trailing={
+            <Button
+              variant="link"
+              label={t('autoSize:apply')}
+              testID="apply-fix"
+              onPress={() => applySections(outcome.inputs)}
+            />
+          }
         />
       </Card>
     );

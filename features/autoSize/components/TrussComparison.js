@@ -17,7 +17,14 @@ function TrussTypeCard({ outcome: { inputs, result, meetsLimits }, rank, onApply
   const { t } = useTranslation('truss');
   const typeName = t(`option.trussType.${inputs.trussType}`);
   const draw = useCallback((viewport) => drawTrussRatios(result, viewport), [result]);
-  const applyButton = <Button variant="link" label={t('autoSize:apply')} aria-label={`${t('autoSize:apply')} ${typeName}`} onPress={() => onApply(inputs)} />;
+  const applyButton = (
+    <Button
+      variant="link"
+      label={t('autoSize:apply')}
+      aria-label={`${t('autoSize:apply')} ${typeName}`}
+      onPress={() => onApply(inputs)}
+    />
+  );
   return (
     <Card isFlush testID="truss-type">
       <ListRow
@@ -42,11 +49,21 @@ export function TrussComparison({ inputs, options, onApply }) {
       if (!outcome) return null;
       outcomes.push(outcome);
     }
-    return outcomes.sort((first, second) => second.meetsLimits - first.meetsLimits || first.result.steelMass - second.result.steelMass);
+    return outcomes.sort(
+      (first, second) => second.meetsLimits - first.meetsLimits || first.result.steelMass - second.result.steelMass,
+    );
   });
   return (
-    <SearchStatus task={task} title={t('autoSize:sizingType', { type: t(`option.trussType.${trussType}`) })} onRestart={() => task.start()}>
-      {(outcomes) => outcomes.map((outcome, index) => <TrussTypeCard key={outcome.inputs.trussType} outcome={outcome} rank={index + 1} onApply={onApply} />)}
+    <SearchStatus
+      task={task}
+      title={t('autoSize:sizingType', { type: t(`option.trussType.${trussType}`) })}
+      onRestart={() => task.start()}
+    >
+      {(outcomes) =>
+        outcomes.map((outcome, index) => (
+          <TrussTypeCard key={outcome.inputs.trussType} outcome={outcome} rank={index + 1} onApply={onApply} />
+        ))
+      }
     </SearchStatus>
   );
 }

@@ -8,7 +8,13 @@ import { useSectionSearch } from './useSectionSearch';
  */
 export function useSearchTask(runTask) {
   const { search, cancel, progress } = useSectionSearch();
-  const { mutate: start, data, isError, isPending, isIdle } = useMutation({ mutationFn: (parameters) => runTask(search, parameters) });
+  const {
+    mutate: start,
+    data,
+    isError,
+    isPending,
+    isIdle,
+  } = useMutation({ mutationFn: (parameters) => runTask(search, parameters) });
   useEffect(() => start(), [start]);
   return { start, cancel, progress, data, isError, isSearching: isIdle || isPending };
 }

@@ -2,7 +2,6 @@ import { calculateAmounts } from '@saoek/engine/boq/items.js';
 import { getListedRates } from '@saoek/engine/boq/priceList.js';
 import { listTakeOffLines } from '@saoek/engine/boq/takeOff.js';
 import { findGoverningChecks } from '@saoek/engine/checks.js';
-import { formatFixed } from '@saoek/engine/utils/format.js';
 import { findMaximumBy, sumBy } from '@saoek/engine/utils/numbers.js';
 import { formatGroupSection } from '../../calculation/services/resultText';
 
@@ -13,14 +12,17 @@ export function getTotalMass(result) {
 
 /** Returns the material and labour cost in baht of the lines that the price list covers. */
 export function getDirectCost(tool, result, priceList) {
-  return sumBy(listTakeOffLines(tool, result.quantities), (line) =>
-    Number(calculateAmounts({ quantity: line.quantity, ...getListedRates(priceList, line.priceId) }).total),
+  return sumBy(
+    listTakeOffLines(tool, result.quantities),
+    (line) => calculateAmounts({ quantity: line.quantity, ...getListedRates(priceList, line.priceId) }).amount,
   );
 }
 
 /** Returns the governing check of a group. A group without checks of its own stands for the whole structure. */
 function findGroupCheck(result, groupId) {
-  return findGoverningChecks(result.checks, 'groupId').get(groupId) ?? findMaximumBy(result.checks, (check) => check.ratio);
+  return (
+    findGoverningChecks(result.checks, 'groupId').get(groupId) ?? findMaximumBy(result.checks, (check) => check.ratio)
+  );
 }
 
 /** Pairs the groups of two results as `{ groupId, before, after, isChanged }`; each side is `{ section, check }`. */
@@ -36,9 +38,4 @@ export function compareGroups(beforeResult, afterResult) {
 
 export function hasChanges(beforeResult, afterResult) {
   return JSON.stringify(beforeResult.inputs) !== JSON.stringify(afterResult.inputs);
-}
-
-/** Formats a whole-number difference with its sign. */
-export function formatChange(change) {
-  return `${Math.round(change) > 0 ? '+' : ''}${formatFixed(change, 0)}`;
 }

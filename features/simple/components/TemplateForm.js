@@ -10,7 +10,7 @@ import { ScreenFooter } from '../../../components/common/Screen';
 import { spacing } from '../../../constants/theme';
 import { useDatabase } from '../../../hooks/useRecords';
 import { showToast } from '../../../hooks/useToast';
-import { yieldToUi } from '../../../utils/scheduling';
+import { useSectionSearch } from '../../autoSize/hooks/useSectionSearch';
 import { FieldGrid } from '../../calculation/components/form/InputForm';
 import { KEYBOARD_CLEARANCE } from '../../calculation/components/form/InputsTab';
 import { LivePreview } from '../../calculation/components/form/LivePreview';
@@ -33,18 +33,23 @@ const FIELDS = [
   { ...roofingField, getLinkedValues: undefined },
 ];
 
+// A template's user cannot judge a narrow margin, so its sections keep a reserve.
+const TEMPLATE_SIZING = { targetRatio: 0.9 };
+
 const INITIAL_ANSWERS = getTemplateAnswers('carport');
 
 /** Asks the questions of a template and creates its project. `onCreated` receives the project's id. */
 export function TemplateForm({ onCreated }) {
   const { t } = useTranslation('simple');
   const database = useDatabase();
+  const { search, cancel, progress } = useSectionSearch();
   const mutation = useMutation({
     mutationFn: async ({ answers, shouldCalculate }) => {
-      await yieldToUi();
-      return createTemplateProject(database, t, answers, shouldCalculate);
+      if (!shouldCalculate) return createTemplateProject(database, t, answers);
+      const outcome = await search('simple', parseTemplateInputs(answers), TEMPLATE_SIZING);
+      return outcome && createTemplateProject(database, t, answers, outcome.result);
     },
-    onSuccess: (projectId) => onCreated(projectId),
+    onSuccess: (projectId) => projectId && onCreated(projectId),
     onError: () => showToast({ message: t('runFailed') }),
   });
 
@@ -71,15 +76,15 @@ export function TemplateForm({ onCreated }) {
           <ScreenFooter>
             <Button
               variant="secondary"
-              label={t('editDetails')}
+              label={t(progress ? 'cancel' : 'editDetails')}
               testID="edit-details"
-              disabled={mutation.isPending}
-              onPress={() => submitAnswers(values, false)}
+              disabled={mutation.isPending && !progress}
+              onPress={progress ? cancel : () => submitAnswers(values, false)}
               style={styles.action}
             />
             <Button
               icon="play-outline"
-              label={t('calculate')}
+              label={t(progress ? 'autoSize:sizing' : 'calculate')}
               testID="calculate-template"
               isLoading={mutation.isPending}
               onPress={() => submitAnswers(values, true)}

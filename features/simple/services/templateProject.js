@@ -1,4 +1,3 @@
-import { calculateProject } from '@saoek/engine';
 import { createTemplateInputs, templateAnswersSchema } from '@saoek/engine/calculators/simple/templates.js';
 import { formatNumber } from '@saoek/engine/utils/format.js';
 import { parseInputs } from '@saoek/engine/validation.js';
@@ -16,10 +15,9 @@ export function parseTemplateInputs(answers) {
   return validAnswers && createTemplateInputs(validAnswers);
 }
 
-/** Creates a project that is named after valid `answers`, with its result if `shouldCalculate`. Returns its id. */
-export async function createTemplateProject(database, t, answers, shouldCalculate) {
-  const inputs = createTemplateInputs(answers);
-  const result = shouldCalculate ? calculateProject('simple', inputs) : null;
+/** Creates a project that is named after valid `answers`, with the sized design in `result` if there is one. Returns its id. */
+export async function createTemplateProject(database, t, answers, result) {
+  const inputs = result?.inputs ?? createTemplateInputs(answers);
   const name = t('templateProjectName', {
     template: t(`template.${answers.templateId}`),
     width: formatNumber(answers.width, 4),

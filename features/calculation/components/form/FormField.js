@@ -33,7 +33,14 @@ const FieldControl = memo(function FieldControl({ tool, field, value, error, set
     case 'switch':
       return <SwitchField {...props} />;
     case 'section':
-      return <SectionField {...props} tool={tool} name={field.name} families={field.families} />;
+      return (
+        <SectionField
+          {...props}
+          tool={tool}
+          groupId={field.groupId ?? field.name.split('.').at(-1)}
+          families={field.families}
+        />
+      );
     default:
       return <field.Component {...props} tool={tool} field={field} />;
   }

@@ -1,18 +1,23 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { validateInputs } from '@saoek/engine';
 import { drawSection } from '@saoek/engine/diagrams/sectionDrawing.js';
+import { createSectionRater } from '@saoek/engine/optimization/rateSections.js';
 import { formatSectionName, getSection, listSectionIds } from '@saoek/engine/sections/library.js';
-import { formatNumber } from '@saoek/engine/utils/format.js';
-import { useState } from 'react';
+import { formatChange, formatNumber } from '@saoek/engine/utils/format.js';
+import { useFormikContext } from 'formik';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../../components/common/EmptyState';
 import { OptionRow, PickerField } from '../../../../components/common/SelectField';
 import { Sheet } from '../../../../components/common/Sheet';
+import { Text } from '../../../../components/common/Text';
 import { SearchField } from '../../../../components/common/TextField';
 import { UnderlineTabs } from '../../../../components/common/UnderlineTabs';
 import { DiagramSvg } from '../../../../components/diagram/DiagramSvg';
-import { spacing } from '../../../../constants/theme';
+import { colors, spacing } from '../../../../constants/theme';
 import { filterByQuery } from '../../../../utils/search';
+import { RatioBar } from '../results/RatioBar';
 
 export function SectionDrawing({ sectionId, size }) {
   return <DiagramSvg diagram={drawSection(sectionId, { width: size, height: size })} />;
@@ -28,18 +33,28 @@ function describeSection(sectionId) {
   ].join('\n');
 }
 
-function SectionRow({ sectionId, isSelected, onSelect }) {
+const SectionRow = memo(function SectionRow({ tool, sectionId, isSelected, rateSection, onSelect }) {
+  const { t } = useTranslation(tool);
   const option = {
     value: sectionId,
     label: formatSectionName(sectionId),
     description: describeSection(sectionId),
     leading: <SectionDrawing sectionId={sectionId} size={40} />,
   };
-  return <OptionRow option={option} isSelected={isSelected} onSelect={onSelect} />;
-}
+  const rating = useMemo(() => rateSection?.(sectionId), [rateSection, sectionId]);
+  const ratingView = rating && (
+    <View style={styles.rating}>
+      <RatioBar check={{ ratio: rating.ratio }} />
+      <Text variant="caption" color={colors.textSecondary}>
+        {isSelected ? t('currentSection') : `${formatChange(rating.massChange)} ${t('unit.kg')}`}
+      </Text>
+    </View>
+  );
+  return <OptionRow option={option} isSelected={isSelected} trailing={ratingView} onSelect={onSelect} />;
+});
 
 /** Lists one family at a time. A search covers every family. */
-function SectionList({ tool, families, value, onSelect }) {
+function SectionList({ tool, families, value, rateSection, onSelect }) {
   const { t } = useTranslation(tool);
   const [query, setQuery] = useState('');
   const [family, setFamily] = useState(getSection(value).family);
@@ -59,9 +74,24 @@ function SectionList({ tool, families, value, onSelect }) {
       )}
       <BottomSheetFlatList
         key={family}
+        ListHeaderComponent={
+          rateSection && (
+            <Text variant="caption" color={colors.textMuted} style={styles.note}>
+              {t('ratingNote')}
+            </Text>
+          )
+        }
         data={sectionIds}
         keyExtractor={(sectionId) => sectionId}
-        renderItem={({ item }) => <SectionRow sectionId={item} isSelected={item === value} onSelect={onSelect} />}
+        renderItem={({ item }) => (
+          <SectionRow
+            tool={tool}
+            rateSection={rateSection}
+            sectionId={item}
+            isSelected={item === value}
+            onSelect={onSelect}
+          />
+        )}
         ListEmptyComponent={
           <EmptyState icon="search-outline" title={t('noMatches.title')} message={t('noMatches.message')} />
         }
@@ -72,7 +102,21 @@ function SectionList({ tool, families, value, onSelect }) {
   );
 }
 
-export function SectionField({ tool, families, value, onChange, name: _name, ...fieldProps }) {
+/** While the draft is valid, each candidate shows its ratio and mass difference in the group `groupId`. */
+function SectionSheet({ tool, groupId, title, onClose, ...listProps }) {
+  const { values } = useFormikContext();
+  const rateSection = useMemo(() => {
+    const { inputs } = validateInputs(tool, values);
+    return inputs && createSectionRater(tool, inputs, groupId);
+  }, [tool, values, groupId]);
+  return (
+    <Sheet isTall title={title} subtitle={formatSectionName(listProps.value)} onClose={onClose}>
+      <SectionList tool={tool} rateSection={rateSection} {...listProps} />
+    </Sheet>
+  );
+}
+
+export function SectionField({ tool, groupId, families, value, onChange, ...fieldProps }) {
   const [isOpen, setIsOpen] = useState(false);
 
   function selectSection(sectionId) {
@@ -89,14 +133,22 @@ export function SectionField({ tool, families, value, onChange, name: _name, ...
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet isTall title={fieldProps.label} subtitle={formatSectionName(value)} onClose={() => setIsOpen(false)}>
-          <SectionList tool={tool} families={families} value={value} onSelect={selectSection} />
-        </Sheet>
+        <SectionSheet
+          tool={tool}
+          groupId={groupId}
+          title={fieldProps.label}
+          families={families}
+          value={value}
+          onSelect={selectSection}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  rating: { alignItems: 'flex-end', gap: 2 },
+  note: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   search: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
 });

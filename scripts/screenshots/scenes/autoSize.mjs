@@ -1,0 +1,43 @@
+import { readText, scrollBy, tapTestId, tapText } from '../actions.mjs';
+
+const NAMES = { en: 'Warehouse', th: 'โกดัง' };
+
+function defineScene(name, project, run) {
+  return {
+    name: `auto-size-${name}`,
+    setup: (language) => ({ projects: [{ name: NAMES[language], ...project }] }),
+    async run(context) {
+      await tapText(context.page, NAMES[context.language]);
+      await run(context);
+    },
+  };
+}
+
+async function captureOutcome({ page, capture, language }, headingKey = 'lightestDesign') {
+  await tapTestId(page, 'auto-size');
+  await page.getByText(readText(language, `autoSize:${headingKey}`), { exact: true }).waitFor();
+  await capture('outcome');
+}
+
+export const scenes = [
+  defineScene('truss', { tool: 'truss' }, async (context) => {
+    const { page, capture } = context;
+    await captureOutcome(context);
+    await tapTestId(page, 'tab-limits');
+    await capture('limits');
+    await tapTestId(page, 'tab-types');
+    await page.getByTestId('truss-type').first().waitFor();
+    await capture('types');
+  }),
+  defineScene('peb', { tool: 'peb' }, captureOutcome),
+  defineScene('impossible', { tool: 'truss', inputs: { span: 3, eaveHeight: 12 } }, (context) =>
+    captureOutcome(context, 'closestDesign'),
+  ),
+  defineScene('fix', { tool: 'truss', status: 'calculated', inputs: { span: 14 } }, async ({ page, capture }) => {
+    await page.getByTestId('apply-fix').waitFor();
+    await scrollBy(page, 250);
+    await capture('offer');
+    await tapTestId(page, 'apply-fix');
+    await capture('applied');
+  }),
+];

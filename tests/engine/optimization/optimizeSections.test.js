@@ -1,0 +1,96 @@
+import { calculateProject, getDefaultInputs, optimizeSections, searchSections, validateInputs } from '@saoek/engine';
+import { createBeam } from '@saoek/engine/calculators/cellular/layout.js';
+import { createSectionRater } from '@saoek/engine/optimization/rateSections.js';
+import { getSection } from '@saoek/engine/sections/library.js';
+
+function optimize(tool, overrides, options) {
+  return optimizeSections(tool, { ...getDefaultInputs(tool), ...overrides }, options);
+}
+
+describe.each(['truss', 'peb', 'cellular', 'simple'])('%s', (tool) => {
+  const { inputs, result } = optimize(tool);
+
+  test('the answer is the ordinary calculation of its inputs', () => {
+    expect(result).toEqual({ ...calculateProject(tool, inputs), pass: true });
+  });
+
+  test('the answer is lighter than the default design', () => {
+    expect(result.steelMass).toBeLessThan(calculateProject(tool, getDefaultInputs(tool)).steelMass);
+  });
+
+  test('a target ratio bounds every check', () => {
+    expect(optimize(tool, {}, { targetRatio: 0.8 }).result.maxRatio).toBeLessThanOrEqual(0.8);
+  });
+});
+
+test('a locked group keeps its section', () => {
+  const { inputs } = optimize('truss', {}, { lockedGroupIds: ['topChord'] });
+  expect(inputs.sections.topChord).toBe(getDefaultInputs('truss').sections.topChord);
+});
+
+test('a locked PEB column keeps its plates and its knee depth', () => {
+  expect(optimize('peb', {}, { lockedGroupIds: ['column1'] }).inputs.column).toEqual(getDefaultInputs('peb').column);
+});
+
+test('locked openings keep their size', () => {
+  expect(optimize('cellular', {}, { lockedGroupIds: ['openings'] }).inputs).toMatchObject({
+    openingDiameter: 400,
+    openingSpacing: 580,
+  });
+});
+
+test('a family applies to every truss group', () => {
+  const { purlins: _purlins, ...sections } = optimize('truss', {}, { family: 'pipe' }).inputs.sections;
+  expect(Object.values(sections).map((sectionId) => getSection(sectionId).family)).toEqual([
+    'pipe',
+    'pipe',
+    'pipe',
+    'pipe',
+  ]);
+});
+
+test('a depth limit bounds the truss sections', () => {
+  const { inputs } = optimize('truss', {}, { depthLimit: 80, lockedGroupIds: ['purlins'] });
+  expect(
+    Math.max(getSection(inputs.sections.topChord).depth, getSection(inputs.sections.bottomChord).depth),
+  ).toBeLessThanOrEqual(80);
+});
+
+test('a depth limit bounds the expanded beam', () => {
+  expect(createBeam(optimize('cellular', {}, { depthLimit: 500 }).inputs).depth).toBeLessThanOrEqual(500);
+});
+
+test('a depth limit bounds the PEB knee', () => {
+  expect(optimize('peb', {}, { depthLimit: 700 }).inputs.rafter.startWebDepth).toBeLessThan(700);
+});
+
+test('another family is used when none in the present one passes', () => {
+  const { result } = optimize('truss', { span: 50, panelCount: 12, pitch: 5, heelDepth: 1.5, buildingLength: 60 });
+  expect(result.pass).toBe(true);
+});
+
+test('the closest design is returned as failing when nothing passes', () => {
+  expect(optimize('truss', { span: 3, eaveHeight: 12 })).toMatchObject({ meetsLimits: false, result: { pass: false } });
+});
+
+test('the search yields progress before it ends', () => {
+  expect(searchSections('truss', getDefaultInputs('truss')).next()).toMatchObject({
+    done: false,
+    value: { isPassing: true },
+  });
+});
+
+test('an optimized PEB frame has valid inputs with one depth at the knee', () => {
+  const { inputs } = validateInputs('peb', optimize('peb', { span: 36 }).inputs);
+  expect(inputs.column.segments.at(-1).endWebDepth).toBe(inputs.rafter.startWebDepth);
+});
+
+test('a tool without sections is refused by name', () => {
+  expect(() => optimize('foundation')).toThrow('foundation');
+});
+
+test('the mass difference of a candidate is its group length times the change in mass', () => {
+  // TIS 107 lists SHS 75×75×3.2 at 7.01 kg/m and SHS 75×75×4 at 8.59 kg/m; the bottom chord is 12 m long.
+  const { massChange } = createSectionRater('truss', getDefaultInputs('truss'), 'bottomChord')('SHS-75x75x3.2');
+  expect(massChange).toBeCloseTo(12 * (7.01 - 8.59), 0);
+});
