@@ -82,10 +82,11 @@ export const scenes = [
       await capture('3-sign-out');
       await closeSheet(page, language);
       await tap('settings:deletion.action');
-      await page.getByRole('textbox', { name: 'DELETE' }).fill('DELETE');
       await capture('4-delete');
+      await page.getByRole('textbox', { name: 'DELETE' }).fill('DELETE');
+      await capture('5-delete-typed');
       await tap('settings:deletion.confirm');
-      await capture('5-deleted');
+      await capture('6-deleted');
     },
   },
 ];
