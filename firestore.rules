@@ -136,6 +136,10 @@ service cloud.firestore {
         allow read: if isOwner(uid);
       }
 
+      match /renderings/{id} {
+        allow read: if isOwner(uid);
+      }
+
       match /projects/{id} {
         allow read: if isOwner(uid);
         allow create, update: if isOwner(uid)

@@ -16,7 +16,12 @@ function parseJson(text) {
   }
 }
 
-const aiSchema = z.object({ AI_BASE_URL: z.url(), AI_API_KEY: requiredText, AI_CHAT_MODEL: requiredText });
+const aiSchema = z.object({
+  AI_BASE_URL: z.url(),
+  AI_API_KEY: requiredText,
+  AI_CHAT_MODEL: requiredText,
+  AI_IMAGE_MODEL: requiredText,
+});
 
 const configurationSchema = z.object({
   SIGN_IN_CODE_SECRET: z.string().min(32),
@@ -46,5 +51,10 @@ export function readConfiguration(environment) {
 /** Returns the settings of `createOpenAiProvider`, and throws like `readConfiguration`. */
 export function readAiSettings(environment) {
   const settings = parseSettings(aiSchema, environment);
-  return { baseUrl: settings.AI_BASE_URL, apiKey: settings.AI_API_KEY, chatModel: settings.AI_CHAT_MODEL };
+  return {
+    baseUrl: settings.AI_BASE_URL,
+    apiKey: settings.AI_API_KEY,
+    chatModel: settings.AI_CHAT_MODEL,
+    imageModel: settings.AI_IMAGE_MODEL,
+  };
 }

@@ -1,5 +1,7 @@
 import { createAccountDeletionFunctions } from './accountDeletion.js';
 import { createChatFunctions } from './chat/chatFunctions.js';
+import { createDrawingFunctions } from './drawing/drawingFunctions.js';
+import { createHouseFunctions } from './house/houseFunctions.js';
 import { createMediaFunctions } from './media.js';
 import { createPlanFunctions } from './plans/planFunctions.js';
 import { createSignInFunctions } from './signIn.js';
@@ -12,5 +14,7 @@ export function createFunctions(dependencies) {
     ...createMediaFunctions(dependencies),
     ...createPlanFunctions(dependencies),
     ...createChatFunctions(dependencies),
+    ...createHouseFunctions(dependencies),
+    ...createDrawingFunctions(dependencies),
   };
 }

@@ -1,9 +1,12 @@
 import { MIMES_BY_KIND, parseMediaUrl } from '@saoek/engine/media.js';
+import { findRestriction } from '@saoek/engine/plans.js';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { z } from 'zod';
-import { defineUserCallable } from './common/callable.js';
+import { createRefusal, defineUserCallable } from './common/callable.js';
 import { DAY_MS, HOUR_MS } from './common/time.js';
+import { eraseProjectRenderings } from './house/renderings.js';
 import { loadMedia, mediaUrlSchema, storeMedia } from './media/storeMedia.js';
+import { describeEntitlement, updatePlanState } from './plans/entitlement.js';
 
 // A 20 MiB file is in memory as a request body, a base64 string and a buffer.
 const TRANSFER_OPTIONS = { memory: '1GiB', concurrency: 4, timeoutSeconds: 540 };
@@ -23,7 +26,17 @@ const urlSchema = z.object({ url: mediaUrlSchema });
 export function createMediaFunctions(dependencies) {
   const { firestore, getTime, mediaRepository } = dependencies;
 
+  async function assertDrawingTier(uid) {
+    const entitlement = await updatePlanState(dependencies, uid, ({ state, time }) => describeEntitlement(state, time));
+    if (findRestriction(entitlement, 'boqFromDrawing') === 'tierRequired') {
+      throw createRefusal('permission-denied', 'tierRequired', `Tier ${entitlement.tier} cannot upload a drawing.`, {
+        entitlement,
+      });
+    }
+  }
+
   async function uploadMedia({ uid, data: { content, ...fields } }) {
+    if (fields.kind === 'drawing') await assertDrawingTier(uid);
     return { url: await storeMedia(dependencies, uid, { ...fields, bytes: Buffer.from(content, 'base64') }) };
   }
 
@@ -39,6 +52,7 @@ export function createMediaFunctions(dependencies) {
 
   async function removeProjectMedia(tombstone) {
     const uid = tombstone.ref.parent.parent.id;
+    await eraseProjectRenderings(dependencies, uid, tombstone.id);
     const manifests = await mediaRepository.list(uid);
     for (const { id, projectId } of manifests) {
       if (projectId === tombstone.id) await mediaRepository.remove(uid, id);

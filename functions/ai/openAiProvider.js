@@ -4,7 +4,7 @@ import { InvalidReplyError } from './invalidReplyError.js';
 
 /**
  * Creates the AI provider for any service that follows OpenAI's protocol. `getSettings` returns
- * `{ baseUrl, apiKey, chatModel }`. docs/assistant.md describes the interface.
+ * `{ baseUrl, apiKey, chatModel, imageModel }`. docs/assistant.md describes the interface.
  */
 export function createOpenAiProvider(getSettings) {
   function createClient() {
@@ -29,5 +29,15 @@ export function createOpenAiProvider(getSettings) {
     return { output: message.parsed, tokenCount: completion.usage?.total_tokens ?? 0 };
   }
 
-  return { generateObject };
+  async function generateImage({ prompt, timeoutMs }) {
+    const response = await createClient().images.generate(
+      { model: getSettings().imageModel, prompt, n: 1, size: '1536x1024', quality: 'medium', output_format: 'jpeg' },
+      { signal: AbortSignal.timeout(timeoutMs) },
+    );
+    const content = response.data?.[0]?.b64_json;
+    if (!content) throw new InvalidReplyError('empty');
+    return { bytes: Buffer.from(content, 'base64') };
+  }
+
+  return { generateObject, generateImage };
 }

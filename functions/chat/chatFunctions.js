@@ -1,4 +1,5 @@
 import { chatRequestSchema, REPORT_REASONS } from '@saoek/engine/chat.js';
+import { parseMediaUrl } from '@saoek/engine/media.js';
 import { METERED_FUNCTIONS } from '@saoek/engine/plans.js';
 import { z } from 'zod';
 import { createRefusal, defineUserCallable } from '../common/callable.js';
@@ -17,7 +18,7 @@ const deleteThreadSchema = z.object({ threadId: z.uuid() });
 const reportSchema = z.object({ requestId: z.uuid(), reason: z.enum(REPORT_REASONS) });
 
 export function createChatFunctions(dependencies) {
-  const { aiProvider, firestore, getTime } = dependencies;
+  const { aiProvider, firestore, getTime, mediaRepository } = dependencies;
 
   async function answerQuestion({ uid, data }) {
     const { threadId, requestId, question, calculation } = data;
@@ -42,10 +43,14 @@ export function createChatFunctions(dependencies) {
     });
   }
 
-  /** Erases the text of the thread and its messages, including the stored replies. Tombstones remain for sync. */
+  /** Erases the text of the thread and its messages, with their attachments and stored replies. Tombstones remain for sync. */
   async function deleteThread({ uid, data: { threadId } }) {
     const thread = await getThreads(firestore, uid).doc(threadId).get();
     const messages = await getMessages(firestore, uid).where('threadId', '==', threadId).get();
+    for (const message of messages.docs) {
+      const attachment = JSON.parse(message.get('content'))?.attachment;
+      if (attachment) await mediaRepository.remove(uid, parseMediaUrl(attachment.url));
+    }
     const batch = firestore.batch();
     for (const document of [thread, ...messages.docs]) batch.set(document.ref, createTombstone(document, getTime()));
     for (const requestId of new Set(messages.docs.map((message) => message.get('requestId')))) {

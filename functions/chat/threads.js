@@ -39,9 +39,11 @@ export async function readHistory(firestore, uid, threadId) {
 
 /**
  * Returns the `{ reply, commit }` of a metered callable that adds one question and its answer to the snapshot `thread`.
- * `content` of the answer is `{ blocks, ... }`; the app renders it, and `text` is its plain form.
+ * `content` of the answer is `{ blocks, ... }`; the app renders it, and `text` is its plain form. The optional
+ * `attachment` of the question is `{ url, fileName }`.
  */
-export function createExchange({ firestore, getTime }, { uid, thread, requestId, projectId, question, answer }) {
+export function createExchange({ firestore, getTime }, exchange) {
+  const { uid, thread, requestId, projectId, question, attachment, answer } = exchange;
   const askedAt = getNextUpdatedAt(thread, getTime());
   const answeredAt = askedAt + 1;
   const createMessage = (role, time, fields) => ({
@@ -67,7 +69,7 @@ export function createExchange({ firestore, getTime }, { uid, thread, requestId,
       updatedAt: answeredAt,
     },
     messages: [
-      createMessage('user', askedAt, { text: question }),
+      createMessage('user', askedAt, { text: question, content: attachment ? JSON.stringify({ attachment }) : null }),
       createMessage('assistant', answeredAt, {
         text: answer.content.blocks.map((block) => block.text).join('\n'),
         content: JSON.stringify(answer.content),

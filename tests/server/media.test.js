@@ -24,7 +24,7 @@ const listFiles = () => server.mediaRepository.list(account.uid);
 
 test('a file of exactly 20 MiB goes up and down over HTTP', async () => {
   const functions = connectFunctions(account);
-  const data = createUpload({ kind: 'drawing', bytes: createPdfBytes(MAX_MEDIA_BYTES) });
+  const data = createUpload({ bytes: createPdfBytes(MAX_MEDIA_BYTES) });
   const { url } = await functions.call('uploadMedia', data, { timeout: 55000 });
   const { content } = await functions.call('downloadMedia', { url }, { timeout: 55000 });
   expect(content === data.content).toBe(true);
@@ -35,7 +35,7 @@ test('refuses a file one byte over 20 MiB', async () => {
 });
 
 test.each([
-  ['magic bytes that differ from the MIME type', { kind: 'drawing', mime: 'image/png' }],
+  ['magic bytes that differ from the MIME type', { kind: 'rendering', mime: 'image/png' }],
   ['a type that the kind does not accept', { kind: 'rendering' }],
   ['an empty file', { bytes: Buffer.alloc(0) }],
 ])('refuses %s', async (_name, fields) => {

@@ -37,6 +37,7 @@ export function setUpModelServer() {
       baseUrl: `http://127.0.0.1:${httpServer.address().port}/v1`,
       apiKey: 'test-key',
       chatModel: 'test-chat-model',
+      imageModel: 'test-image-model',
     })),
   };
 

@@ -1,6 +1,8 @@
 import { answerChat } from './answerChat.js';
+import { draftBoq } from './draftBoq.js';
+import { drawHouse } from './drawHouse.js';
 
-const TASK_HANDLERS = { chat: answerChat };
+const TASK_HANDLERS = { chat: answerChat, boqDraft: draftBoq };
 
 /** Creates a deterministic AI provider that calls no model. */
 export function createStandInProvider() {
@@ -8,5 +10,6 @@ export function createStandInProvider() {
     async generateObject(request) {
       return { output: request.schema.parse(TASK_HANDLERS[request.task](request)), tokenCount: 0 };
     },
+    generateImage: async ({ prompt }) => ({ bytes: drawHouse(prompt) }),
   };
 }
