@@ -9,7 +9,7 @@ import { listWireframeLines } from './wireframe.js';
 const ROLE_SUFFIXES = { rafters: 'Thin', purlins: 'Hairline' };
 
 // The axes are foreshortened unequally, so that the columns of a square grid do not hide each other.
-const projectIsometric = ({ x, y, z }) => ({ x: 0.94 * x - 0.6 * z, y: y - 0.16 * x - 0.32 * z });
+const projectIsometric = ({ x, y, z }) => ({ x: 0.94 * x - 0.5 * z, y: y - 0.2 * x - 0.4 * z });
 const projectPlan = ({ x, z }) => ({ x, y: -z });
 const projectSection = ({ x, y }) => ({ x, y });
 
