@@ -1,4 +1,4 @@
-import { findClause } from '@saoek/engine';
+import { findClause, listClauses } from '@saoek/engine';
 import { formatTable, translateMessage } from '../../../calculation/services/resultText';
 import { createStepTable } from './stepBlocks';
 
@@ -9,7 +9,8 @@ function listCitedClauses({ result, derivations }) {
     ...derivations.flatMap(({ steps = [] }) => steps.map((step) => step.clause)),
     ...derivations.flatMap(({ table }) => table?.rows.flat() ?? []).filter((cell) => typeof cell === 'string'),
   ];
-  return [...new Set([...new Set(citations)].map(findClause).filter(Boolean))];
+  const citedClauses = new Set([...new Set(citations)].map(findClause));
+  return listClauses().filter((clause) => citedClauses.has(clause));
 }
 
 function createCodeTable(context) {

@@ -7,7 +7,7 @@ function formatCalculation(step, resultText) {
     ...formula,
     ...(substitution ? [{ text: ' = ' }, ...substitution] : []),
     { text: ' = ' },
-    { text: resultText ?? result, isStrong: true },
+    { text: (resultText ?? result).replaceAll(' ', '\u00a0'), isStrong: true },
   ];
 }
 

@@ -89,7 +89,7 @@ function findCropBox({ width, height, primitives }) {
 
 function layOutFigure({ title, caption = '', diagram }) {
   const box = findCropBox(diagram);
-  const isHalfWidth = box.width * SCALE <= HALF_WIDTH;
+  const isHalfWidth = (box.width - 2 * CROP_MARGIN) * SCALE <= HALF_WIDTH;
   const figureWidth = isHalfWidth ? HALF_WIDTH : BODY_WIDTH;
   const scale = Math.min(SCALE, figureWidth / box.width);
   const height = Math.ceil(box.height * scale);

@@ -44,7 +44,7 @@ main{top:${PAGE.bodyTop}px;height:${PAGE.bodyHeight}px}
 table{width:${BODY_WIDTH}px;table-layout:fixed;border-spacing:0;margin-bottom:${TABLE_MARGIN}px;${renderFont(TEXT_STYLES.table)};border-top:1px solid ${colors.textSecondary}}
 td{padding:${CELL_PADDING.y}px ${CELL_PADDING.x}px;vertical-align:top;border-bottom:1px solid ${colors.border}}
 thead td{vertical-align:bottom;background:${colors.tableHeader};border-color:${colors.textSecondary}}
-.number{text-align:right}
+.number{text-align:right;font-variant-numeric:tabular-nums}
 .group td{background:${colors.alternateRow}}
 .total td{border-color:${colors.textSecondary}}
 tr.fail td{color:${colors.fail};background:${colors.failTint}}
