@@ -43,7 +43,7 @@ function CheckSteps({ tool, check, getExplanation, onShowMemberChecks }) {
       <StepList tool={tool} steps={steps} verdict={check.cause ? undefined : verdict} />
       <View style={sheetContentStyle}>
         <Text variant="caption" color={colors.textMuted}>
-          {t('stepUnits')}
+          {`${t('stepUnits')} ${t('tapStep')}`}
         </Text>
         <Button
           variant="secondary"

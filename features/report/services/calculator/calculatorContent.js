@@ -41,7 +41,7 @@ function createVerdict(t, { pass, checks }) {
     : {
         pass,
         title: t('checksFail', counts),
-        detail: `${describeFailure(t, governingCheck)}. ${t('report:doNotBuild')}`,
+        detail: t('report:doNotBuild', { failure: describeFailure(t, governingCheck) }),
       };
 }
 

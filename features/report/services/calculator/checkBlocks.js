@@ -76,7 +76,7 @@ function createCheckSteps({ t, explanation }, groupTitle, check) {
 
 export function createGoverningStepBlocks(context) {
   return [
-    { type: 'note', text: context.t('report:stepsNote') },
+    { type: 'note', text: `${context.t('report:stepsNote')} ${context.t('stepUnits')}` },
     ...context.checkGroups.flatMap(({ title, governingChecks }) =>
       governingChecks.flatMap((check) => createCheckSteps(context, title, check)),
     ),

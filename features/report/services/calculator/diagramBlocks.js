@@ -1,7 +1,12 @@
 import { getCalculator } from '@saoek/engine';
 import { findGoverningChecks } from '@saoek/engine/checks.js';
 import { formatMemberName, joinDetails } from '../../../calculation/services/resultText';
-import { VIEWPORTS } from '../document/figure';
+import { getStripViewport, VIEWPORTS } from '../document/figure';
+import { drawMemberKey } from './memberKey';
+
+// A long structure is drawn wider than the page and cut into strips, so that every member keeps its label.
+const MEMBERS_PER_STRIP = 60;
+const MAXIMUM_STRIP_COUNT = 4;
 
 function createViewFigure(t, { name, unit, caption, draw }, viewport) {
   return {
@@ -27,18 +32,19 @@ function createMemberPlotBlocks({ t, result, explanation }) {
 
 export function createDiagramBlocks(context) {
   const { t, tool, result, explanation, isFull } = context;
-  const ratioFigure = {
-    title: t('utilisation'),
-    caption: t('report:ratioLegend'),
-    diagram: getCalculator(tool).drawRatios(result, VIEWPORTS.structure),
-  };
-  const viewFigures = explanation
-    .getViews({})
-    .map((view) => createViewFigure(t, view, view.series ? VIEWPORTS.plot : VIEWPORTS.structure));
-  const hasFramePlots = explanation.combinationIds.length > 0;
+  const stripCount = Math.min(MAXIMUM_STRIP_COUNT, Math.ceil(explanation.members.length / MEMBERS_PER_STRIP));
+  const viewport = isFull && stripCount > 1 ? getStripViewport(stripCount) : VIEWPORTS.structure;
+  const ratioDiagram = getCalculator(tool).drawRatios(result, viewport);
+  const hasForces = explanation.combinationIds.length > 0;
+  const hasMemberKey = hasForces && explanation.members.length > 0;
+  const figures = [
+    ...(hasMemberKey ? [{ title: t('report:memberKey'), diagram: drawMemberKey(ratioDiagram) }] : []),
+    { title: t('utilisation'), caption: t('report:ratioLegend'), diagram: ratioDiagram },
+    ...explanation.getViews({}).map((view) => createViewFigure(t, view, view.series ? VIEWPORTS.plot : viewport)),
+  ];
   return [
-    ...(hasFramePlots ? [{ type: 'note', text: t('report:envelopeNote') }] : []),
-    { type: 'figures', figures: [ratioFigure, ...viewFigures] },
+    ...(hasForces ? [{ type: 'note', text: t('report:envelopeNote') }] : []),
+    { type: 'figures', figures },
     ...(isFull ? createMemberPlotBlocks(context) : []),
   ];
 }

@@ -9,6 +9,7 @@ export const FIGURE_MARGIN = 10;
 const SCALE = 0.8;
 const HALF_WIDTH = Math.floor(BODY_WIDTH / 2) - 8;
 const CROP_MARGIN = 6;
+const STRIP_OVERLAP = 60;
 const BASELINE_OFFSET = 0.36 * LABEL_FONT_SIZE;
 
 export const VIEWPORTS = {
@@ -16,6 +17,12 @@ export const VIEWPORTS = {
   plot: { width: Math.floor(BODY_WIDTH / SCALE), height: 170 },
   halfPlot: { width: Math.floor(HALF_WIDTH / SCALE), height: 140 },
 };
+
+/** Returns the viewport of a structure that is printed in `stripCount` strips, which overlap by a label's width. */
+export function getStripViewport(stripCount) {
+  const { width, height } = VIEWPORTS.structure;
+  return { width: width + (stripCount - 1) * (width - STRIP_OVERLAP), height };
+}
 
 // Roles that differ only by colour on the screen differ by line weight or dash on paper.
 const PRINT_OVERRIDES = {
@@ -87,26 +94,50 @@ function findCropBox({ width, height, primitives }) {
   };
 }
 
-function layOutFigure({ title, caption = '', diagram }) {
+/** Cuts a diagram that is wider than the page into overlapping strips, each with the primitives that reach into it. */
+function cutIntoStrips(diagram) {
   const box = findCropBox(diagram);
+  const stripWidth = VIEWPORTS.structure.width;
+  if (diagram.width <= stripWidth || box.width <= stripWidth) return [{ box, primitives: diagram.primitives }];
+  const stripCount = Math.ceil(box.width / stripWidth);
+  return Array.from({ length: stripCount }, (_, index) => {
+    const x = box.x + Math.round((index * (box.width - stripWidth)) / (stripCount - 1));
+    const primitives = diagram.primitives.filter((primitive) => {
+      const points = listExtremePoints(primitive);
+      const isLabelCut = primitive.type === 'text' && (points[0].x < x || points[1].x > x + stripWidth);
+      return !isLabelCut && points.some((point) => point.x >= x) && points.some((point) => point.x <= x + stripWidth);
+    });
+    return { box: { ...findCropBox({ ...diagram, primitives }), x, width: stripWidth }, primitives };
+  });
+}
+
+function layOutStrip(title, caption, { box, primitives }) {
   const isHalfWidth = (box.width - 2 * CROP_MARGIN) * SCALE <= HALF_WIDTH;
   const figureWidth = isHalfWidth ? HALF_WIDTH : BODY_WIDTH;
   const scale = Math.min(SCALE, figureWidth / box.width);
   const height = Math.ceil(box.height * scale);
   const size = `width="${Math.floor(box.width * scale)}" height="${height}"`;
-  const svg = `<svg ${size} viewBox="${box.x} ${box.y} ${box.width} ${box.height}">${diagram.primitives.map(renderPrimitive).join('')}</svg>`;
-  const label = title ? `<figcaption><b>${escapeHtml(title)}</b> ${escapeHtml(caption)}</figcaption>` : '';
+  const svg = `<svg ${size} viewBox="${box.x} ${box.y} ${box.width} ${box.height}">${primitives.map(renderPrimitive).join('')}</svg>`;
+  const label = title ? `<figcaption><b>${escapeHtml(title)}</b>${escapeHtml(caption)}</figcaption>` : '';
   return {
     html: `<figure style="width:${figureWidth}px">${label}${svg}</figure>`,
-    height: height + (title ? measureHeight(`${title} ${caption}`, figureWidth, TEXT_STYLES.table) : 0),
+    height: height + (title ? measureHeight(title + caption, figureWidth, TEXT_STYLES.table) : 0),
     isHalfWidth,
   };
+}
+
+function layOutFigure({ title, caption, diagram }) {
+  const strips = cutIntoStrips(diagram);
+  return strips.map((strip, index) => {
+    const stripTitle = strips.length > 1 ? `${title} (${index + 1}/${strips.length})` : title;
+    return layOutStrip(stripTitle, caption ? ` · ${caption}` : '', strip);
+  });
 }
 
 /** Returns one fragment for each row of figures. Two narrow figures share a row. */
 export function layOutFigures({ figures }) {
   const rows = [];
-  for (const figure of figures.map(layOutFigure)) {
+  for (const figure of figures.flatMap(layOutFigure)) {
     const lastRow = rows.at(-1);
     if (figure.isHalfWidth && lastRow?.length === 1 && lastRow[0].isHalfWidth) lastRow.push(figure);
     else rows.push([figure]);

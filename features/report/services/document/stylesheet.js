@@ -44,14 +44,16 @@ main{top:${PAGE.bodyTop}px;height:${PAGE.bodyHeight}px}
 table{width:${BODY_WIDTH}px;table-layout:fixed;border-spacing:0;margin-bottom:${TABLE_MARGIN}px;${renderFont(TEXT_STYLES.table)};border-top:1px solid ${colors.textSecondary}}
 td{padding:${CELL_PADDING.y}px ${CELL_PADDING.x}px;vertical-align:top;border-bottom:1px solid ${colors.border}}
 thead td{vertical-align:bottom;background:${colors.tableHeader};border-color:${colors.textSecondary}}
-.number{text-align:right;font-variant-numeric:tabular-nums}
+.number{padding-left:0;padding-right:${2 * CELL_PADDING.x}px;text-align:right;font-variant-numeric:tabular-nums}
 .group td{background:${colors.alternateRow}}
 .total td{border-color:${colors.textSecondary}}
 tr.fail td{color:${colors.fail};background:${colors.failTint}}
 .figures{display:flex;justify-content:space-between;margin-bottom:${FIGURE_MARGIN}px}
+figure:only-child{flex:1}
 figcaption{${renderFont(TEXT_STYLES.table)}}
 svg{display:block;margin:0 auto;stroke-linejoin:round}
 svg text{font-size:${LABEL_FONT_SIZE}px;text-anchor:middle;fill:${colors.text}}
+svg polyline{fill:none!important}
 svg .halo{fill:#fff;stroke:#fff;stroke-width:3}
 .brand{display:flex;justify-content:space-between;align-items:center;color:${colors.textSecondary};border-bottom:3px solid ${colors.navy}}
 .brand b{${renderFont(TEXT_STYLES.chapter)};color:${colors.navy}}

@@ -8,6 +8,7 @@ export const TABLE_MARGIN = 10;
 const { fontSize, lineHeight } = TEXT_STYLES.table;
 const PADDING_WIDTH = 2 * CELL_PADDING.x;
 const BORDER_WIDTH = 1;
+const UNSPLIT_ROW_COUNT = 6;
 
 /** Returns the width that shows a column's cells on one line, and its title on about two. */
 function measureColumn({ title = '' }, index, rows) {
@@ -52,6 +53,12 @@ function createCellLayout(width, attributes) {
   };
 }
 
+/** A short table stays whole. No page holds only the first or only the last row, or ends with a group's title. */
+function mustKeepWithNext(rows, index) {
+  if (index === rows.length - 1) return false;
+  return rows.length <= UNSPLIT_ROW_COUNT || rows[index].style === 'group' || index === 0 || index === rows.length - 2;
+}
+
 /** Returns one fragment for each row. They share a `frame`, which each page repeats around its rows. */
 export function layOutTable({ columns, rows: givenRows }) {
   const rows = givenRows.map((row) => (Array.isArray(row) ? { cells: row } : row));
@@ -80,10 +87,5 @@ export function layOutTable({ columns, rows: givenRows }) {
     closing: '</tbody></table>',
     height: (header?.height ?? 0) + TABLE_MARGIN + BORDER_WIDTH,
   };
-  return rows.map((row, index) => ({
-    ...layOutRow(row),
-    frame,
-    // No page holds only the first or only the last row, or ends with a group's title.
-    keepsWithNext: index < rows.length - 1 && (row.style === 'group' || index === 0 || index === rows.length - 2),
-  }));
+  return rows.map((row, index) => ({ ...layOutRow(row), frame, keepsWithNext: mustKeepWithNext(rows, index) }));
 }
