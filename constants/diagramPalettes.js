@@ -35,7 +35,7 @@ const light = {
   gridLine: { color: colors.fieldBorder, width: 1, dash: '7 3 1 3' },
   column: { color: colors.text, width: 0, fill: colors.text },
   pile: { color: colors.textSecondary, width: 1, fill: `${colors.fieldBorder}B3` },
-  rebar: { color: colors.primary, width: 1.6, fill: colors.primary },
+  rebar: { color: colors.primary, width: 1.6 },
   rebarThin: { color: colors.primary, width: 0.8 },
   background: { color: colors.card, width: 0, fill: colors.card },
   member: { color: colors.text, width: 2.5, fill: colors.tableHeader },

@@ -48,11 +48,29 @@ function createSketch(viewport, bounds, padding) {
   };
 }
 
+/** Returns the ends of a dimension chain along one axis: the edges and pile centres of a cap, or else the column faces. */
+function listChainPositions(pilePositions, size, columnSize) {
+  if (pilePositions.length === 0) return [-columnSize / 2, columnSize / 2];
+  return [...new Set([-size / 2, ...pilePositions.map(Math.round), size / 2])].sort((first, second) => first - second);
+}
+
 export function drawTypePlan(inputs, type, viewport) {
   const { sizeX, sizeY, bottomBars } = type;
   const { cover, pileSize } = inputs;
   const bounds = { left: -sizeX / 2, right: sizeX / 2, bottom: -sizeY / 2, top: sizeY / 2 };
-  const sketch = createSketch(viewport, bounds, { top: 28, right: 92, bottom: 28, left: 48 });
+  const piles = listTypePiles(type);
+  const chainX = listChainPositions(
+    piles.map((pile) => pile.x),
+    sizeX,
+    type.columnSizeX,
+  );
+  const chainY = listChainPositions(
+    piles.map((pile) => -pile.y),
+    sizeY,
+    type.columnSizeY,
+  );
+  const hasOwnChainY = chainX.join() !== chainY.join();
+  const sketch = createSketch(viewport, bounds, { top: 28, right: 92, bottom: 28, left: hasOwnChainY ? 88 : 48 });
   sketch.addFill(traceRectangle(ORIGIN, sizeX, sizeY), 'plate');
   const barYs = spreadBars(bottomBars.countX, sizeY, cover, bottomBars.diameter);
   const barXs = spreadBars(bottomBars.countY, sizeX, cover, bottomBars.diameter);
@@ -72,7 +90,6 @@ export function drawTypePlan(inputs, type, viewport) {
       ],
       'rebarThin',
     );
-  const piles = listTypePiles(type);
   for (const { x, y } of piles) {
     const centre = { x, y: -y };
     sketch.addFill(
@@ -82,12 +99,9 @@ export function drawTypePlan(inputs, type, viewport) {
   }
   sketch.addFill(traceRectangle(ORIGIN, type.columnSizeX, type.columnSizeY), 'column');
   sketch.addWidth(bounds.left, bounds.right, bounds.bottom, 16);
-  sketch.addHeight(bounds.bottom, bounds.top, bounds.left, -26);
-
-  const pileXs = [...new Set(piles.map((pile) => pile.x))].sort((first, second) => first - second);
-  const chain =
-    pileXs.length > 0 ? [bounds.left, ...pileXs, bounds.right] : [-type.columnSizeX / 2, type.columnSizeX / 2];
-  chain.slice(1).forEach((right, index) => sketch.addWidth(chain[index], right, bounds.top, -14));
+  sketch.addHeight(bounds.bottom, bounds.top, bounds.left, hasOwnChainY ? -68 : -26);
+  chainX.slice(1).forEach((right, index) => sketch.addWidth(chainX[index], right, bounds.top, -14));
+  if (hasOwnChainY) chainY.slice(1).forEach((top, index) => sketch.addHeight(chainY[index], top, bounds.left, -26));
   const labelledY = barYs[Math.floor(0.75 * barYs.length)];
   sketch.addCallout(
     sketch.at(bounds.right - cover, labelledY),
@@ -122,7 +136,7 @@ function drawMatSection(sketch, { cover }, type, mat, faceY, inward) {
     const point = sketch.at(x, levelX);
     sketch.canvas.addCircle({ x: point.x, y: point.y + dotOffset }, 0.6, 'rebar');
   }
-  const text = mat.countX === mat.countY ? formatMat(mat) : `${mat.countX}×${formatBars(mat.countY, mat.diameter)}`;
+  const text = mat.countX === mat.countY ? formatMat(mat) : `X${mat.countX} Y${formatBars(mat.countY, mat.diameter)}`;
   sketch.addCallout(sketch.at(end, levelX), type.sizeX / 2, text, 5 * -inward);
 }
 
@@ -135,7 +149,7 @@ export function drawTypeSection(inputs, type, viewport) {
   const sketch = createSketch(
     viewport,
     { left: -half, right: half, bottom, top },
-    { top: 8, right: 96, bottom: 28, left: 84 },
+    { top: 8, right: 104, bottom: 28, left: 84 },
   );
   for (const layer of [1, 2]) {
     sketch.addOutline(

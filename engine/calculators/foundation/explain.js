@@ -10,6 +10,10 @@ import { formatBars, formatMat, formatMetres, formatTypeSize } from './schedule.
 
 const CASE_SYMBOLS = { dead: 'D', superimposedDead: 'SDL', live: 'L' };
 const NONE = '–';
+const DETAIL_DRAWINGS = { footingPlan: drawTypePlan, footingSection: drawTypeSection };
+
+// At this width in pixels, a report puts the plan and the section of a type side by side.
+const DETAIL_WIDTH = 390;
 
 function recordCheckSteps(inputs, check, steps) {
   const footing = inputs.footings.find((candidate) => formatPointId(candidate) === check.memberId);
@@ -30,9 +34,9 @@ function deriveSchedule({ types }) {
     type.piles ? `${type.piles.count}${type.piles.count > 1 ? ` @ ${formatMetres(type.piles.spacing)} m` : ''}` : NONE,
     formatMat(type.bottomBars),
     type.topBars ? formatMat(type.topBars) : NONE,
-    formatBars(type.dowels.count, type.dowels.diameter),
+    `${type.columnSizeX} × ${type.columnSizeY} mm, ${formatBars(type.dowels.count, type.dowels.diameter)}`,
   ]);
-  const columns = ['footingType', 'footingCount', 'footingSize', 'piles', 'bottomBars', 'topBars', 'dowels'];
+  const columns = ['footingType', 'footingCount', 'footingSize', 'piles', 'bottomBars', 'topBars', 'pedestal'];
   return { name: 'footingSchedule', table: { columns, rows } };
 }
 
@@ -87,15 +91,12 @@ export function explainFoundation(result) {
   const { inputs, footings, types } = result;
 
   function createTypeViews(type) {
-    return [
-      { name: 'footingPlan', unit: 'm', caption: type.id, draw: (viewport) => drawTypePlan(inputs, type, viewport) },
-      {
-        name: 'footingSection',
-        unit: 'm',
-        caption: type.id,
-        draw: (viewport) => drawTypeSection(inputs, type, viewport),
-      },
-    ];
+    return Object.entries(DETAIL_DRAWINGS).map(([name, drawDetail]) => ({
+      name,
+      unit: 'm',
+      caption: type.id,
+      draw: ({ width, height }) => drawDetail(inputs, type, { width: Math.min(width, DETAIL_WIDTH), height }),
+    }));
   }
 
   return {

@@ -16,8 +16,8 @@ const SMALLEST_SIDE = 5;
 const SMALLEST_PILE_RADIUS = 1;
 const TYPE_LABEL_WIDTH = 18;
 
-// A plan wider than a phone is zoomed in and may have its grid labels out of view, so each footing names its point.
-const ZOOMED_WIDTH = 700;
+// A plan larger than this is zoomed in and may have its grid labels out of view, so each footing names its point.
+const ZOOMED_SIZE = 500;
 const POINT_LABEL_PITCH = 50;
 
 // The symbol of a footing that has not been designed yet.
@@ -156,7 +156,7 @@ export function drawLayout(layout, designs, viewport, selectedIds) {
   const project = (x, y) => canvas.project({ x, y: -y });
   // The mean distance in pixels between the numbered lines.
   const pitch = lines.x.length > 1 ? (canvas.scale * lines.x.at(-1)) / layout.spacingsX.length : Infinity;
-  const hasPointLabel = viewport.width > ZOOMED_WIDTH && pitch > POINT_LABEL_PITCH;
+  const hasPointLabel = Math.min(viewport.width, viewport.height) > ZOOMED_SIZE && pitch > POINT_LABEL_PITCH;
   drawGrid(canvas, layout, lines, margin, project);
   if (selectedIds) drawEmptyPoints(canvas, layout, lines, project);
   for (const footing of layout.footings) {

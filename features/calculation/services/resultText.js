@@ -47,6 +47,13 @@ export function formatCheckValues(t, check) {
   });
 }
 
+/** Returns the conditions that a verdict depends on: the notices that have a `verdictNote` text. */
+export function listVerdictNotes(t, notices) {
+  return notices
+    .filter(({ key }) => t(`verdictNote.${key}`, { defaultValue: '' }))
+    .map((notice) => translateMessage(t, 'verdictNote', notice));
+}
+
 /** Says in everyday words what a failed check means. */
 export function describeFailure(t, check) {
   const problem = check.cause

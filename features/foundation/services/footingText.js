@@ -38,7 +38,7 @@ export function listTypeDetails(t, type, { pileType, pileSize, pileLength }) {
     [t('column.bottomBars'), formatHookedMat(t, bottomBars)],
     topBars && [t('column.topBars'), formatHookedMat(t, topBars)],
     [
-      t('pedestal'),
+      t('column.pedestal'),
       joinDetails(`${type.columnSizeX} × ${type.columnSizeY} mm`, formatBars(dowels.count, dowels.diameter)),
     ],
     tieBeams.length > 0 && [

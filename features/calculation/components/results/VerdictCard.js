@@ -12,12 +12,12 @@ import {
   formatCheckRatio,
   formatCheckTitle,
   joinDetails,
-  translateMessage,
+  listVerdictNotes,
 } from '../../services/resultText';
 
 /** A stale result keeps its numbers but gives no verdict, because the inputs have changed since. */
 export function VerdictCard({ tool, result, isFresh }) {
-  const { t, i18n } = useTranslation(tool);
+  const { t } = useTranslation(tool);
   const { checks, pass, steelMass } = result;
   const governingCheck = findMaximumBy(checks, (check) => check.ratio);
   const status = isFresh ? getRatioStatus(result.maxRatio) : 'neutral';
@@ -25,8 +25,6 @@ export function VerdictCard({ tool, result, isFresh }) {
   const counts = { total: checks.length, failed: checks.filter((check) => !check.pass).length };
   const mass = steelMass > 0 && t('steelMass', { mass: formatFixed(steelMass, 0) });
   const verdict = t(pass ? 'pass' : 'fail');
-  // A notice with a `verdictNote` is a condition that the verdict depends on.
-  const conditions = result.notices.filter(({ key }) => i18n.exists(`verdictNote.${key}`, { ns: tool }));
 
   return (
     <Card testID="verdict" style={[styles.card, { borderLeftColor: color }]}>
@@ -45,9 +43,9 @@ export function VerdictCard({ tool, result, isFresh }) {
           mass,
         )}
       </Text>
-      {conditions.map((notice) => (
-        <Text key={notice.key} variant="smallLabel" color={colors.warning}>
-          {translateMessage(t, 'verdictNote', notice)}
+      {listVerdictNotes(t, result.notices).map((note) => (
+        <Text key={note} variant="smallLabel" color={colors.warning}>
+          {note}
         </Text>
       ))}
     </Card>

@@ -1,6 +1,11 @@
 import { explainResult, getCalculator } from '@saoek/engine';
 import { findMaximumBy } from '@saoek/engine/utils/numbers.js';
-import { describeFailure, formatCheckRatio, formatCheckTitle } from '../../../calculation/services/resultText';
+import {
+  describeFailure,
+  formatCheckRatio,
+  formatCheckTitle,
+  listVerdictNotes,
+} from '../../../calculation/services/resultText';
 import { VIEWPORTS } from '../document/figure';
 import { createAssumptionBlocks, createCriteriaBlocks, createDerivationBlocks } from './basisBlocks';
 import { createCheckTable, createGoverningStepBlocks, groupChecks } from './checkBlocks';
@@ -32,12 +37,17 @@ const SECTIONS = [
   { id: 'assumptions', createBlocks: createAssumptionBlocks },
 ];
 
-function createVerdict(t, { pass, checks }) {
+function createVerdict(t, { pass, checks, notices }) {
   const governingCheck = findMaximumBy(checks, (check) => check.ratio);
   const counts = { total: checks.length, failed: checks.filter((check) => !check.pass).length };
   const governing = `${formatCheckTitle(t, governingCheck)} = ${formatCheckRatio(governingCheck)}`;
+  const notes = listVerdictNotes(t, notices).map((note) => `(${note})`);
   return pass
-    ? { pass, title: t('allChecksPass', counts), detail: t('report:highestRatio', { check: governing }) }
+    ? {
+        pass,
+        title: t('allChecksPass', counts),
+        detail: [t('report:highestRatio', { check: governing }), ...notes].join(' '),
+      }
     : {
         pass,
         title: t('checksFail', counts),
