@@ -32,6 +32,8 @@ const PRINT_OVERRIDES = {
   warningThin: { width: 3 },
   fail: { width: 4, dash: '7 4' },
   failThin: { width: 3, dash: '7 4' },
+  warningHairline: { width: 2 },
+  failHairline: { width: 2, dash: '7 4' },
   passSolid: { fill: '#FFFFFF' },
   warningSolid: { fill: '#B8B8B8' },
   passFooting: { width: 1 },
