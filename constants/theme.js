@@ -58,6 +58,7 @@ export const statusStyles = {
   warning: { color: colors.warning, tint: colors.warningTint, icon: 'checkmark' },
   fail: { color: colors.fail, tint: colors.failTint, icon: 'close' },
   stale: { color: colors.warning, tint: colors.warningTint, icon: 'refresh' },
+  attention: { color: colors.warning, tint: colors.warningTint, icon: 'alert-circle-outline' },
   neutral: { color: colors.textSecondary, tint: colors.tableHeader },
   info: { color: colors.primary, tint: colors.primaryTint },
 };

@@ -12,18 +12,22 @@ export function useDatabase() {
 }
 
 /**
- * Queries the records that match `filter`, and passes them through the optional `select`. A screen that is not focused
- * reloads when it is shown again.
+ * Queries `load(database)`, and reloads it after any write to `collection`. `key` identifies it within the collection.
+ * A screen that is not focused reloads when it is shown again.
  */
-export function useRecordList(collection, filter = {}, select) {
+export function useListQuery(collection, key, load) {
   const database = useDatabase();
   return useQuery({
     ...LOCAL_QUERY_OPTIONS,
-    queryKey: [collection, 'list', filter],
-    queryFn: () => database[collection].list(filter),
-    select,
+    queryKey: [collection, 'list', key],
+    queryFn: () => load(database),
     subscribed: useIsFocused(),
   });
+}
+
+/** Queries the records that match `filter`. */
+export function useRecordList(collection, filter = {}) {
+  return useListQuery(collection, filter, (database) => database[collection].list(filter));
 }
 
 /** Queries one whole record. Its data is null if the record is missing or deleted. */

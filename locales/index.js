@@ -2,6 +2,7 @@
 const NAMESPACES = {
   autoSize: { en: require('./en/autoSize.json'), th: require('./th/autoSize.json') },
   auth: { en: require('./en/auth.json'), th: require('./th/auth.json') },
+  boq: { en: require('./en/boq.json'), th: require('./th/boq.json') },
   calculation: { en: require('./en/calculation.json'), th: require('./th/calculation.json') },
   cellular: { en: require('./en/cellular.json'), th: require('./th/cellular.json') },
   common: { en: require('./en/common.json'), th: require('./th/common.json') },

@@ -4,6 +4,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { Toast } from '../components/common/Toast';
 import { colors } from '../constants/theme';
 import { useLoadLinkWatcher } from '../features/foundation/hooks/useLoadLinkWatcher';
+import { BoqItemScreen } from '../screens/BoqItemScreen';
 import { ProjectScreen } from '../screens/ProjectScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { TemplateScreen } from '../screens/TemplateScreen';
@@ -25,6 +26,7 @@ export function RootNavigator() {
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Main" component={MainTabs} />
           <Stack.Screen name="Project" component={ProjectScreen} getId={({ params }) => params.projectId} />
+          <Stack.Screen name="BoqItem" component={BoqItemScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Template" component={TemplateScreen} />
         </Stack.Navigator>

@@ -1,5 +1,6 @@
 import { AutoSizeButton } from '../features/autoSize/components/AutoSizeButton';
 import { SuggestedFix } from '../features/autoSize/components/SuggestedFix';
+import { AddToBoqButton, AddToBoqRow } from '../features/boq/components/sources/AddToBoq';
 import { CalculatorEditor } from '../features/calculation/components/CalculatorEditor';
 import { CALCULATOR_DEFINITIONS } from '../features/calculation/definitions';
 import { AddFootingsRow } from '../features/foundation/components/AddFootingsRow';
@@ -13,9 +14,9 @@ const SLOTS = {
   // Buttons under the Results and Diagrams tabs.
   resultActions: [ReportButton],
   // Rows under the member groups.
-  resultSuggestions: [SuggestedFix, AddFootingsRow],
+  resultSuggestions: [SuggestedFix, AddFootingsRow, AddToBoqRow],
   // Buttons under the Quantities tab.
-  quantityActions: [],
+  quantityActions: [AddToBoqButton],
 };
 
 export function CalculatorScreen({ project }) {

@@ -4,6 +4,7 @@ import { EmptyState } from '../components/common/EmptyState';
 import { QueryState } from '../components/common/QueryState';
 import { Screen } from '../components/common/Screen';
 import { useRecord } from '../hooks/useRecords';
+import { BoqScreen } from './BoqScreen';
 import { CalculatorScreen } from './CalculatorScreen';
 
 const EDITORS = {
@@ -12,6 +13,7 @@ const EDITORS = {
   peb: CalculatorScreen,
   simple: CalculatorScreen,
   foundation: CalculatorScreen,
+  boq: BoqScreen,
 };
 
 /** Opens the editor of the project `route.params.projectId`. */

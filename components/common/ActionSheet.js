@@ -7,17 +7,18 @@ import { ListRow } from './ListRow';
 import { Sheet, sheetContentStyle } from './Sheet';
 import { Text } from './Text';
 
-/** `actions` is `[{ icon, label, isDestructive?, onPress }]`. */
+/** `actions` is `[{ icon, label, isDestructive?, disabled?, onPress }]`. */
 export function ActionSheet({ actions, ...sheetProps }) {
   return (
     <Sheet {...sheetProps}>
-      {actions.map(({ icon, label, isDestructive, onPress }, index) => (
+      {actions.map(({ icon, label, isDestructive, disabled, onPress }, index) => (
         <ListRow
           key={label}
           icon={icon}
           title={label}
           color={isDestructive ? colors.fail : colors.text}
           hasDivider={index > 0}
+          disabled={disabled}
           onPress={onPress}
           style={{ paddingHorizontal: spacing.lg }}
         />

@@ -25,7 +25,7 @@ const TONES = {
   },
 };
 
-export function Banner({ tone = 'info', icon, message, actionLabel, onAction, style }) {
+export function Banner({ tone = 'info', icon, message, actionLabel, isActionLoading, onAction, style }) {
   const { icon: toneIcon, color, ...surface } = TONES[tone];
   return (
     <View role={tone === 'info' ? undefined : 'alert'} style={[styles.banner, surface, style]}>
@@ -33,7 +33,15 @@ export function Banner({ tone = 'info', icon, message, actionLabel, onAction, st
       <Text variant={tone === 'info' ? 'small' : 'smallLabel'} color={color} style={styles.message}>
         {message}
       </Text>
-      {actionLabel && <Button variant="link" label={actionLabel} onPress={onAction} style={styles.action} />}
+      {actionLabel && (
+        <Button
+          variant="link"
+          label={actionLabel}
+          isLoading={isActionLoading}
+          onPress={onAction}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 }

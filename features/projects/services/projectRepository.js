@@ -1,5 +1,6 @@
 import { CALCULATOR_TOOLS, ENGINE_VERSION, getDefaultInputs } from '@saoek/engine';
 import { z } from 'zod';
+import { truncateText } from '../../../utils/truncateText';
 
 export const MAXIMUM_NAME_LENGTH = 80;
 
@@ -30,9 +31,7 @@ export function renameProject(database, projectId, name) {
 
 /** Returns `name` followed by `suffix`, shortening the name if needed. */
 export function appendToName(name, suffix) {
-  const characters = [...name];
-  while (characters.join('').length + suffix.length > MAXIMUM_NAME_LENGTH) characters.pop();
-  return characters.join('') + suffix;
+  return truncateText(name, MAXIMUM_NAME_LENGTH - suffix.length) + suffix;
 }
 
 /** Copies a project and its BOQ items under its name followed by `suffix`. Returns the new id. */

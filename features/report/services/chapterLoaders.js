@@ -1,3 +1,4 @@
+import { loadBoqChapter } from '../../boq/services/boqChapter';
 import { loadCalculatorChapter } from './calculator/calculatorChapter';
 
 function loadFoundationChapter({ project }) {
@@ -11,4 +12,5 @@ function loadFoundationChapter({ project }) {
  */
 export const CHAPTER_LOADERS = {
   foundation: loadFoundationChapter,
+  boq: loadBoqChapter,
 };

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { screenContentStyle } from '../../../../components/common/Screen';
+import { Text } from '../../../../components/common/Text';
+import { colors } from '../../../../constants/theme';
+import { KEYBOARD_CLEARANCE } from '../../../calculation/components/form/InputsTab';
+import { EstimateBanners } from '../EstimateBanners';
+import { CostChart } from './CostChart';
+import { MarkupForm } from './MarkupForm';
+import { TotalsCard } from './TotalsCard';
+
+export function SummaryTab({ estimate }) {
+  const { t } = useTranslation('boq');
+  const { project, bill, sources } = estimate;
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={screenContentStyle}
+    >
+      <EstimateBanners estimate={estimate} />
+      <TotalsCard bill={bill} />
+      <MarkupForm projectId={project.id} markup={bill.markup} />
+      {bill.subtotal > 0 && <CostChart bill={bill} />}
+      {sources.length > 0 && (
+        <Text variant="caption" color={colors.textMuted}>
+          {t('scopeNote')}
+        </Text>
+      )}
+    </KeyboardAwareScrollView>
+  );
+}

@@ -1,0 +1,32 @@
+// Converts between an item and the values of its form, which hold draft numbers and the unit as text.
+import { hasSplitRate } from '@saoek/engine/boq/items.js';
+import { toDraftNumber } from '../../../utils/parseNumber';
+import { readRate } from './formValidation';
+import { formatUnit, parseUnit } from './units';
+
+const EMPTY_ITEM = {
+  description: '',
+  unit: '',
+  note: '',
+  quantity: toDraftNumber(''),
+  rate: null,
+  materialRate: null,
+  labourRate: null,
+  priceId: null,
+};
+
+export function createFormValues(t, item, defaultCategory) {
+  const values = item ?? { ...EMPTY_ITEM, category: defaultCategory };
+  return { ...values, unit: formatUnit(t, values.unit), isSplit: hasSplitRate(values), shouldSavePrice: false };
+}
+
+/** The rate fields that the form hides do not count. */
+export function readFormValues({ isSplit, unit, rate, materialRate, labourRate, ...values }) {
+  return {
+    ...values,
+    unit: parseUnit(unit),
+    rate: isSplit ? null : readRate(rate),
+    materialRate: isSplit ? readRate(materialRate) : null,
+    labourRate: isSplit ? readRate(labourRate) : null,
+  };
+}
