@@ -85,14 +85,16 @@ function findStationaryPoints(forces, offset, length) {
     .sort((first, second) => first - second);
 }
 
-// The negated comparisons let NaN replace an extreme instead of being ignored.
 function extendExtremes(extremes, axial, shear, moment) {
-  if (!(axial <= extremes.maximumAxial)) extremes.maximumAxial = axial;
-  if (!(axial >= extremes.minimumAxial)) extremes.minimumAxial = axial;
-  if (!(moment <= extremes.maximumMoment)) extremes.maximumMoment = moment;
-  if (!(moment >= extremes.minimumMoment)) extremes.minimumMoment = moment;
+  if (axial > extremes.maximumAxial) extremes.maximumAxial = axial;
+  if (axial < extremes.minimumAxial) extremes.minimumAxial = axial;
+  if (moment > extremes.maximumMoment) extremes.maximumMoment = moment;
+  if (moment < extremes.minimumMoment) extremes.minimumMoment = moment;
   const shearMagnitude = shear < 0 ? -shear : shear;
-  if (!(shearMagnitude <= extremes.maximumShear)) extremes.maximumShear = shearMagnitude;
+  if (shearMagnitude > extremes.maximumShear) extremes.maximumShear = shearMagnitude;
+  // A comparison ignores NaN, so a force that is NaN makes every extreme NaN, and it stays so.
+  const sum = axial + shear + moment;
+  if (sum !== sum) for (const name of Object.keys(extremes)) extremes[name] = NaN;
 }
 
 function extendExtremesAt(extremes, forces, offset, x) {

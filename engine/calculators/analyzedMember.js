@@ -10,7 +10,7 @@ import { STEEL_ELASTIC_MODULUS } from '../sections/grades.js';
 import { getEffectiveInertiaRatio } from '../standards/as-nzs-4600/directStrength.js';
 import { getSectionBuckling } from '../standards/as-nzs-4600/strengths.js';
 import { checkMember, recordMemberSteps } from '../standards/memberChecks.js';
-import { MM_PER_M, NMM_PER_KNM } from '../utils/numbers.js';
+import { exceeds, MM_PER_M, NMM_PER_KNM } from '../utils/numbers.js';
 import { DEFLECTION_CHECK_NAMES } from './roofDeflection.js';
 
 export const CANTILEVER_LENGTH_FACTOR = 2.1;
@@ -76,7 +76,7 @@ export function measureDeflection({ frame, service }, memberIndex, load, tipFrac
       tipFraction === null
         ? getSpanDeflection(frame, combination, memberIndex)
         : getTipDeflection(frame, combination, memberIndex, tipFraction);
-    if (!(deflection <= largest.deflection)) largest = { deflection, combination };
+    if (exceeds(deflection, largest.deflection)) largest = { deflection, combination };
   }
   const forces = combineMemberForces(largest.combination, memberIndex);
   const { maximumMoment, minimumMoment } = findForceExtremes(frame.breakpoints[memberIndex], forces);

@@ -109,6 +109,7 @@ export function createCanvas(viewport, bounds, padding) {
       { x: x - 8, y: y + offset },
       { x: x + 8, y: y + offset },
     ];
+    labelBoxes.push({ left: x - 8, right: x + 8, top: y + 6, bottom: y + 18 });
     if (type === 'fixed') addPolygon([...traceBar(0), ...traceBar(6).reverse()], 'support');
     else addPolygon([{ x, y: y + 3 }, ...traceBar(14)], 'support');
     if (type === 'roller') addLine(traceBar(18), 'support');

@@ -3,12 +3,12 @@
 // `elementIndices`, if it is a chain of elements.
 import { findGoverningChecks, getRatioStatus } from '../checks.js';
 import { formatFixed, formatNumber, formatRatio } from '../utils/format.js';
-import { findMaximumBy, interpolate } from '../utils/numbers.js';
+import { clamp, findMaximumBy, interpolate } from '../utils/numbers.js';
 import { createCanvas } from './canvas.js';
 
 // A member shorter than this many pixels is labelled only if it has the largest value.
 const MINIMUM_LABELLED_LENGTH = 30;
-const ORDINATE_HEIGHT = 24;
+const ORDINATE_HEIGHT_LIMITS = [12, 24];
 const DEFLECTION_HEIGHT = 16;
 const PADDING = { top: 22, right: 18, bottom: 44, left: 18 };
 const ORDINATE_PADDING = { top: 42, right: 30, bottom: 42, left: 30 };
@@ -76,7 +76,7 @@ function drawMemberValues(outline, entries, viewport) {
   }
   const lowestY = Math.max(...points.map((point) => point.y));
   ranked.forEach((line, rank) => {
-    if (rank > 0 && line.length < MINIMUM_LABELLED_LENGTH * (line.isPrimary ? 1 : 2)) return;
+    if (rank > 0 && line.length < MINIMUM_LABELLED_LENGTH * (line.isPrimary ? 1 : 3)) return;
     const isLowestEdge = line.start.y >= lowestY - 0.5 && line.end.y >= lowestY - 0.5;
     const outwardOffset = line.corners ? getShapeLabelOffset(line) : isLowestEdge ? -11 : 12;
     const { text, role } = entries[line.index];
@@ -124,7 +124,10 @@ export function drawOrdinateDiagram(outline, series, role, viewport) {
   });
   peaks.sort((first, second) => Math.abs(second.value) - Math.abs(first.value));
   const largest = Math.abs(peaks[0].value);
-  const scale = largest > 0 ? ((role === 'moment' ? -1 : 1) * ORDINATE_HEIGHT) / largest : 0;
+  // The ordinates of a shallow truss stay small, so that those of its two chords do not run together.
+  const { top, bottom } = getFrameBounds(outline.nodes);
+  const ordinateHeight = clamp(0.25 * canvas.scale * (top - bottom), ...ORDINATE_HEIGHT_LIMITS);
+  const scale = largest > 0 ? ((role === 'moment' ? -1 : 1) * ordinateHeight) / largest : 0;
 
   for (const line of lines) {
     const { positions, upper, lower } = series[line.index];

@@ -7,6 +7,9 @@ import { sumBy } from '../utils/numbers.js';
 const CRITICAL_FRACTION = 0.7;
 const ROUND_OFF_TOLERANCE = 1e-9;
 
+/** The fit ratio of a limit that does not apply. Ratios are compared by their logarithms, so it cannot be 0. */
+export const SLACK_RATIO = 0.5;
+
 function setPath(node, [key, ...rest], value) {
   const copy = Array.isArray(node) ? [...node] : { ...node };
   copy[key] = rest.length > 0 ? setPath(node[key], rest, value) : value;

@@ -3,6 +3,7 @@
 import { findMaximumBy } from '../utils/numbers.js';
 import { applyCandidates, findCriticalWindCases, isBetter } from './evaluation.js';
 import { rankCombinations } from './moveCombination.js';
+import { resizeByEstimates } from './resizing.js';
 
 // Forces shift when a section changes. A candidate whose estimate at the present forces exceeds its limit by more than
 // this factor is taken to fail without a new analysis.
@@ -35,37 +36,14 @@ export function* searchDesignList({ evaluate, getMass }, incumbent, designs) {
   return best;
 }
 
-/** Returns the lightest candidate whose estimate meets its limit, or else the one with the least estimate. */
-function* findLightestCandidate({ lighter, current, heavier, estimateRatio }, targetRatio) {
-  const candidates = [...[...lighter].reverse(), ...(current ? [current] : []), ...heavier];
-  for (const candidate of candidates) {
-    if (estimateRatio(candidate, targetRatio) <= targetRatio) return candidate;
-    yield;
-  }
-  let closest = { ratio: Infinity };
-  for (const candidate of candidates.reverse()) {
-    const ratio = estimateRatio(candidate, closest.ratio);
-    if (ratio < closest.ratio) closest = { ratio, candidate };
-    yield;
-  }
-  return closest.candidate;
-}
-
-/** Gives every variable that has an estimate its lightest candidate at once. */
-function* resizeByEstimates(problem, incumbent, variables) {
-  const candidates = [];
-  for (const variable of variables.filter(({ estimateRatio }) => estimateRatio)) {
-    candidates.push(yield* findLightestCandidate(variable, problem.targetRatio));
-  }
-  return yield* findFirstBetter(problem, incumbent, [applyCandidates(incumbent.inputs, candidates.filter(Boolean))]);
-}
-
 function isPlausible({ estimateRatio }, candidate, targetRatio) {
   const limit = ESTIMATE_MARGIN * targetRatio;
   return !estimateRatio || estimateRatio(candidate, limit) <= limit;
 }
 
-function* measureLighterMoves({ targetRatio }, variable, measure) {
+function* measureLighterMoves({ targetRatio, listFitRatios }, { inputs }, variable, measure) {
+  const fits = (candidate) =>
+    Object.values(listFitRatios(applyCandidates(inputs, [candidate]))).every((ratio) => ratio <= 1);
   const moves = [];
   const tooFlexible = [];
   for (const candidate of variable.lighter) {
@@ -74,6 +52,8 @@ function* measureLighterMoves({ targetRatio }, variable, measure) {
       candidate.inertias.every((inertia, axis) => inertia <= other.inertias[axis]),
     );
     if (isRuledOut || !isPlausible(variable, candidate, targetRatio)) continue;
+    // Resizing has already weighed the sections that fit only if another group changes too.
+    if (variable.estimateRatio && !fits(candidate)) continue;
     const move = measure(candidate);
     const deflectsTooMuch = move.design.result.checks.some(
       ({ unit, ratio }) => unit === 'mm' && ratio > DEFLECTION_MARGIN * targetRatio,
@@ -115,7 +95,7 @@ function* improveByMoves(problem, incumbent, variables, windCaseIds) {
   const movesByVariable = [];
   for (const variable of variables) {
     movesByVariable.push(
-      isFailing && variable.estimateRatio ? [] : yield* measureLighterMoves(problem, variable, measure),
+      isFailing && variable.estimateRatio ? [] : yield* measureLighterMoves(problem, incumbent, variable, measure),
     );
   }
   if (isFailing || variables.some((variable, index) => hasTradeOff(variable, movesByVariable[index]))) {
@@ -143,8 +123,9 @@ export function* improveDesign(problem, incumbent) {
   const windCaseIds = findCriticalWindCases(incumbent);
   const variables = problem.listVariables(incumbent.inputs, windCaseIds);
   if (variables.length === 0) return null;
+  const resized = yield* resizeByEstimates(problem, incumbent.inputs, variables);
   return (
-    (yield* resizeByEstimates(problem, incumbent, variables)) ??
+    (yield* findFirstBetter(problem, incumbent, [resized])) ??
     (yield* improveByMoves(problem, incumbent, variables, windCaseIds))
   );
 }

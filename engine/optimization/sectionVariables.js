@@ -2,6 +2,7 @@
 import { PURLIN_SECTION_FAMILIES } from '../calculators/purlins/inputs.js';
 import { getSection, listSectionIds } from '../sections/library.js';
 import { sumBy } from '../utils/numbers.js';
+import { SLACK_RATIO } from './evaluation.js';
 
 /** The `family` option that allows every family of each group. */
 export const ANY_FAMILY = 'any';
@@ -16,9 +17,12 @@ function listAllowedFamilies(families, groupId, section, family) {
   return [families.includes(family) ? family : section.family];
 }
 
-/** `families` are those that every group but the purlins offers. `createEstimator(inputs, windCaseIds)` analyses once. */
+/**
+ * `families` are those that every group but the purlins offers. `createEstimator(inputs, windCaseIds)` analyses once.
+ * The optional `getSectionRatio(inputs, groupId, section)` is above 1 for a section that the group must not use.
+ */
 export function describeSectionProblem(
-  { families, createEstimator },
+  { families, createEstimator, getSectionRatio = () => 0 },
   result,
   { family, depthLimit = Infinity, lockedGroupIds = [], anyFamilyGroupIds = [] },
 ) {
@@ -33,13 +37,16 @@ export function describeSectionProblem(
       anyFamilyGroupIds.includes(groupId) ? ANY_FAMILY : family,
     );
 
+  const getLimitRatio = (inputs, groupId, section) =>
+    Math.max(SLACK_RATIO, section.depth / depthLimit, getSectionRatio(inputs, groupId, section));
+
   function listVariables(inputs, windCaseIds) {
     const estimate = createEstimator(inputs, windCaseIds);
     return freeGroups.map(({ groupId }) => {
       const { id, mass } = getGroupSection(inputs, groupId);
       const candidates = listSectionIds(getAllowedFamilies(inputs, groupId))
         .map(getSection)
-        .filter((section) => section.depth <= depthLimit)
+        .filter((section) => getLimitRatio(inputs, groupId, section) <= 1)
         .sort((first, second) => first.mass - second.mass)
         .map((section) => ({
           section,
@@ -61,7 +68,7 @@ export function describeSectionProblem(
       freeGroups.map(({ groupId }) => {
         const section = getGroupSection(inputs, groupId);
         const isInFamily = getAllowedFamilies(inputs, groupId).includes(section.family);
-        return [groupId, isInFamily ? Math.max(0.5, section.depth / depthLimit) : WRONG_FAMILY_RATIO];
+        return [groupId, isInFamily ? getLimitRatio(inputs, groupId, section) : WRONG_FAMILY_RATIO];
       }),
     );
   }

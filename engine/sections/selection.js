@@ -9,3 +9,7 @@ export function selectSection({ steelGrade, coldFormedGrade }, sectionId) {
     : getMaterial(steelGrade, section);
   return { section, material };
 }
+
+export function isHollowSection({ shape }) {
+  return shape === 'rectangularHss' || shape === 'roundHss';
+}

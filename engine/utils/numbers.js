@@ -27,6 +27,11 @@ export function sumBy(items, getValue) {
   return items.reduce((total, item, index) => total + getValue(item, index), 0);
 }
 
+/** Returns whether `value` replaces `largest` in a search for a maximum. NaN replaces any number and is never replaced. */
+export function exceeds(value, largest) {
+  return value > largest || value !== value;
+}
+
 /** Returns the first item with the largest `getValue(item)`, or undefined for an empty array. */
 export function findMaximumBy(items, getValue) {
   let maximumItem;

@@ -1,6 +1,6 @@
 // The variables of a portal frame are its plate sizes and the web depth at each end of a segment, in mm.
 import { createMemberEstimator } from '../../optimization/estimators.js';
-import { applyCandidates } from '../../optimization/evaluation.js';
+import { applyCandidates, SLACK_RATIO } from '../../optimization/evaluation.js';
 import { describeSectionProblem } from '../../optimization/sectionVariables.js';
 import { clamp } from '../../utils/numbers.js';
 import { analyzePurlins } from '../purlins/analysis.js';
@@ -131,7 +131,7 @@ function describeProblem(result, options) {
       freeGroups.flatMap(({ groupId, plates, depthPaths }) =>
         depthPaths.map((path) => [
           `${groupId} ${path}`,
-          Math.max(0.5, (readPath(inputs, path) + 2 * plates.flangeThickness) / depthLimit),
+          Math.max(SLACK_RATIO, (readPath(inputs, path) + 2 * plates.flangeThickness) / depthLimit),
         ]),
       ),
     );

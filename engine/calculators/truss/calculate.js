@@ -2,7 +2,7 @@ import { listMemberDemands } from '../../analysis/superposition.js';
 import { createCheck } from '../../checks.js';
 import { checkWindMethodRange } from '../../loads/windSite.js';
 import { getSection, GUSSET_THICKNESS } from '../../sections/library.js';
-import { selectSection } from '../../sections/selection.js';
+import { isHollowSection, selectSection } from '../../sections/selection.js';
 import { checkMember } from '../../standards/memberChecks.js';
 import { countIntervals, MM_PER_M, sumBy } from '../../utils/numbers.js';
 import { PURLIN_EXCLUDED_CHECKS } from '../purlins/basis.js';
@@ -89,6 +89,10 @@ function listQuantities(inputs, { slopeLength }, purlins, groups, trussCount) {
   ];
 }
 
+function hasHollowJoints({ sections }) {
+  return [sections.topChord, sections.bottomChord].some((sectionId) => isHollowSection(getSection(sectionId)));
+}
+
 export function calculateTruss(inputs, windCaseIds) {
   const geometry = createTrussGeometry(inputs);
   const analysis = analyzeTruss(inputs, geometry, windCaseIds);
@@ -113,7 +117,7 @@ export function calculateTruss(inputs, windCaseIds) {
     reactions: listTrussReactions(analysis, geometry),
     quantities: listQuantities(inputs, purlinLayout, purlins, groups, trussCount),
     assumptions: [...listAssumptions(inputs, purlinLayout, groups, trussCount), ...purlins.assumptions],
-    excludedChecks: EXCLUDED_CHECKS,
+    excludedChecks: hasHollowJoints(inputs) ? ['hollowJoints', ...EXCLUDED_CHECKS] : EXCLUDED_CHECKS,
     notices: listRoofNotices(inputs),
   };
 }

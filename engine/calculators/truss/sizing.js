@@ -1,7 +1,9 @@
 import { listMemberDemands } from '../../analysis/superposition.js';
 import { createMemberEstimator, findLargestRatio } from '../../optimization/estimators.js';
+import { SLACK_RATIO } from '../../optimization/evaluation.js';
 import { describeSectionProblem } from '../../optimization/sectionVariables.js';
 import { getSection } from '../../sections/library.js';
+import { isHollowSection } from '../../sections/selection.js';
 import { checkMember } from '../../standards/memberChecks.js';
 import { analyzePurlins } from '../purlins/analysis.js';
 import { analyzeTruss } from './analysis.js';
@@ -11,7 +13,11 @@ import { TRUSS_SECTION_FAMILIES } from './inputs.js';
 
 const WEB_GROUPS = ['diagonals', 'verticals'];
 const CHORD_GROUPS = ['topChord', 'bottomChord'];
-const HOLLOW_FAMILIES = ['tube', 'pipe'];
+
+// Joints are not checked, so the search keeps to proportions that the joint rules of AISC 360-16 chapter K cover. The
+// lightest members alone would be wide, thin chords whose faces yield under narrow web members.
+const MAXIMUM_WALL_SLENDERNESS = { rectangularHss: 35, roundHss: 50 };
+const MINIMUM_WIDTH_RATIO = 0.35;
 
 function getLargestAxialForce({ demands }) {
   return Math.max(...demands.map((demand) => Math.max(demand.compression, demand.tension)));
@@ -41,32 +47,43 @@ function createEstimator(inputs, windCaseIds) {
   };
 }
 
-/** A hollow web member that is welded to a chord must be no wider than that chord, unless the user locked both. */
-function listWidthRatios(inputs, groupIds, lockedGroupIds) {
-  if (inputs.webConnection !== 'direct') return [];
-  const getGroupSection = (groupId) => getSection(inputs.sections[groupId]);
-  return WEB_GROUPS.filter((webId) => groupIds.includes(webId)).flatMap((webId) =>
-    CHORD_GROUPS.filter((chordId) => !lockedGroupIds.includes(webId) || !lockedGroupIds.includes(chordId)).map(
-      (chordId) => {
-        const web = getGroupSection(webId);
-        return [
-          `${webId}-${chordId}`,
-          HOLLOW_FAMILIES.includes(web.family) ? web.width / getGroupSection(chordId).width : 0.5,
-        ];
-      },
-    ),
+function getChordWallRatio({ webConnection }, groupId, section) {
+  const takesDirectJoints = webConnection === 'direct' && CHORD_GROUPS.includes(groupId) && isHollowSection(section);
+  return takesDirectJoints ? section.width / section.nominal.t / MAXIMUM_WALL_SLENDERNESS[section.shape] : 0;
+}
+
+/** A web tube must be no wider than its chord, and no web member much narrower than a hollow chord. */
+function getWidthRatio(web, chord) {
+  return Math.max(
+    SLACK_RATIO,
+    isHollowSection(web) ? web.width / chord.width : 0,
+    isHollowSection(chord) ? (MINIMUM_WIDTH_RATIO * chord.width) / web.width : 0,
   );
+}
+
+/** Lists the width ratios of the directly welded joints by name, except where the user locked both groups. */
+function listJointRatios({ webConnection, sections }, groupIds, lockedGroupIds) {
+  const ratios = {};
+  if (webConnection !== 'direct') return ratios;
+  for (const webId of WEB_GROUPS.filter((groupId) => groupIds.includes(groupId))) {
+    for (const chordId of CHORD_GROUPS) {
+      if (lockedGroupIds.includes(webId) && lockedGroupIds.includes(chordId)) continue;
+      ratios[`${webId} on ${chordId}`] = getWidthRatio(getSection(sections[webId]), getSection(sections[chordId]));
+    }
+  }
+  return ratios;
 }
 
 export const trussSizing = {
   families: TRUSS_SECTION_FAMILIES,
   createEstimator,
+  getSectionRatio: getChordWallRatio,
   describeProblem(result, options) {
     const problem = describeSectionProblem(trussSizing, result, options);
     const groupIds = result.groups.map((group) => group.groupId);
     const listFitRatios = (inputs) => ({
       ...problem.listFitRatios(inputs),
-      ...Object.fromEntries(listWidthRatios(inputs, groupIds, options.lockedGroupIds ?? [])),
+      ...listJointRatios(inputs, groupIds, options.lockedGroupIds ?? []),
     });
     return { ...problem, listFitRatios };
   },

@@ -65,7 +65,7 @@ export function SizingOutcome({ tool, beforeResult, outcome: { result, meetsLimi
     <>
       {!meetsLimits && <Banner tone="error" message={describeImpasse(t, tool, result)} />}
       {meetsLimits && !isChanged && <Banner icon="checkmark-circle-outline" message={t('autoSize:alreadyLightest')} />}
-      {isChanged && (
+      {meetsLimits && isChanged && (
         <View style={styles.changes}>
           <ChangeCard
             label={t('totalMass')}

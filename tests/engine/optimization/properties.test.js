@@ -55,7 +55,11 @@ function isBuildable({ tool, result }, { sections }) {
   const webWidths = result.groups
     .filter(({ groupId }) => ['diagonals', 'verticals'].includes(groupId))
     .map(({ groupId }) => getWidth(groupId));
-  return Math.max(...webWidths) <= Math.min(getWidth('topChord'), getWidth('bottomChord'));
+  const chords = [sections.topChord, sections.bottomChord].map(getSection);
+  return chords.every(
+    ({ width, nominal }) =>
+      width / nominal.t <= 35 && webWidths.every((webWidth) => webWidth <= width && webWidth >= 0.35 * width),
+  );
 }
 
 /** Lists every design that differs from `inputs` in the sections of `groupIds`, within each group's family. */
@@ -83,7 +87,7 @@ test('a second search changes nothing', () => {
   );
 });
 
-test('no web tube is wider than a chord', () => {
+test('tube joints keep to their width and wall limits', () => {
   expect(trusses.filter((project) => !isBuildable(project, project.inputs))).toEqual([]);
 });
 
