@@ -116,6 +116,8 @@ test('a duplicate follows its original', async () => {
 test('an item moves within its category', async () => {
   await openEstimate();
   await chooseAction('Flashing', 'Move up');
+  await screen.findByText('Other work · item 1 of 2');
+  fireEvent.press(screen.getByLabelText('Close'));
   await expectRows(/Flashing/, /Gutter/);
 });
 

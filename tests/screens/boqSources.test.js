@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { seedProjects } from '../../dev/seedProjects';
-import { openProject, pressTestId, pressText, typeInto } from '../support/renderApp';
+import { openProject, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
 
 async function addToBoq() {
   await pressTestId('add-to-boq-row');
@@ -27,6 +26,7 @@ async function lengthenBuilding({ database, projectId }) {
   const { buildingLength } = JSON.parse((await database.projects.get(projectId)).inputs);
   goBack();
   await pressTestId('tab-inputs');
+  await pressTestId('group-wind');
   await typeInto('Building length', String(2 * buildingLength));
   goBack();
   await pressText('Roof estimate');
@@ -73,8 +73,13 @@ test.each([
 });
 
 test('an estimate adds a calculated project from its own screen', async () => {
-  const { database } = await openProject({ tool: 'boq' });
-  await seedProjects(database, [{ tool: 'peb', name: 'Warehouse', status: 'calculated' }]);
+  await renderApp({
+    projects: [
+      { tool: 'boq', name: 'Estimate' },
+      { tool: 'peb', name: 'Warehouse', status: 'calculated' },
+    ],
+  });
+  await pressText('Estimate');
   await pressText('Add from a calculation');
   await pressText('Warehouse');
   await pressTestId('boq-confirm-add');

@@ -1,11 +1,10 @@
 import { calculateProject, getCalculator, validateInputs } from '@saoek/engine';
-import { createPriceList } from '@saoek/engine/boq/priceList.js';
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/common/Sheet';
-import { useRecordList } from '../../../hooks/useRecords';
+import { usePriceList } from '../../boq/hooks/usePriceList';
 import { showToast } from '../../../hooks/useToast';
 import { useEditor } from '../../calculation/hooks/useEditor';
 import { useApplySections } from '../hooks/useApplySections';
@@ -14,8 +13,7 @@ import { AutoSizePanel } from './AutoSizePanel';
 function AutoSizeSheet({ tool, beforeResult, onClose }) {
   const { t } = useTranslation('autoSize');
   const applySections = useApplySections();
-  const userRates = useRecordList('prices').data;
-  const priceList = userRates && createPriceList(userRates);
+  const priceList = usePriceList().data;
 
   function applyAndClose(inputs) {
     onClose();

@@ -1,6 +1,5 @@
 import { splitRatesSchema } from '@saoek/engine/boq/items.js';
-import { sumAmounts } from '@saoek/engine/boq/money.js';
-import { createPriceList, selectSteelPrice } from '@saoek/engine/boq/priceList.js';
+import { createPriceList } from '@saoek/engine/boq/priceList.js';
 
 /** Returns the built-in prices with the user's edits, by id. */
 export async function loadPriceList(database) {
@@ -17,10 +16,4 @@ export async function savePrice(database, priceId, rates) {
 export async function resetPrice(database, priceId) {
   const records = await database.prices.list({ priceId });
   await database.prices.writeBatch({ removedIds: records.map((record) => record.id) });
-}
-
-/** Returns the baht per kg, material plus labour, of the main steel of `tool`, or null if either rate is unknown. */
-export function getSteelRate(priceList, tool) {
-  const { materialRate, labourRate } = priceList.get(selectSteelPrice({ tool }));
-  return materialRate === null || labourRate === null ? null : sumAmounts([materialRate, labourRate]);
 }
