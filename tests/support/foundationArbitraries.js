@@ -1,4 +1,4 @@
-import { FOOTING_TYPES, PILE_TYPES } from '@saoek/engine/calculators/foundation/inputs.js';
+import { FOOTING_TYPES, LOAD_COMPONENTS, PILE_TYPES } from '@saoek/engine/calculators/foundation/inputs.js';
 import { CONCRETE_GRADES, REBAR_GRADES } from '@saoek/engine/calculators/foundation/materials.js';
 import fc from 'fast-check';
 import { createSingleFootingInputs } from './foundationInputs';
@@ -36,6 +36,45 @@ export const foundationInputs = fc
       pileLateral: fc.constant(20),
       concreteGrade: fc.constantFrom(...Object.keys(CONCRETE_GRADES)),
       rebarGrade: fc.constantFrom(...Object.keys(REBAR_GRADES)),
+      cover: fc.constantFrom(75, 100),
+    }),
+  )
+  .map(([footing, overrides]) => createSingleFootingInputs(footing, overrides));
+
+const extremeLoad = fc.record(
+  Object.fromEntries(LOAD_COMPONENTS.map((name) => [name, fc.constantFrom(-20000, -50, 0.01, 50, 20000)])),
+  { requiredKeys: [] },
+);
+
+/** Valid inputs at the limits of the schema, most of which cannot pass. */
+export const extremeFoundationInputs = fc
+  .tuple(
+    fc.record({
+      type: fc.constantFrom(...FOOTING_TYPES),
+      columnSizeX: fc.constantFrom(200, 400),
+      columnSizeY: fc.constantFrom(200, 400),
+      loads: fc.record({ dead: extremeLoad, live: extremeLoad, wind: extremeLoad }, { requiredKeys: [] }),
+      locks: fc.record(
+        {
+          sizeX: fc.constantFrom(400, 10000),
+          sizeY: fc.constantFrom(400, 10000),
+          thickness: fc.constantFrom(200, 2500),
+          pileCount: between(1, 9),
+          pileSpacing: fc.constantFrom(300, 5000),
+          barDiameter: fc.constantFrom(12, 32),
+          barCountX: fc.constantFrom(2, 150),
+        },
+        { requiredKeys: [] },
+      ),
+    }),
+    fc.record({
+      soilCapacity: fc.constantFrom(5, 2000),
+      pressureBasis: fc.constantFrom('net', 'gross'),
+      depth: fc.constantFrom(0.3, 5),
+      pileSize: fc.constantFrom(150, 1000),
+      pileCompression: fc.constantFrom(5, 10000),
+      pileTension: fc.constantFrom(0, 5000),
+      pileLateral: fc.constantFrom(0, 1000),
       cover: fc.constantFrom(75, 100),
     }),
   )

@@ -24,7 +24,7 @@ const footingSize = defineNumber(400, 10000).optional();
 const barCount = defineInteger(2, 150).optional();
 
 // Dimensions are in mm. The design chooses each value that `locks` omits.
-export const footingSchema = z.object({
+const footingSchema = z.object({
   xIndex: defineInteger(0, MAXIMUM_BAY_COUNT),
   yIndex: defineInteger(0, MAXIMUM_BAY_COUNT),
   type: z.enum(FOOTING_TYPES),

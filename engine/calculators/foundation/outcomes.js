@@ -1,7 +1,7 @@
 // An outcome is `{ demand, capacity, combination?, cause? }`: the result of one check on one footing.
 import { UNBOUNDED_RATIO } from '../../checks.js';
 
-export function getOutcomeRatio({ demand, capacity, cause }) {
+function getOutcomeRatio({ demand, capacity, cause }) {
   return cause || !(capacity > 0) ? UNBOUNDED_RATIO : demand / capacity;
 }
 

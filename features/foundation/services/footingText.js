@@ -15,11 +15,11 @@ function formatHookedMat(t, mat) {
 }
 
 export function summarizeType(t, type) {
-  return joinDetails(
-    formatTypeSize(type),
+  const reinforcement = joinDetails(
     type.piles && t('pileCount', { count: type.piles.count }),
     formatMatText(t, type.bottomBars),
   );
+  return `${formatTypeSize(type)}\n${reinforcement}`;
 }
 
 /** Returns the schedule of one type as `[label, value]` rows. */

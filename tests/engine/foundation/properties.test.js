@@ -1,14 +1,15 @@
 import { calculateProject, explainResult, findClause } from '@saoek/engine';
 import { getTypeLocks } from '@saoek/engine/calculators/foundation/schedule.js';
+import { findMaximumBy } from '@saoek/engine/utils/numbers.js';
 import fc from 'fast-check';
 import { findInconsistentSteps, findNonFinitePaths } from '../../support/assertions';
-import { foundationInputs } from '../../support/foundationArbitraries';
+import { extremeFoundationInputs, foundationInputs } from '../../support/foundationArbitraries';
 
 const SEED = 318;
 
-function assertProperty(numRuns, verify) {
+function assertProperty(numRuns, verify, arbitrary = foundationInputs) {
   fc.assert(
-    fc.property(foundationInputs, (inputs) => verify(calculateProject('foundation', inputs))),
+    fc.property(arbitrary, (inputs) => verify(calculateProject('foundation', inputs))),
     { seed: SEED, numRuns },
   );
 }
@@ -56,11 +57,15 @@ test('every printed step evaluates to its value and cites a known clause', () =>
   });
 });
 
-test('a result and its drawings hold only finite numbers', () => {
-  assertProperty(50, (result) => {
-    const drawings = explainResult('foundation', result)
-      .getViews({})
-      .map((view) => view.draw({ width: 328, height: 220 }));
-    expect(findNonFinitePaths({ result, drawings })).toEqual([]);
-  });
+test.each([
+  ['ordinary', foundationInputs],
+  ['extreme', extremeFoundationInputs],
+])('the result and drawings of %s inputs hold only finite numbers', (description, arbitrary) => {
+  function verify(result) {
+    const explanation = explainResult('foundation', result);
+    const drawings = explanation.getViews({}).map((view) => view.draw({ width: 328, height: 220 }));
+    const steps = explanation.getSteps(findMaximumBy(result.checks, (check) => check.ratio));
+    expect(findNonFinitePaths({ result, drawings, stepCount: steps.length })).toEqual([]);
+  }
+  assertProperty(200, verify, arbitrary);
 });
