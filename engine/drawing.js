@@ -20,7 +20,6 @@ export const draftItemSchema = z.object({
   quantity: z.number().min(0.01).max(1e6),
   sheet: z.string().trim().min(1).max(60),
   assumption: z.string().trim().min(1).max(400),
-  priceId: z.string().nullable(),
 });
 
 function readAscii(bytes, start, length) {

@@ -1,7 +1,9 @@
 import { PDF_MIME } from '@saoek/engine/media.js';
 import { Asset } from 'expo-asset';
+import { getDocumentAsync } from 'expo-document-picker';
 import { View } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { createPickers } from '../../services/pickers';
 import { createMemoryDocumentServices } from '../standIns/memoryDocumentServices';
 import { encodeBase64, fetchBytes } from '../standIns/memoryFiles';
 
@@ -42,7 +44,13 @@ function openPrintDialog(html) {
   document.body.append(frame);
 }
 
-/** Returns the browser preview's `files`, `printer`, `sharing` and `HtmlView`. */
+/** Every source opens the browser's file dialog. */
+async function pickFile() {
+  const { assets } = await getDocumentAsync();
+  return assets?.[0] ?? null;
+}
+
+/** Returns the browser preview's `files`, `pickers`, `printer`, `sharing` and `HtmlView`. */
 export function createBrowserDocumentServices() {
   const { files, printer } = createMemoryDocumentServices();
   return {
@@ -50,6 +58,7 @@ export function createBrowserDocumentServices() {
       ...files,
       readAssetBase64: async (assetModule) => encodeBase64(await fetchBytes(Asset.fromModule(assetModule).uri)),
     },
+    pickers: { pickFile, convertToJpeg: createPickers().convertToJpeg },
     printer: {
       createPdf(html) {
         openPrintDialog(html);

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createMemoryFiles } from './memoryFiles';
+import { createMemoryPickers } from './memoryPickers';
 
 const BLANK_PDF = `%PDF-1.4
 1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj
@@ -9,7 +10,7 @@ trailer<</Root 1 0 R>>
 %%EOF`;
 
 /**
- * Stands in for the phone's `files`, `printer`, `sharing` and `HtmlView`. Every PDF is one blank page. Calls are
+ * Stands in for the phone's `files`, `pickers`, `printer`, `sharing` and `HtmlView`. Every PDF is one blank page. Calls are
  * recorded in `printer.printedHtml`, `printer.openedFiles` and `sharing.sharedFiles`.
  */
 export function createMemoryDocumentServices() {
@@ -18,6 +19,7 @@ export function createMemoryDocumentServices() {
   const sharedFiles = [];
   return {
     files: createMemoryFiles(),
+    pickers: createMemoryPickers(),
     printer: {
       printedHtml,
       openedFiles,

@@ -1,6 +1,5 @@
 import { CATEGORIES } from '@saoek/engine/boq/items.js';
 import { roundToHundredths } from '@saoek/engine/boq/money.js';
-import { createPriceList } from '@saoek/engine/boq/priceList.js';
 import { DRAFT_UNITS, draftItemSchema, MAX_DRAFT_ITEM_COUNT } from '@saoek/engine/drawing.js';
 import { z } from 'zod';
 import { InvalidReplyError } from '../ai/invalidReplyError.js';
@@ -18,7 +17,6 @@ export const modelDraftSchema = z.object({
       assumption: z.string(),
       unit: z.enum(DRAFT_UNITS),
       quantity: z.number(),
-      priceId: z.string().nullable(),
     }),
   ),
 });
@@ -28,19 +26,12 @@ const draftSchema = z.object({
   items: z.array(draftItemSchema).max(MAX_DRAFT_ITEM_COUNT),
 });
 
-/** Converts the model's `output` to `{ summary, items }`. An item keeps only a listed `priceId` in its own unit. */
+/** Converts the model's `output` to `{ summary, items }`. Throws for an unreadable drawing or an invalid item. */
 export function resolveDraft(output) {
   if (!output.isReadable || output.items.length === 0) {
     throw createRefusal('failed-precondition', 'drawingUnreadable', 'The model found no quantities in the drawing.');
   }
   const { data: draft, success } = draftSchema.safeParse(output);
   if (!success) throw new InvalidReplyError('invalidDraft');
-
-  const priceList = createPriceList();
-  const items = draft.items.map((item) => ({
-    ...item,
-    quantity: roundToHundredths(item.quantity),
-    priceId: priceList.get(item.priceId)?.unit === item.unit ? item.priceId : null,
-  }));
-  return { ...draft, items };
+  return { ...draft, items: draft.items.map((item) => ({ ...item, quantity: roundToHundredths(item.quantity) })) };
 }

@@ -6,7 +6,7 @@ import { InputForm } from './InputForm';
 import { LivePreview } from './LivePreview';
 
 // On a shorter window a fixed drawing would leave no room for the field above the keyboard.
-const PINNED_PREVIEW_WINDOW_HEIGHT = 780;
+export const PINNED_PREVIEW_WINDOW_HEIGHT = 780;
 
 /** The space that the footer and a field's message need between the focused field and the keyboard. */
 export const KEYBOARD_CLEARANCE = 116;
