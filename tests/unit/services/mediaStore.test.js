@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_MEDIA_BYTES, PDF_MIME } from '@saoek/engine/media.js';
 import { createMemoryFiles } from '../../../dev/standIns/memoryFiles';
 import { createMemoryMediaFunctions } from '../../../dev/standIns/memoryMediaFunctions';
-import { createMediaStore } from '../../../services/mediaStore';
+import { createMediaStore, eraseAccountFiles } from '../../../services/mediaStore';
 import { ServiceError } from '../../../services/serviceError';
 import { createPdfBytes } from '../../support/mediaFiles';
 
@@ -79,4 +79,12 @@ test('keeps a queued removal until the server is reachable', async () => {
   handlers.deleteMedia = deleteMedia;
   await mediaStore.flushRemovals();
   expect(storedMedia.size).toBe(0);
+});
+
+test("erasing an account's files keeps those of another account", async () => {
+  const files = createMemoryFiles();
+  await files.documents.write('accounts/deleted/reports/file', bytes);
+  await files.documents.write('accounts/other/reports/file', bytes);
+  await eraseAccountFiles(files, 'deleted');
+  expect(await files.documents.list('accounts')).toEqual(['other/reports/file']);
 });

@@ -16,6 +16,12 @@ function createViewFigure(t, { name, unit, caption, draw }, viewport) {
   };
 }
 
+/** A deflected shape reads only as a whole, so it is never cut into strips. */
+function selectViewport({ name, series }, structureViewport) {
+  if (series) return VIEWPORTS.plot;
+  return name === 'deflection' ? VIEWPORTS.structure : structureViewport;
+}
+
 /** Plots the envelopes along the governing member of each group. */
 function createMemberPlotBlocks({ t, result, explanation }) {
   const memberIds = new Set(explanation.members.map((member) => member.id));
@@ -40,7 +46,7 @@ export function createDiagramBlocks(context) {
   const figures = [
     ...(hasMemberKey ? [{ title: t('report:memberKey'), diagram: drawMemberKey(ratioDiagram) }] : []),
     { title: t('utilisation'), caption: t('report:ratioLegend'), diagram: ratioDiagram },
-    ...explanation.getViews({}).map((view) => createViewFigure(t, view, view.series ? VIEWPORTS.plot : viewport)),
+    ...explanation.getViews({}).map((view) => createViewFigure(t, view, selectViewport(view, viewport))),
   ];
   return [
     ...(hasForces ? [{ type: 'note', text: t('report:envelopeNote') }] : []),

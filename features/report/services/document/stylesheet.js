@@ -54,7 +54,7 @@ figcaption{${renderFont(TEXT_STYLES.table)}}
 svg{display:block;margin:0 auto;stroke-linejoin:round}
 svg text{font-size:${LABEL_FONT_SIZE}px;text-anchor:middle;fill:${colors.text}}
 svg polyline{fill:none!important}
-svg .halo{fill:#fff;stroke:#fff;stroke-width:3}
+svg .halo{fill:#fff;stroke:#fff;stroke-width:5}
 .brand{display:flex;justify-content:space-between;align-items:center;color:${colors.textSecondary};border-bottom:3px solid ${colors.navy}}
 .brand b{${renderFont(TEXT_STYLES.chapter)};color:${colors.navy}}
 .cover-fact{display:flex;padding:${COVER.rowPadding}px 0;${renderFont(TEXT_STYLES.heading)};border-bottom:1px solid ${colors.border}}
