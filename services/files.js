@@ -1,4 +1,5 @@
 import { Asset } from 'expo-asset';
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 /** Creates a file store whose paths are relative to `rootDirectory`. */
@@ -7,8 +8,8 @@ function createFileStore(rootDirectory) {
 
   /** Writes under a temporary name first, so that an interrupted write leaves no truncated file at `path`. */
   async function writeFile(path, content, options) {
-    const temporaryFile = new File(Paths.cache, `partial-${path.replaceAll('/', '-').slice(-60)}`);
-    temporaryFile.create({ overwrite: true });
+    const temporaryFile = new File(Paths.cache, `partial-${randomUUID()}`);
+    temporaryFile.create();
     temporaryFile.write(content, options);
     const file = getFile(path);
     file.parentDirectory.create({ intermediates: true, idempotent: true });

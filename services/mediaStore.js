@@ -1,8 +1,10 @@
-import { findMediaRefusal, formatMediaUrl, parseMediaUrl } from '@saoek/engine/media.js';
+import { findMediaRefusal, formatMediaUrl, MAX_MEDIA_BYTES, parseMediaUrl } from '@saoek/engine/media.js';
 import { ServiceError } from './serviceError';
 
-// Enough for 20 MiB at 0.5 Mbit/s.
-const TRANSFER_TIMEOUT_MS = 8 * 60 * 1000;
+const BASE_TIMEOUT_MS = 30000;
+
+// 0.5 Mbit/s, less the overhead of base64.
+const SLOWEST_BYTES_PER_MS = 45;
 
 /** The directory in `files.cache` that holds the file that was last shared. */
 export const EXPORT_DIRECTORY = 'exports';
@@ -29,9 +31,10 @@ export function createMediaStore({ functions, files, createId }, uid) {
   const getCachePath = (id) => `${getAccountDirectory(uid)}/media/${id}`;
   const removalDirectory = `${getAccountDirectory(uid)}/removals`;
 
-  async function transfer(name, data, { signal, ...options }) {
+  async function transfer(name, data, { byteCount, signal, ...options }) {
+    const timeout = BASE_TIMEOUT_MS + Math.ceil(byteCount / SLOWEST_BYTES_PER_MS);
     try {
-      return await functions.call(name, data, { timeout: TRANSFER_TIMEOUT_MS, signal, ...options });
+      return await functions.call(name, data, { timeout, signal, ...options });
     } catch (error) {
       throw signal?.aborted ? new ServiceError('cancelled') : error;
     }
@@ -60,7 +63,7 @@ export function createMediaStore({ functions, files, createId }, uid) {
     const data = { id: mediaId, kind, mime, projectId, content: await files.cache.readBase64(path) };
     try {
       const onUploadProgress = onProgress && ((event) => onProgress(event.progress ?? 0));
-      return (await transfer('uploadMedia', data, { signal, onUploadProgress })).url;
+      return (await transfer('uploadMedia', data, { byteCount: bytes.length, signal, onUploadProgress })).url;
     } catch (error) {
       // The server may have stored the file although its response was lost. Only a caller with an `id` can reuse it.
       await (id ? files.cache.remove(path) : removeLater(formatMediaUrl(mediaId)));
@@ -72,7 +75,7 @@ export function createMediaStore({ functions, files, createId }, uid) {
   async function ensureCached(url, { signal } = {}) {
     const path = getCachePath(getMediaId(url));
     if (!(await files.cache.exists(path))) {
-      const { content } = await transfer('downloadMedia', { url }, { signal });
+      const { content } = await transfer('downloadMedia', { url }, { byteCount: MAX_MEDIA_BYTES, signal });
       await files.cache.writeBase64(path, content);
     }
     return path;

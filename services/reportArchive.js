@@ -32,7 +32,9 @@ export function createReportArchive({ files, createId }, { uid, database, mediaS
   async function uploadPending(reports) {
     const errors = [];
     for (const report of reports) {
-      if (!(await files.documents.exists(getPath(report)))) continue;
+      // Reading the record again rejects after sign-out, so no file is sent with the next account's token.
+      const isPending = (await database.reports.get(report.id)) && (await files.documents.exists(getPath(report)));
+      if (!isPending) continue;
       uploadFailures.setState({ [report.id]: null });
       await upload(report).catch((error) => {
         uploadFailures.setState({ [report.id]: error.reason ?? 'unknown' });

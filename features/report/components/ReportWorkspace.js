@@ -21,7 +21,7 @@ export function ReportWorkspace({ project, linkedChapters, initialTabId = 'previ
   const changeOptions = (changes) => setOptions({ ...options, ...changes });
   const chapters = selectChapters(linkedChapters, project.id, options);
   const isStale = chapters.some((chapter) => chapter.isStale);
-  const exporting = useReportExport(project, options);
+  const exporting = useReportExport(project.id, options);
 
   function getButtonProps(destination) {
     return {

@@ -6,7 +6,7 @@ import { useDatabase } from '../../../hooks/useRecords';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
 import { createFileName } from '../../../utils/fileName';
-import { buildReport } from '../services/buildReport';
+import { buildReport, getReportName } from '../services/buildReport';
 import { loadLinkedChapters, selectChapters } from '../services/reportChapters';
 
 // A report takes megabytes, so none stays in the cache after its screen closes.
@@ -43,20 +43,19 @@ export function usePdfDelivery() {
 }
 
 /** Returns the mutation that prints the report, adds it to the project and delivers it to its variable, a destination. */
-export function useReportExport(project, options) {
+export function useReportExport(projectId, options) {
   const { files, printer } = useServices();
   const { database, reportArchive } = useSession();
   const { i18n } = useTranslation();
   const deliverPdf = usePdfDelivery();
   const lastExport = useRef(null);
   const { language, detail } = options;
-  const projectId = project.id;
 
   async function exportReport(destination) {
     // A sync can have changed a project since the preview was built.
     const chapters = selectChapters(await loadLinkedChapters(database, projectId), projectId, options);
     const { html } = await buildReport({ files, i18n }, { projectId, chapters, language, detail });
-    const fileName = createFileName(project.name, 'pdf');
+    const fileName = createFileName(getReportName(chapters), 'pdf');
     if (lastExport.current?.html !== html) lastExport.current = { html, bytes: await printer.createPdf(html) };
 
     // Exporting and then sharing one document lists it once.

@@ -18,6 +18,11 @@ function yieldToEventLoop() {
   return new Promise((resolve) => setTimeout(resolve));
 }
 
+/** A combined report takes the name of its first project, which is the structure that the others derive from. */
+export function getReportName(chapters) {
+  return chapters[0].project.name;
+}
+
 /** Returns the `html` and `pageCount` of the report of `projectId` on `chapters`. Throws if a chapter is stale. */
 export async function buildReport({ files, i18n }, { projectId, chapters, language, detail }) {
   const staleChapter = chapters.find((chapter) => chapter.isStale);
@@ -30,7 +35,8 @@ export async function buildReport({ files, i18n }, { projectId, chapters, langua
     const t = i18n.getFixedT(language, project.tool);
     contents.push({ name: project.name, toolName: t(`tool.${project.tool}.name`), ...createContent({ t, detail }) });
   }
-  const { project } = chapters.find((chapter) => chapter.project.id === projectId);
+  const { site, owner } = chapters.find((chapter) => chapter.project.id === projectId).project;
+  const project = { name: getReportName(chapters), site, owner };
   const t = i18n.getFixedT(language, 'report');
   return renderReport({ t, project, chapters: contents, detail, createdAt: Date.now(), fonts });
 }
