@@ -5,8 +5,8 @@ import { changePlan } from '../functions/devCallables.js';
 
 export const TEST_PASSWORD = 'saoek-dev-1234';
 export const TEST_LOGINS = [
-  { email: 'somchai@saoek.test' },
-  { email: 'malee@saoek.test' },
+  { email: 'owner@saoek.test' },
+  { email: 'other@saoek.test' },
   { email: 'trial@saoek.test', planChange: { action: 'trial' } },
   ...PAID_TIERS.map((tier) => ({
     email: `${tier}@saoek.test`,

@@ -62,6 +62,23 @@ export async function openSyncStore(collections, { sqlite, enqueue, emitChange, 
     listPendingRecords,
     readRow: (collection, id) => enqueue(() => selectRow(collection, id)),
 
+    /**
+     * Restores, as a marked duplicate, each project that one device deleted while another edited its BOQ items. Without
+     * its project such an edit could not be opened.
+     */
+    async restoreProjectsOfEditedItems() {
+      const { changes } = await enqueue(() =>
+        sqlite.runAsync(
+          `UPDATE projects SET deleted = 0, conflictOf = id, updatedAt = MAX(?, updatedAt + 1)
+           WHERE deleted = 1 AND EXISTS (
+             SELECT 1 FROM boqItems AS item WHERE item.projectId = projects.id AND item.deleted = 0
+               AND (item.syncedUpdatedAt IS NOT item.updatedAt OR projects.syncedUpdatedAt IS NOT projects.updatedAt))`,
+          [Date.now()],
+        ),
+      );
+      if (changes > 0) emitChange({ collection: 'projects', isRemote: true });
+    },
+
     async countPending() {
       return (await Promise.all(collections.map(listPendingRecords))).flat().length;
     },

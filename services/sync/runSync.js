@@ -29,10 +29,9 @@ async function syncProfile({ profileStore, cloud }) {
  */
 export async function runSync({ collections, ...context }) {
   await syncProfile(context);
+  for (const collection of collections) await pullCollection({ ...context, collection });
+  await context.syncStore.restoreProjectsOfEditedItems();
   let refusedCount = 0;
-  for (const collection of collections) {
-    await pullCollection({ ...context, collection });
-    refusedCount += await pushCollection({ ...context, collection });
-  }
+  for (const collection of collections) refusedCount += await pushCollection({ ...context, collection });
   return refusedCount;
 }

@@ -36,10 +36,10 @@ test('the chosen language survives a restart', async () => {
 test('the display name reaches the server', async () => {
   const { services } = await openSettings();
   await pressText('Add your name');
-  await typeInto('Display name', ' Somchai ');
+  await typeInto('Display name', ' Site office ');
   await pressText('Save');
   const cloud = services.connectCloud(STAND_IN_USER.uid);
-  await waitFor(async () => expect(await cloud.readProfile()).toMatchObject({ displayName: 'Somchai' }));
+  await waitFor(async () => expect(await cloud.readProfile()).toMatchObject({ displayName: 'Site office' }));
 });
 
 test("unsynced work syncs at that account's next sign-in", async () => {
@@ -58,7 +58,7 @@ test('a second account sees none of the work of the first', async () => {
   await signOut();
   await screen.findByText('Before you start');
   act(() => services.connection.set(true));
-  await signInWithPassword({ email: 'malee@saoek.test', password: STAND_IN_PASSWORD });
+  await signInWithPassword({ email: 'other@saoek.test', password: STAND_IN_PASSWORD });
   await screen.findByLabelText('Everything is synced');
   await pressTestId('navigation-Projects');
   expect(await screen.findByText('No projects yet — create one')).toBeOnTheScreen();

@@ -21,10 +21,10 @@ test('the code is requested for the cleaned address, in the chosen language', as
   const sendCode = jest.spyOn(renderSignedOut().auth, 'requestCode');
   await pressText('ไทย');
   await pressText('ฉันเข้าใจและยอมรับ');
-  await typeInto('อีเมล', ' Somchai@SaoEk.test ');
+  await typeInto('อีเมล', ' Owner@SaoEk.test ');
   await pressText('ส่งรหัสทางอีเมล');
   await screen.findByLabelText('รหัส 6 หลัก');
-  expect(sendCode).toHaveBeenCalledWith({ email: 'somchai@saoek.test', language: 'th' });
+  expect(sendCode).toHaveBeenCalledWith({ email: 'owner@saoek.test', language: 'th' });
 });
 
 test('an invalid address gets a message under its field', async () => {

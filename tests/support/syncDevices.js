@@ -23,6 +23,7 @@ export async function createDevice(cloud, email = 'owner@saoek.test') {
   const initialProfile = { email, displayName: '', language: 'th', disclaimerAcceptedAt: 1, createdAt: 1 };
   const profileStore = await loadProfileStore(syncStore, initialProfile);
   return {
+    database,
     projects,
     profileStore,
     countPending: syncStore.countPending,

@@ -48,10 +48,11 @@ export async function duplicateProject(database, projectId, suffix) {
   return copyId;
 }
 
+/** The items go first, because the sync restores a deleted project that still has items. */
 export async function deleteProject(database, projectId) {
-  await database.projects.remove(projectId);
   const items = await database.boqItems.list({ projectId });
   await database.boqItems.writeBatch({ removedIds: items.map((item) => item.id) });
+  await database.projects.remove(projectId);
 }
 
 /** Removes the mark of a conflicting copy. */

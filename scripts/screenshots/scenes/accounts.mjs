@@ -43,7 +43,7 @@ export const scenes = [
     async run({ page, capture, language }) {
       const { tap, fill } = createSteps(page, language);
       await tap('auth:welcome.accept');
-      await fill('auth:email', 'somchai@saoek.test');
+      await fill('auth:email', 'owner@saoek.test');
       await tap('auth:signIn.code.submit');
       await capture('retry');
     },

@@ -137,10 +137,10 @@ test('two timeouts reduce the page size to a quarter', async () => {
 });
 
 test('profile fields that two devices changed are merged', async () => {
-  await first.profileStore.getState().updateProfile({ displayName: 'Somchai' });
+  await first.profileStore.getState().updateProfile({ displayName: 'Site office' });
   await second.profileStore.getState().updateProfile({ language: 'en' });
   for (const device of [first, second, first]) await device.sync();
-  expect(first.profileStore.getState().profile).toMatchObject({ displayName: 'Somchai', language: 'en' });
+  expect(first.profileStore.getState().profile).toMatchObject({ displayName: 'Site office', language: 'en' });
 });
 
 test('two devices with random edits, deletions, dropped connections and skewed clocks converge with no edit lost', async () => {
