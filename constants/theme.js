@@ -3,6 +3,8 @@ export const colors = {
   navyPanel: '#1E2A38',
   navyGrid: '#1B2A41',
   navyButton: '#2D3A4B',
+  navyTrack: '#3B4859',
+  onNavyFail: '#F87171',
   onNavy: '#FFFFFF',
   onNavyMuted: '#B6C2D4',
   onNavyAccent: '#93C5FD',

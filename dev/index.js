@@ -4,6 +4,7 @@ import { App } from '../App';
 import { createDeviceServices } from '../services/deviceServices';
 import { createDocumentServices } from '../services/documentServices';
 import { connectToDevServer } from './connectToDevServer';
+import { DeveloperPanel } from './panel/DeveloperPanel';
 import { createBrowserDocumentServices } from './preview/browserDocumentServices';
 import { prepareBrowser } from './preview/prepareBrowser';
 import { createSceneServices } from './preview/sceneServices';
@@ -21,6 +22,6 @@ const deviceServices = {
 };
 const services = screenshotScene
   ? createSceneServices(deviceServices, screenshotScene)
-  : { ...deviceServices, ...connectToDevServer(deviceServices) };
+  : { ...deviceServices, ...connectToDevServer(deviceServices), PlanAccessory: DeveloperPanel };
 
 registerRootComponent(() => <App services={services} />);

@@ -1,6 +1,7 @@
 // One namespace a subject. Every file in en/ has a twin with the same keys in th/.
 const NAMESPACES = {
   autoSize: { en: require('./en/autoSize.json'), th: require('./th/autoSize.json') },
+  assistant: { en: require('./en/assistant.json'), th: require('./th/assistant.json') },
   auth: { en: require('./en/auth.json'), th: require('./th/auth.json') },
   boq: { en: require('./en/boq.json'), th: require('./th/boq.json') },
   calculation: { en: require('./en/calculation.json'), th: require('./th/calculation.json') },
@@ -8,6 +9,7 @@ const NAMESPACES = {
   common: { en: require('./en/common.json'), th: require('./th/common.json') },
   foundation: { en: require('./en/foundation.json'), th: require('./th/foundation.json') },
   peb: { en: require('./en/peb.json'), th: require('./th/peb.json') },
+  plan: { en: require('./en/plan.json'), th: require('./th/plan.json') },
   projects: { en: require('./en/projects.json'), th: require('./th/projects.json') },
   report: { en: require('./en/report.json'), th: require('./th/report.json') },
   settings: { en: require('./en/settings.json'), th: require('./th/settings.json') },

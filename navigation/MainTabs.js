@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { colors, spacing } from '../constants/theme';
+import { AssistantScreen } from '../screens/AssistantScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { PlanScreen } from '../screens/PlanScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 
@@ -14,6 +16,8 @@ const TAB_BAR_HEIGHT = 60;
 const TABS = [
   { name: 'Home', icon: 'home-outline', component: HomeScreen },
   { name: 'Projects', icon: 'folder-outline', component: ProjectsScreen },
+  { name: 'Assistant', icon: 'sparkles-outline', component: AssistantScreen },
+  { name: 'Plan', icon: 'card-outline', component: PlanScreen },
   { name: 'Settings', icon: 'settings-outline', component: SettingsScreen },
 ];
 

@@ -5,6 +5,8 @@ import { Toast } from '../components/common/Toast';
 import { colors } from '../constants/theme';
 import { useLoadLinkWatcher } from '../features/foundation/hooks/useLoadLinkWatcher';
 import { BoqItemScreen } from '../screens/BoqItemScreen';
+import { ChatScreen } from '../screens/ChatScreen';
+import { PlanScreen } from '../screens/PlanScreen';
 import { ProjectScreen } from '../screens/ProjectScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { TemplateScreen } from '../screens/TemplateScreen';
@@ -29,6 +31,8 @@ export function RootNavigator() {
           <Stack.Screen name="BoqItem" component={BoqItemScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Template" component={TemplateScreen} />
+          <Stack.Screen name="Chat" component={ChatScreen} />
+          <Stack.Screen name="Upgrade" component={PlanScreen} />
         </Stack.Navigator>
       </PortalProvider>
       <Toast />

@@ -1,3 +1,4 @@
+import { ExplainButton } from '../features/assistant/components/ExplainButton';
 import { AutoSizeButton } from '../features/autoSize/components/AutoSizeButton';
 import { SuggestedFix } from '../features/autoSize/components/SuggestedFix';
 import { AddToBoqButton, AddToBoqRow } from '../features/boq/components/sources/AddToBoq';
@@ -12,7 +13,7 @@ const SLOTS = {
   // Buttons beside Run.
   inputActions: [AutoSizeButton, ImportLoadsButton],
   // Buttons under the Results and Diagrams tabs.
-  resultActions: [ReportButton],
+  resultActions: [ExplainButton, ReportButton],
   // Rows under the member groups.
   resultSuggestions: [SuggestedFix, AddFootingsRow, AddToBoqRow],
   // Buttons under the Quantities tab.

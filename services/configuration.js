@@ -17,6 +17,7 @@ export function readConfiguration() {
       appId: settings.EXPO_PUBLIC_FIREBASE_APP_ID,
     },
     functionsUrl: settings.EXPO_PUBLIC_FUNCTIONS_URL,
+    checkoutUrl: process.env.EXPO_PUBLIC_CHECKOUT_URL,
     sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
   };
 }

@@ -1,5 +1,6 @@
 import { COLLECTIONS } from './database/collections';
 import { openDatabase } from './database/openDatabase';
+import { loadEntitlementStore } from './entitlementStore';
 import { createMediaStore, eraseAccountFiles } from './mediaStore';
 import { createReportArchive } from './reportArchive';
 import { loadProfileStore } from './sync/profileStore';
@@ -25,6 +26,8 @@ export async function openSession(services, { user, initialProfile, onAccountDel
     createdAt: Date.now(),
   });
 
+  const entitlementStore = await loadEntitlementStore(syncStore, services.billing);
+  const { refresh: refreshEntitlement } = entitlementStore.getState();
   const mediaStore = createMediaStore(services, user.uid);
   const reportArchive = createReportArchive(services, { uid: user.uid, database, mediaStore });
 
@@ -53,6 +56,8 @@ export async function openSession(services, { user, initialProfile, onAccountDel
     database.subscribe((change) => change.isRemote || sync.notifyEdit()),
     services.subscribeToConnection(sync.setOnline),
     services.subscribeToForeground(sync.syncNow),
+    services.subscribeToConnection((isOnline) => isOnline && refreshEntitlement()),
+    services.subscribeToForeground(refreshEntitlement),
   ];
 
   async function updateProfile(fields) {
@@ -73,5 +78,16 @@ export async function openSession(services, { user, initialProfile, onAccountDel
     await eraseAccountFiles(services.files, user.uid);
   }
 
-  return { user, database, profileStore, mediaStore, reportArchive, sync, updateProfile, close, eraseLocalData };
+  return {
+    user,
+    database,
+    profileStore,
+    entitlementStore,
+    mediaStore,
+    reportArchive,
+    sync,
+    updateProfile,
+    close,
+    eraseLocalData,
+  };
 }

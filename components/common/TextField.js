@@ -30,7 +30,11 @@ export function TextField({ label, error, hint, leading, trailing, style, onBlur
           placeholderTextColor={colors.textMuted}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, { fontFamily: getFontFamily(inputProps.value || inputProps.placeholder) }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { fontFamily: getFontFamily(inputProps.value || inputProps.placeholder) },
+          ]}
           {...inputProps}
         />
         {trailing}
@@ -73,5 +77,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  multiline: { maxHeight: 140 },
   searchIcon: { paddingLeft: spacing.md },
 });

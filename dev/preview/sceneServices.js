@@ -1,20 +1,29 @@
 import { openDatabase } from '../../services/database/openDatabase';
+import { injectFaults } from '../functions/faults';
 import { seedProjects } from '../seedProjects';
 import { createAccountStandIns } from '../standIns/accountStandIns';
 
+const DEFAULT_PLAN = { tier: 'trial', usedUnits: 36, hasAiConsent: true };
+
 /**
- * Returns `services` in the language of a screenshot scene, with an in-memory database that holds its projects. `user`
- * and `isOnline` are the options of `createAccountStandIns`.
+ * Returns `services` in the language of a screenshot scene, with an in-memory database that holds its projects. `user`,
+ * `isOnline` and `plan` are the options of `createAccountStandIns`. `faults` maps a callable to `fail` or `delay`.
  */
-export function createSceneServices(services, { language, projects = [], user, isOnline }) {
+export function createSceneServices(
+  services,
+  { language, projects = [], user, isOnline, plan = DEFAULT_PLAN, faults = {} },
+) {
   async function openSeededSqlite() {
     const sqlite = await services.openSqlite(':memory:');
     await seedProjects(await openDatabase({ ...services, openSqlite: () => sqlite }), projects);
     return sqlite;
   }
+  const standIns = createAccountStandIns({ user, isOnline, plan });
+  const { call } = standIns.functions;
+  standIns.functions.call = (name, data) => injectFaults({ call }, () => faults[name]).call(name, data);
   return {
     ...services,
-    ...createAccountStandIns({ user, isOnline }),
+    ...standIns,
     deviceLanguage: language,
     openSqlite: openSeededSqlite,
     deleteSqlite: async () => {},

@@ -27,7 +27,7 @@ function resolveCitations(ids) {
   return [...new Set(ids.map((id) => findClause(id.trim())?.id).filter(Boolean))];
 }
 
-/** Converts the model's `output` to `{ blocks, citations, hasProposal }`, or throws if it does not answer `request`. */
+/** Converts the model's `output` to `{ content, citations }`, or throws if it does not answer `request`. */
 export function resolveAnswer(output, { intent, calculation }) {
   const steps = calculation?.checks.flatMap((check) => check.steps) ?? [];
   const blocks = output.blocks.filter(({ text }) => text.trim() !== '').map((block) => resolveBlock(block, steps));
@@ -37,8 +37,7 @@ export function resolveAnswer(output, { intent, calculation }) {
   if (intent === 'explain' && steps.length > 0 && stepBlocks.length === 0) throw new InvalidReplyError('noSteps');
 
   return {
-    blocks,
+    content: { blocks, projectName: calculation?.projectName ?? null, hasProposal: output.proposesResize && calculation?.canResize === true },
     citations: resolveCitations([...output.citations, ...stepBlocks.map(({ clause }) => clause ?? '')]),
-    hasProposal: output.proposesResize && calculation?.canResize === true,
   };
 }

@@ -31,7 +31,6 @@ export function createChatFunctions(dependencies) {
       maxOutputTokens: MAX_OUTPUT_TOKENS,
       timeoutMs: PROVIDER_TIMEOUT_MS,
     });
-    const { citations, ...content } = resolveAnswer(output, data);
     return createExchange(dependencies, {
       uid,
       // The thread is read again, because it can be deleted while the model runs.
@@ -39,11 +38,11 @@ export function createChatFunctions(dependencies) {
       requestId,
       projectId: calculation?.projectId ?? null,
       question,
-      answer: { content: { ...content, projectName: calculation?.projectName ?? null }, citations, tokenCount },
+      answer: { ...resolveAnswer(output, data), tokenCount },
     });
   }
 
-  /** Erases the text of the thread and its messages, with their attachments and stored replies. Tombstones remain for sync. */
+  /** Erases the thread and its messages, with their attachments and stored replies. Returns the tombstones. */
   async function deleteThread({ uid, data: { threadId } }) {
     const thread = await getThreads(firestore, uid).doc(threadId).get();
     const messages = await getMessages(firestore, uid).where('threadId', '==', threadId).get();
@@ -52,14 +51,18 @@ export function createChatFunctions(dependencies) {
       if (attachment) await mediaRepository.remove(uid, parseMediaUrl(attachment.url));
     }
     const batch = firestore.batch();
-    for (const document of [thread, ...messages.docs]) batch.set(document.ref, createTombstone(document, getTime()));
+    const [threadTombstone, ...messageTombstones] = [thread, ...messages.docs].map((document) => {
+      const tombstone = createTombstone(document, getTime());
+      batch.set(document.ref, tombstone);
+      return { id: tombstone.id, updatedAt: tombstone.updatedAt, deleted: true };
+    });
     for (const requestId of new Set(messages.docs.map((message) => message.get('requestId')))) {
       for (const name of Object.keys(METERED_FUNCTIONS)) {
         batch.delete(getStoredReplyDocument(firestore, uid, name, requestId));
       }
     }
     await batch.commit();
-    return {};
+    return { thread: threadTombstone, messages: messageTombstones };
   }
 
   /** Keeps a copy of the reply for the operator, and returns the message with its `reportedAt`. */

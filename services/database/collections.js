@@ -51,4 +51,21 @@ export const COLLECTIONS = [
     clearedOnDelete: { description: '', note: '', sourceLine: null },
   },
   { name: 'prices', columns: ['priceId', 'materialRate', 'labourRate'] },
+  { name: 'chatThreads', columns: ['title', 'projectId', 'createdAt'], clearedOnDelete: { title: '' } },
+  {
+    name: 'chatMessages',
+    columns: [
+      'threadId',
+      'requestId',
+      'projectId',
+      'role',
+      'text',
+      'content',
+      'citations',
+      'tokens',
+      'reportedAt',
+      'createdAt',
+    ],
+    clearedOnDelete: { text: '', content: null, citations: '[]' },
+  },
 ];

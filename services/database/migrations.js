@@ -66,6 +66,32 @@ const MIGRATIONS = [
     materialRate REAL,
     labourRate REAL
   );`,
+  `CREATE TABLE chatThreads (
+    id TEXT PRIMARY KEY NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    syncedUpdatedAt INTEGER,
+    deleted INTEGER NOT NULL DEFAULT 0,
+    title TEXT NOT NULL,
+    projectId TEXT,
+    createdAt INTEGER NOT NULL
+  );
+  CREATE TABLE chatMessages (
+    id TEXT PRIMARY KEY NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    syncedUpdatedAt INTEGER,
+    deleted INTEGER NOT NULL DEFAULT 0,
+    threadId TEXT NOT NULL,
+    requestId TEXT NOT NULL,
+    projectId TEXT,
+    role TEXT NOT NULL,
+    text TEXT NOT NULL,
+    content TEXT,
+    citations TEXT NOT NULL,
+    tokens INTEGER NOT NULL,
+    reportedAt INTEGER,
+    createdAt INTEGER NOT NULL
+  );
+  CREATE INDEX chatMessagesByThread ON chatMessages (threadId, deleted);`,
 ];
 
 /** Applies each pending migration in its own transaction. Refuses a database from a newer release. */

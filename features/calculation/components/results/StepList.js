@@ -10,7 +10,7 @@ import { colors, spacing } from '../../../../constants/theme';
 import { formatClause } from '../../services/resultText';
 
 /** Lays out formula spans word by word, because nested text cannot be raised or lowered on a phone. */
-function Formula({ spans, color, weight, children }) {
+export function Formula({ spans, color, weight, children }) {
   const words = spans.flatMap(({ text, script }) => text.match(/\S+\s*|\s+/g).map((word) => ({ word, script })));
   return (
     <View style={styles.formula}>

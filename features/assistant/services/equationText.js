@@ -1,0 +1,23 @@
+// Equations travel as plain text, with subscripts as _{cr} and superscripts as ^{0.5}.
+import { formatStep } from '@saoek/engine/steps.js';
+
+const SCRIPT_MARKERS = { subscript: '_', superscript: '^' };
+
+function serializeSpans(spans) {
+  return spans.map(({ text, script }) => (script ? `${SCRIPT_MARKERS[script]}{${text}}` : text)).join('');
+}
+
+export function formatEquation(step) {
+  const { formula, substitution, result } = formatStep(step);
+  return [serializeSpans(formula), substitution && serializeSpans(substitution), result].filter(Boolean).join(' = ');
+}
+
+export function parseEquation(equation) {
+  return equation
+    .split(/([_^]\{[^}]+\})/)
+    .filter(Boolean)
+    .map((part) => {
+      const script = Object.keys(SCRIPT_MARKERS).find((name) => part.startsWith(`${SCRIPT_MARKERS[name]}{`));
+      return script ? { text: part.slice(2, -1), script } : { text: part };
+    });
+}

@@ -1,0 +1,75 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { QueryState } from '../components/common/QueryState';
+import { Screen } from '../components/common/Screen';
+import { CalculationChip } from '../features/assistant/components/CalculationChip';
+import { ChatHeader } from '../features/assistant/components/ChatHeader';
+import { Composer } from '../features/assistant/components/Composer';
+import { MessageList } from '../features/assistant/components/MessageList';
+import { PendingExchange } from '../features/assistant/components/PendingExchange';
+import { Suggestions } from '../features/assistant/components/Suggestions';
+import { useAskQuestion } from '../features/assistant/hooks/useAskQuestion';
+import { useDraft } from '../features/assistant/hooks/useDraft';
+import { listCalculatedProjects, listMessages } from '../features/assistant/services/chatRepository';
+import { useAiGate } from '../features/plan/hooks/useAiGate';
+import { useListQuery, useRecord } from '../hooks/useRecords';
+import { useServices } from '../hooks/useServices';
+
+/** Opens the thread `params.threadId` or a new one, with `params.projectId` attached. `params.request` is sent at once. */
+export function ChatScreen({ route: { params } }) {
+  const { t } = useTranslation('assistant');
+  const { createId } = useServices();
+  const insets = useSafeAreaInsets();
+  const [threadId] = useState(() => params.threadId ?? createId());
+  const thread = useRecord('chatThreads', threadId).data;
+  const messageQuery = useListQuery('chatMessages', { threadId }, (database) => listMessages(database, threadId));
+
+  const projects = useListQuery('projects', 'calculated', listCalculatedProjects).data ?? [];
+  const [projectId, setProjectId] = useState(params.projectId ?? params.request?.projectId);
+  const project = projects.find(({ id }) => id === projectId);
+
+  const gate = useAiGate('chat');
+  const [draft, setDraft] = useDraft(params.threadId ?? 'new');
+  const isDraft = (request) => request.question === draft.trim();
+  const asking = useAskQuestion(threadId, (request) => isDraft(request) && setDraft(''));
+  const { mutate: sendRequest, variables: lastRequest } = asking;
+  const askWhenAllowed = (request) => gate.runWhenAllowed(() => sendRequest(request));
+
+  useEffect(() => {
+    if (params.request) sendRequest(params.request);
+  }, [params.request, sendRequest]);
+
+  const pendingExchange = (asking.isPending || asking.isError) && (
+    <PendingExchange question={lastRequest.question} error={asking.error} onRetry={() => askWhenAllowed(lastRequest)} />
+  );
+
+  return (
+    <Screen>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
+        <ChatHeader thread={thread} />
+        <QueryState query={messageQuery}>
+          {(messages) => (
+            <MessageList
+              messages={messages}
+              pendingExchange={pendingExchange || null}
+              emptyState={<Suggestions project={project} onSelect={askWhenAllowed} />}
+            />
+          )}
+        </QueryState>
+        <Composer
+          text={asking.isPending && isDraft(lastRequest) ? '' : draft}
+          placeholder={t(project ? 'placeholder.project' : 'placeholder.general')}
+          isSending={asking.isPending}
+          gate={gate}
+          onChangeText={setDraft}
+          onSend={() => askWhenAllowed({ question: draft.trim(), projectId: project?.id })}
+        >
+          <CalculationChip project={project} projects={projects} onChange={setProjectId} />
+        </Composer>
+      </KeyboardAvoidingView>
+      {gate.sheet}
+    </Screen>
+  );
+}
