@@ -62,7 +62,7 @@ test('a second account sees none of the work of the first', async () => {
   await screen.findByLabelText('Everything is synced');
   await pressTestId('navigation-Projects');
   expect(await screen.findByText('No projects yet — create one')).toBeOnTheScreen();
-  expect(services.connectCloud('malee').listRecords('projects')).toEqual([]);
+  expect(services.connectCloud('other').listRecords('projects')).toEqual([]);
 });
 
 test('deletion stays disabled until DELETE is typed', async () => {
@@ -85,7 +85,7 @@ test('an account that was deleted on another phone is erased from this one', asy
   services.connectCloud(STAND_IN_USER.uid).deleteAccount();
   act(() => services.connection.set(true));
   await screen.findByText(/Your account has been deleted/);
-  expect(deleteSqlite).toHaveBeenCalledWith('saoek-somchai.db');
+  expect(deleteSqlite).toHaveBeenCalledWith('saoek-owner.db');
 });
 
 test('a rendering error is reported, and the app can be reopened', async () => {

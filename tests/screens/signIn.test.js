@@ -29,7 +29,7 @@ test('the code is requested for the cleaned address, in the chosen language', as
 
 test('an invalid address gets a message under its field', async () => {
   renderSignedOut();
-  await requestCode('somchai');
+  await requestCode('owner');
   expect(await screen.findByText('Enter an address such as name@example.com')).toBeOnTheScreen();
 });
 

@@ -52,7 +52,7 @@ describe('requestCode', () => {
     );
   });
 
-  test.each(['somchai', 'a@saoek.test,b@saoek.test', 42])('refuses the address %p', async (address) => {
+  test.each(['owner', 'a@saoek.test,b@saoek.test', 42])('refuses the address %p', async (address) => {
     await expectRefusal(server.call('requestCode', { email: address }), 'invalidArgument');
   });
 

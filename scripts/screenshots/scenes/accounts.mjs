@@ -26,7 +26,7 @@ export const scenes = [
       await tap('auth:welcome.accept');
       await capture('2-email');
       await tap('auth:signIn.code.switch');
-      await fill('auth:email', 'malee.wongsakul@saoek.test');
+      await fill('auth:email', 'site.office.phase2@saoek.test');
       await fill('auth:password', 'not my password');
       await tapButton('auth:signIn.password.submit');
       await capture('3-password-wrong');

@@ -2,7 +2,7 @@ import { createTemplateInputs, getTemplateAnswers } from '@saoek/engine/calculat
 import { closeSheet, readText, scrollBy, tapTestId, tapText } from '../actions.mjs';
 import { captureResults, createSceneFactory } from '../calculatorScenes.mjs';
 
-const NAMES = { en: 'Somchai’s house', th: 'บ้านคุณสมชาย' };
+const NAMES = { en: 'Two-bedroom house', th: 'บ้านสองห้องนอน' };
 const CHIANG_MAI = { en: 'Chiang Mai', th: 'เชียงใหม่' };
 
 const house = createTemplateInputs(getTemplateAnswers('house'));
