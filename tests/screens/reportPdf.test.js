@@ -2,6 +2,9 @@
 import { CALCULATOR_TOOLS } from '@saoek/engine';
 import { waitFor } from '@testing-library/react-native';
 import { seedProjects } from '../../dev/seedProjects';
+import { createEstimate } from '../../features/boq/services/createEstimate';
+import { addSources, loadSources } from '../../features/boq/services/sourceRepository';
+import { createLinkedFoundation } from '../../features/foundation/services/loadLink';
 import { buildReport } from '../../features/report/services/buildReport';
 import { loadLinkedChapters } from '../../features/report/services/reportChapters';
 import { openDatabase } from '../../services/database/openDatabase';
@@ -14,12 +17,19 @@ jest.mock('../../constants/fonts', () => ({ FONT_ASSETS: require('../support/rep
 const DISCLAIMER = 'A licensed engineer must review and certify them before construction';
 const TYPED_NAME = '<script> A/B: "x" & y';
 
-async function buildProjectReport({ language = 'en', detail = 'full', site = '', ...project }) {
+async function addFootingsAndEstimate(database, t, projectId) {
+  const foundationId = await createLinkedFoundation(database, await database.projects.get(projectId), ' footings');
+  const sources = await loadSources(database, [projectId, foundationId]);
+  await addSources(database, t, await createEstimate(database, 'Warehouse estimate'), sources);
+}
+
+async function buildProjectReport({ language = 'en', detail = 'full', site = '', isWholeJob = false, ...project }) {
   const database = await openDatabase(createTestServices(), 'report.db');
   const [projectId] = await seedProjects(database, [{ name: 'Warehouse', status: 'calculated', ...project }]);
   await database.projects.update(projectId, { site, owner: site });
-  const chapters = await loadLinkedChapters(database, projectId);
   const i18n = createI18n('en');
+  if (isWholeJob) await addFootingsAndEstimate(database, i18n.getFixedT(language, 'boq'), projectId);
+  const chapters = await loadLinkedChapters(database, projectId);
   const missingKeys = [];
   i18n.options.saveMissing = true;
   i18n.options.missingKeyHandler = (_languages, _namespace, key, fallback) => fallback === key && missingKeys.push(key);
@@ -48,6 +58,8 @@ describe('printed reports', () => {
     ...Object.fromEntries(
       CALCULATOR_TOOLS.flatMap((tool) => LANGUAGES.map((language) => [`${tool}, ${language}`, { tool, language }])),
     ),
+    'combined job, en': { tool: 'peb', detail: 'summary', isWholeJob: true },
+    'combined job, th': { tool: 'peb', detail: 'summary', isWholeJob: true, language: 'th' },
     'failing 80 m truss': {
       tool: 'truss',
       name: TYPED_NAME,
@@ -89,6 +101,12 @@ describe('printed reports', () => {
 
   test('a failing design says so on its cover', () => {
     expect(reports['failing 80 m truss'].pageTexts[0]).toMatch(/FAIL[^]*Do not build/);
+  });
+
+  test('the cover of a combined job names the frame, the footings and the estimate', () => {
+    expect(reports['combined job, en'].pageTexts[0]).toMatch(
+      /Warehouse: [^]*Warehouse footings: [^]*Warehouse estimate: /,
+    );
   });
 
   test('a summary has the governing checks and no calculation steps', () => {

@@ -56,6 +56,6 @@ export function createAssumptionBlocks({ t, result }) {
     { type: 'subheading', text: t('assumptions') },
     { type: 'bullets', items: result.assumptions.map((message) => translateMessage(t, 'assumption', message)) },
     { type: 'subheading', text: t('excludedChecks') },
-    { type: 'bullets', items: result.excludedChecks.map((key) => t(`excluded.${key}`)) },
+    { type: 'bullets', items: result.excludedChecks.map((key) => t(`excluded.${key}`)), isUnsplit: true },
   ];
 }

@@ -38,13 +38,13 @@ function createMemberPlotBlocks({ t, result, explanation }) {
 
 export function createDiagramBlocks(context) {
   const { t, tool, result, explanation, isFull } = context;
-  const stripCount = Math.min(MAXIMUM_STRIP_COUNT, Math.ceil(explanation.members.length / MEMBERS_PER_STRIP));
-  const viewport = isFull && stripCount > 1 ? getStripViewport(stripCount) : VIEWPORTS.structure;
-  const ratioDiagram = getCalculator(tool).drawRatios(result, viewport);
   const hasForces = explanation.combinationIds.length > 0;
-  const hasMemberKey = hasForces && explanation.members.length > 0;
+  const isPlaneFrame = hasForces && explanation.members.length > 0;
+  const stripCount = Math.min(MAXIMUM_STRIP_COUNT, Math.ceil(explanation.members.length / MEMBERS_PER_STRIP));
+  const viewport = isFull && isPlaneFrame && stripCount > 1 ? getStripViewport(stripCount) : VIEWPORTS.structure;
+  const ratioDiagram = getCalculator(tool).drawRatios(result, viewport);
   const figures = [
-    ...(hasMemberKey ? [{ title: t('report:memberKey'), diagram: drawMemberKey(ratioDiagram) }] : []),
+    ...(isPlaneFrame ? [{ title: t('report:memberKey'), diagram: drawMemberKey(ratioDiagram) }] : []),
     { title: t('utilisation'), caption: t('report:ratioLegend'), diagram: ratioDiagram },
     ...explanation.getViews({}).map((view) => createViewFigure(t, view, selectViewport(view, viewport))),
   ];

@@ -42,7 +42,8 @@ const BLOCK_LAYOUTS = {
   subheading: ({ text }) => [layOutText('subheading', text, { keepsWithNext: true })],
   paragraph: ({ text }) => [layOutText('paragraph', text)],
   note: ({ text }) => [layOutText('note', text, { keepsWithNext: true })],
-  bullets: ({ items }) => items.map((item) => layOutText('bullet', item)),
+  bullets: ({ items, isUnsplit }) =>
+    items.map((item, index) => layOutText('bullet', item, { keepsWithNext: isUnsplit && index < items.length - 1 })),
   facts: layOutFacts,
   table: layOutTable,
   figures: layOutFigures,
