@@ -2,7 +2,7 @@ import { layOutBlocks, layOutText } from './blocks';
 import { escapeHtml } from './html';
 import { BODY_WIDTH, measureHeight, TEXT_STYLES } from './metrics';
 
-export const COVER = { labelWidth: 120, rowPadding: 6, markWidth: 120, boxPadding: 12, boxMargin: 14 };
+export const COVER = { labelWidth: 120, rowPadding: 6, markWidth: 136, boxPadding: 12, boxMargin: 14 };
 export const SIGNATURE_HEIGHT = 230;
 
 const BRAND_HEIGHT = 64;

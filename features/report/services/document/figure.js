@@ -117,7 +117,7 @@ function cutIntoStrips(diagram) {
 }
 
 function layOutStrip(title, caption, { box, primitives }) {
-  const isHalfWidth = (box.width - 2 * CROP_MARGIN) * SCALE <= HALF_WIDTH;
+  const isHalfWidth = Boolean(title) && (box.width - 2 * CROP_MARGIN) * SCALE <= HALF_WIDTH;
   const figureWidth = isHalfWidth ? HALF_WIDTH : BODY_WIDTH;
   const scale = Math.min(SCALE, figureWidth / box.width);
   const height = Math.ceil(box.height * scale);

@@ -38,6 +38,10 @@ function getCharacterWidth(character) {
   return widthsByCharacter.get(character);
 }
 
+export function isThai(text) {
+  return /[\u0e00-\u0e7f]/.test(text);
+}
+
 export function measureText(text, fontSize) {
   let width = 0;
   for (const character of text) width += getCharacterWidth(character);
@@ -53,8 +57,7 @@ export function countLines(text, lineWidth, fontSize) {
   let usedWidth = 0;
   for (const word of text.split(' ')) {
     const wordWidth = measureText(word, fontSize);
-    const isBreakable = /[\u0e00-\u0e7f]/.test(word);
-    if (usedWidth > 0 && usedWidth + wordWidth > lineWidth && !isBreakable) {
+    if (usedWidth > 0 && usedWidth + wordWidth > lineWidth && !isThai(word)) {
       lineCount += 1;
       usedWidth = 0;
     }

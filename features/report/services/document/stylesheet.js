@@ -49,7 +49,6 @@ thead td{vertical-align:bottom;background:${colors.tableHeader};border-color:${c
 .total td{border-color:${colors.textSecondary}}
 tr.fail td{color:${colors.fail};background:${colors.failTint}}
 .figures{display:flex;justify-content:space-between;margin-bottom:${FIGURE_MARGIN}px}
-figure:only-child{flex:1}
 figcaption{${renderFont(TEXT_STYLES.table)}}
 svg{display:block;margin:0 auto;stroke-linejoin:round}
 svg text{font-size:${LABEL_FONT_SIZE}px;text-anchor:middle;fill:${colors.text}}

@@ -1,6 +1,6 @@
 import { sumBy } from '@saoek/engine/utils/numbers.js';
 import { getPlainText, renderContent } from './html';
-import { BODY_WIDTH, measureHeight, measureText, TEXT_STYLES } from './metrics';
+import { BODY_WIDTH, isThai, measureHeight, measureText, TEXT_STYLES } from './metrics';
 
 export const CELL_PADDING = { x: 5, y: 2 };
 export const TABLE_MARGIN = 10;
@@ -10,12 +10,17 @@ const PADDING_WIDTH = 2 * CELL_PADDING.x;
 const BORDER_WIDTH = 1;
 const UNSPLIT_ROW_COUNT = 6;
 
+// A longer Thai title is several words, and can wrap between them.
+const THAI_TITLE_WIDTH = 4.8 * fontSize;
+
 /** Returns the width that shows a column's cells on one line, and its title on about two. */
 function measureColumn({ title = '' }, index, rows) {
   const texts = new Set(rows.map(({ cells }) => (cells.length > 1 ? getPlainText(cells[index]) : '')));
   const titleWidth = Math.max(
     measureText(title, fontSize) / 1.6,
-    ...title.split(' ').map((word) => measureText(word, fontSize)),
+    ...title
+      .split(' ')
+      .map((word) => Math.min(measureText(word, fontSize), isThai(word) ? THAI_TITLE_WIDTH : Infinity)),
   );
   return Math.ceil(Math.max(titleWidth, ...[...texts].map((text) => measureText(text, fontSize)))) + PADDING_WIDTH + 1;
 }
