@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,6 +12,9 @@ import { SessionGate } from './features/auth/components/SessionGate';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createI18n } from './services/i18n';
+
+// The splash screen covers the loading of the fonts and the session. See useHideSplashScreen.
+preventAutoHideAsync();
 
 /** `services` comes from the entry point: index.js in production, or dev/index.js. */
 export function App({ services }) {

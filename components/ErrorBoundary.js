@@ -1,10 +1,12 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
 import { Button } from './common/Button';
 import { EmptyState } from './common/EmptyState';
 
 function CrashScreen({ onRestart }) {
   const { t } = useTranslation();
+  useHideSplashScreen(true);
   return (
     <EmptyState icon="construct-outline" title={t('crash.title')} message={t('crash.message')}>
       <Button icon="refresh-outline" label={t('crash.restart')} onPress={onRestart} />

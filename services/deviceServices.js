@@ -21,6 +21,7 @@ function subscribeToForeground(listener) {
 export function createDeviceServices() {
   return {
     deviceLanguage: getLocales().find((locale) => LANGUAGES.includes(locale.languageCode))?.languageCode ?? 'en',
+    decimalSeparator: getLocales()[0].decimalSeparator ?? '.',
     createId: randomUUID,
     openSqlite: openDatabaseAsync,
     deleteSqlite: deleteDatabaseAsync,

@@ -1,4 +1,6 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+// Inside a sheet on Android, React Native's own ScrollView loses a sideways drag to the sheet.
+import { ScrollView } from 'react-native-gesture-handler';
 import { colors, spacing } from '../../constants/theme';
 import { Text } from './Text';
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, spacing, TOUCH_TARGET } from '../../constants/theme';
+import { useServices } from '../../hooks/useServices';
 import { formatDraftNumber, toDraftNumber } from '../../utils/parseNumber';
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -40,6 +41,7 @@ function StepButtons({ label, value, step: { size, minimum, maximum }, onChange 
  */
 export function NumberField({ value, onChange, unit, step, isSigned = false, ...props }) {
   const { t } = useTranslation();
+  const { decimalSeparator } = useServices();
   const [typedText, setTypedText] = useState(null);
   // Text such as "12." stays as typed for as long as it still means `value`.
   const isTypedTextCurrent =
@@ -68,7 +70,8 @@ export function NumberField({ value, onChange, unit, step, isSigned = false, ...
   return (
     <TextField
       value={text}
-      onChangeText={changeText}
+      // The iOS keypad has only the region's separator, so in a comma region the comma is the decimal point.
+      onChangeText={(typed) => changeText(typed.replace(decimalSeparator, '.'))}
       keyboardType={step ? 'number-pad' : 'decimal-pad'}
       returnKeyType="done"
       maxLength={MAXIMUM_LENGTH}

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing, TOUCH_TARGET } from '../../constants/theme';
 import { hideToast, useToast } from '../../hooks/useToast';
@@ -9,7 +10,7 @@ import { Touchable } from './Touchable';
 const DURATION_MS = 6000;
 const FOOTER_CLEARANCE = 84;
 
-/** Renders the toast that `showToast` set. */
+/** Renders the toast that `showToast` set, above the screen's footer and the keyboard. */
 export function Toast() {
   const toast = useToast((state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -27,7 +28,10 @@ export function Toast() {
   }
 
   return (
-    <View style={[styles.toast, { bottom: insets.bottom + FOOTER_CLEARANCE }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.toast, { bottom: insets.bottom + FOOTER_CLEARANCE }]}
+    >
       <Text variant="small" color={colors.onNavy} style={styles.message}>
         {toast.message}
       </Text>
@@ -38,7 +42,7 @@ export function Toast() {
           </Text>
         </Touchable>
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }
 

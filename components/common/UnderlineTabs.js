@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+// Inside a sheet on Android, React Native's own ScrollView loses a sideways drag to the sheet.
+import { ScrollView } from 'react-native-gesture-handler';
 import { colors, spacing, TOUCH_TARGET } from '../../constants/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -18,6 +18,7 @@ export function createTestServices({ language = 'en', ...accountOptions } = {}) 
     appVersion: '1.2.3',
     crashReports: consoleCrashReports,
     createId: randomUUID,
+    decimalSeparator: '.',
     deviceLanguage: language,
     subscribeToForeground: () => () => {},
   };

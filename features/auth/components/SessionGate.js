@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { QueryState } from '../../../components/common/QueryState';
+import { useHideSplashScreen } from '../../../hooks/useHideSplashScreen';
 import { useServices } from '../../../hooks/useServices';
 import { loadDeviceStore, recordUser } from '../services/deviceStore';
 import { PasswordSetup } from './PasswordSetup';
@@ -18,6 +19,7 @@ function AccountGate({ deviceStore, children }) {
   const [notice, setNotice] = useState(null);
   const [passwordPurpose, setPasswordPurpose] = useState(null);
 
+  useHideSplashScreen(!disclaimerAcceptedAt || !user);
   useEffect(() => auth.subscribe((nextUser) => recordUser(deviceStore, nextUser)), [auth, deviceStore]);
   useEffect(() => {
     i18n.changeLanguage(language);
@@ -59,6 +61,7 @@ export function SessionGate({ children }) {
     staleTime: Infinity,
     retry: false,
   });
+  useHideSplashScreen(query.isError);
   return (
     <QueryState query={query}>
       {(deviceStore) => <AccountGate deviceStore={deviceStore}>{children}</AccountGate>}

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { QueryState } from '../../../components/common/QueryState';
 import { QueryProvider } from '../../../components/QueryProvider';
+import { useHideSplashScreen } from '../../../hooks/useHideSplashScreen';
 import { applyRecordChange, DatabaseContext } from '../../../hooks/useRecords';
 import { useServices } from '../../../hooks/useServices';
 import { SessionContext } from '../../../hooks/useSession';
@@ -49,6 +50,7 @@ export function SessionProvider({ user, deviceStore, onEnding, children }) {
   }
 
   const query = useOpenSession({ user, deviceStore, onAccountDeleted: endDeletedSession });
+  useHideSplashScreen(Boolean(query.data || query.isError));
   return (
     <QueryState query={query}>
       {(session) => (

@@ -51,9 +51,10 @@ function listLocationOptions(t) {
     keywords: [location.en, location.th, ...(location.districts ?? [])].join(' '),
     isProvince: Boolean(location.en),
   }));
+  // Hermes builds a system collator for every call of localeCompare.
+  const collator = new Intl.Collator(t('languageCode'));
   return options.sort(
-    (first, second) =>
-      second.isProvince - first.isProvince || first.label.localeCompare(second.label, t('languageCode')),
+    (first, second) => second.isProvince - first.isProvince || collator.compare(first.label, second.label),
   );
 }
 
