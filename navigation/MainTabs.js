@@ -12,6 +12,8 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 
 const Tabs = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 60;
+// Five labels must fit a width of 360 points.
+const LABEL_STYLE = { fontSize: 11, letterSpacing: -0.1 };
 
 const TABS = [
   { name: 'Home', icon: 'home-outline', component: HomeScreen },
@@ -40,7 +42,14 @@ export function MainTabs() {
       tabBarButtonTestID: `navigation-${name}`,
       tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} />,
       tabBarLabel: ({ color }) => (
-        <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        <Text
+          variant="caption"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
+          style={LABEL_STYLE}
+        >
           {label}
         </Text>
       ),

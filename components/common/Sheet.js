@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { hideToast } from '../../hooks/useToast';
 import { IconButton } from './Button';
 import { IsInSheetContext } from './TextField';
 import { Text } from './Text';
@@ -50,6 +51,8 @@ export function Sheet({ isTall = false, onClose, children, ...headerProps }) {
   useBackHandler(headerProps.onBack ?? onClose);
   useEffect(() => {
     Keyboard.dismiss();
+    // A toast would cover the sheet's buttons.
+    hideToast();
   }, []);
 
   return (

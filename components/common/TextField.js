@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { maxHeight: 140 },
+  multiline: { maxHeight: 140, paddingTop: spacing.md, paddingBottom: spacing.md },
   searchIcon: { paddingLeft: spacing.md },
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { ServiceError } from '../../services/serviceError';
 import { connectFunctions, createAccount } from '../support/emulators';
 import { openProject, pressTestId, pressText, renderApp } from '../support/renderApp';
@@ -58,6 +59,18 @@ test('acceptance check 9: AI Explain cites clauses and uses 1 unit', async () =>
   expect(reply.getAllByTestId('reply-step').length).toBeGreaterThan(1);
   expect(screen.getByText('99 units left')).toBeOnTheScreen();
   expect((await functions.call('refreshEntitlement')).usedUnits).toBe(1);
+});
+
+test('a thread from another phone arrives by sync', async () => {
+  const account = await createAccount();
+  const functions = connectFunctions(account);
+  await functions.call('startTrial');
+  await functions.call('setAiConsent', { hasAiConsent: true });
+  await functions.call('chat', { requestId: randomUUID(), threadId: randomUUID(), language: 'en', question: QUESTION });
+  await renderOnEmulators({ account });
+  await pressTestId('navigation-Assistant');
+  await pressText(QUESTION);
+  expect((await findReply()).getByText(/^Wind pressure is the product/)).toBeOnTheScreen();
 });
 
 test('AI Explain is disabled for a stale result', async () => {

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { DeveloperPanel } from '../../dev/panel/DeveloperPanel';
 import { createBilling } from '../../services/billing';
+import { createAccount } from '../support/emulators';
 import { createTestServices, pressTestId, pressText, renderApp } from '../support/renderApp';
-import { renderOnEmulators } from '../support/renderOnEmulators';
+import { createEmulatorPhone, renderOnEmulators } from '../support/renderOnEmulators';
 
 async function openPlan(options, render = renderApp) {
   const app = await render(options);
@@ -108,4 +110,14 @@ test('consent can be withdrawn', async () => {
   const consentSwitch = await screen.findByLabelText('Share data with the AI provider');
   await act(async () => fireEvent(consentSwitch, 'valueChange', false));
   expect((await services.billing.getEntitlement()).hasAiConsent).toBe(false);
+});
+
+test('the developer panel grants a purchase', async () => {
+  const account = await createAccount();
+  const services = { ...(await createEmulatorPhone({ account })), PlanAccessory: DeveloperPanel };
+  await openPlan({ services, uid: account.uid });
+  fireEvent.press(await screen.findByLabelText('Developer panel'));
+  await pressText('max');
+  await screen.findByRole('radio', { name: 'max', checked: true });
+  expect((await services.billing.getEntitlement()).quotaUnits).toBe(2000);
 });

@@ -42,10 +42,7 @@ test('the context of the largest truss is a valid request', () => {
 test('an equation keeps its subscripts through plain text', () => {
   const step = { symbol: 'F_cr', expression: '0.877 * F_e', values: { F_e: 100 }, value: 87.7, unit: 'MPa' };
   expect(parseEquation(formatEquation(step))).toEqual([
-    { text: 'F' },
-    { text: 'cr', script: 'subscript' },
-    { text: ' = 0.877 F' },
-    { text: 'e', script: 'subscript' },
-    { text: ' = 0.877 × 100 = 87.7 MPa' },
+    [{ text: 'F' }, { text: 'cr', script: 'subscript' }, { text: ' = 0.877 F' }, { text: 'e', script: 'subscript' }],
+    [{ text: '= 0.877 × 100 = 87.7 MPa' }],
   ]);
 });

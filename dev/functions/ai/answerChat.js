@@ -46,6 +46,7 @@ function explainCalculation({ language, intent, question, calculation }) {
       ...otherChecks.map((check) => createBlock('bullet', describeCheck(check))),
     );
   }
+  blocks.push(createBlock('paragraph', calculation.notes[0]));
   if (proposesResize) blocks.push(createBlock('paragraph', texts.resize));
   return { blocks, citations: [governingCheck.clause], proposesResize };
 }

@@ -37,7 +37,9 @@ export function ReplyBlock({ block: { type, text, name, equation } }) {
         <Text variant="smallLabel" color={colors.textSecondary}>
           {name}
         </Text>
-        <Formula spans={parseEquation(equation)} weight={500} />
+        {parseEquation(equation).map((spans, index) => (
+          <Formula key={index} spans={spans} weight={index === 0 ? 500 : 400} />
+        ))}
         <RichText text={text} variant="small" color={colors.textSecondary} />
       </View>
     );

@@ -29,7 +29,6 @@ export function ReportReplyButton({ message, style }) {
       const response = await functions.call('reportReply', { requestId: message.requestId, reason });
       await saveMessages(database, [response.message]);
     },
-    onSuccess: () => showToast({ message: t('report.sent') }),
     onError: () => showToast({ message: t('report.failed') }),
   });
 
