@@ -1,6 +1,6 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { OverlayHost } from '../components/common/Overlay';
 import { Toast } from '../components/common/Toast';
 import { colors } from '../constants/theme';
 import { useLoadLinkWatcher } from '../features/foundation/hooks/useLoadLinkWatcher';
@@ -18,13 +18,14 @@ const THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.canvas, border: colors.border },
 };
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+// The default swipe-back zone on iOS is 50 points wide, and takes drags that start on the left end of a plot or plan.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 }, gestureResponseDistance: 24 };
 
 export function RootNavigator() {
   useLoadLinkWatcher();
   return (
     <NavigationContainer theme={THEME}>
-      <PortalProvider>
+      <OverlayHost>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Main" component={MainTabs} />
           <Stack.Screen name="Project" component={ProjectScreen} getId={({ params }) => params.projectId} />
@@ -34,7 +35,7 @@ export function RootNavigator() {
           <Stack.Screen name="Chat" component={ChatScreen} />
           <Stack.Screen name="Upgrade" component={PlanScreen} />
         </Stack.Navigator>
-      </PortalProvider>
+      </OverlayHost>
       <Toast />
     </NavigationContainer>
   );

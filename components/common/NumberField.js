@@ -74,6 +74,7 @@ export function NumberField({ value, onChange, unit, step, isSigned = false, ...
       onChangeText={(typed) => changeText(typed.replace(decimalSeparator, '.'))}
       keyboardType={step ? 'number-pad' : 'decimal-pad'}
       returnKeyType="done"
+      inputAccessoryViewButtonLabel={t('done')}
       maxLength={MAXIMUM_LENGTH}
       selectTextOnFocus
       leading={isSigned && signButton}

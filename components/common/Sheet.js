@@ -1,13 +1,12 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../constants/theme';
-import { useBackHandler } from '../../hooks/useBackHandler';
 import { hideToast } from '../../hooks/useToast';
 import { IconButton } from './Button';
+import { Overlay } from './Overlay';
 import { IsInSheetContext } from './TextField';
 import { Text } from './Text';
 
@@ -48,7 +47,6 @@ function SheetHeader({ title, subtitle, accessory, onBack, onClose }) {
 export function Sheet({ isTall = false, onClose, children, ...headerProps }) {
   const insets = useSafeAreaInsets();
   const header = <SheetHeader {...headerProps} onClose={onClose} />;
-  useBackHandler(headerProps.onBack ?? onClose);
   useEffect(() => {
     Keyboard.dismiss();
     // A toast would cover the sheet's buttons.
@@ -56,37 +54,35 @@ export function Sheet({ isTall = false, onClose, children, ...headerProps }) {
   }, []);
 
   return (
-    <Portal>
-      <View aria-modal style={StyleSheet.absoluteFill}>
-        <BottomSheet
-          accessible={false}
-          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-          enableDynamicSizing={!isTall}
-          enablePanDownToClose
-          topInset={insets.top + spacing.sm}
-          keyboardBehavior={isTall ? 'extend' : 'interactive'}
-          keyboardBlurBehavior="restore"
-          handleComponent={null}
-          backdropComponent={Backdrop}
-          backgroundStyle={styles.background}
-          onClose={onClose}
-        >
-          <IsInSheetContext value>
-            {isTall ? (
-              <View style={[styles.tallContent, { paddingBottom: insets.bottom }]}>
-                {header}
-                {children}
-              </View>
-            ) : (
-              <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
-                {header}
-                <View style={{ paddingBottom: insets.bottom + spacing.sm }}>{children}</View>
-              </BottomSheetScrollView>
-            )}
-          </IsInSheetContext>
-        </BottomSheet>
-      </View>
-    </Portal>
+    <Overlay onBack={headerProps.onBack ?? onClose}>
+      <BottomSheet
+        accessible={false}
+        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+        enableDynamicSizing={!isTall}
+        enablePanDownToClose
+        topInset={insets.top + spacing.sm}
+        keyboardBehavior={isTall ? 'extend' : 'interactive'}
+        keyboardBlurBehavior="restore"
+        handleComponent={null}
+        backdropComponent={Backdrop}
+        backgroundStyle={styles.background}
+        onClose={onClose}
+      >
+        <IsInSheetContext value>
+          {isTall ? (
+            <View style={[styles.tallContent, { paddingBottom: insets.bottom }]}>
+              {header}
+              {children}
+            </View>
+          ) : (
+            <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+              {header}
+              <View style={{ paddingBottom: insets.bottom + spacing.sm }}>{children}</View>
+            </BottomSheetScrollView>
+          )}
+        </IsInSheetContext>
+      </BottomSheet>
+    </Overlay>
   );
 }
 

@@ -1,13 +1,12 @@
-import { Portal } from '@gorhom/portal';
 import { formatFixed, formatNumber } from '@saoek/engine/utils/format.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants/theme';
-import { useBackHandler } from '../../hooks/useBackHandler';
 import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
+import { Overlay } from '../common/Overlay';
 import { ScreenHeader } from '../common/Screen';
 import { Text } from '../common/Text';
 import { FittedDiagram } from './FittedDiagram';
@@ -16,14 +15,11 @@ import { ZoomableDiagram } from './ZoomableDiagram';
 
 function FullScreenDiagram({ title, caption, draw, onSelectMember, onClose }) {
   const insets = useSafeAreaInsets();
-  useBackHandler(onClose);
   return (
-    <Portal>
-      <View aria-modal style={[StyleSheet.absoluteFill, styles.fullScreen, { paddingBottom: insets.bottom }]}>
-        <ScreenHeader title={title} subtitle={caption} onBack={onClose} />
-        <ZoomableDiagram draw={draw} label={title} onSelectMember={onSelectMember} />
-      </View>
-    </Portal>
+    <Overlay onBack={onClose} style={[styles.fullScreen, { paddingBottom: insets.bottom }]}>
+      <ScreenHeader title={title} subtitle={caption} onBack={onClose} />
+      <ZoomableDiagram draw={draw} label={title} onSelectMember={onSelectMember} />
+    </Overlay>
   );
 }
 

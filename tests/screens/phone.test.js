@@ -20,6 +20,11 @@ function mockBackButton() {
   return () => act(() => void [...listeners].reverse().some((listener) => listener()));
 }
 
+function isHiddenFromTalkBack(element) {
+  if (!element) return false;
+  return element.props.importantForAccessibility === 'no-hide-descendants' || isHiddenFromTalkBack(element.parent);
+}
+
 describe('the splash screen', () => {
   test('stays until the database of the session is open', async () => {
     const services = createTestServices();
@@ -87,4 +92,15 @@ test('a comma from the keypad of a comma region is the decimal point', async () 
 
   expect(screen.getByLabelText('Span')).toHaveDisplayValue('12.500');
   await waitFor(async () => expect(JSON.parse((await database.projects.get(projectId)).inputs).span).toBe(12.5));
+});
+
+test('TalkBack cannot reach the screen under a sheet until the sheet closes', async () => {
+  await openProject({ tool: 'truss' });
+  const runButton = screen.getByTestId('run');
+  fireEvent.press(screen.getByLabelText('Project actions'));
+  await screen.findByText('Rename');
+  expect(isHiddenFromTalkBack(runButton)).toBe(true);
+
+  fireEvent.press(screen.getByLabelText('Close'));
+  expect(isHiddenFromTalkBack(runButton)).toBe(false);
 });
