@@ -1,3 +1,4 @@
+import { METERED_FUNCTIONS } from '@saoek/engine/plans.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -13,6 +14,9 @@ import { Suggestions } from '../features/assistant/components/Suggestions';
 import { useAskQuestion } from '../features/assistant/hooks/useAskQuestion';
 import { useDraft } from '../features/assistant/hooks/useDraft';
 import { listCalculatedProjects, listMessages } from '../features/assistant/services/chatRepository';
+import { DrawingChip } from '../features/drawing/components/DrawingChip';
+import { PendingDraft } from '../features/drawing/components/PendingDraft';
+import { useDrawingDraft } from '../features/drawing/hooks/useDrawingDraft';
 import { useAiGate } from '../features/plan/hooks/useAiGate';
 import { useListQuery, useRecord } from '../hooks/useRecords';
 import { useServices } from '../hooks/useServices';
@@ -41,8 +45,31 @@ export function ChatScreen({ route: { params } }) {
     if (params.request) sendRequest(params.request);
   }, [params.request, sendRequest]);
 
+  const drawingGate = useAiGate('boqFromDrawing');
+  const drafting = useDrawingDraft({ threadId, messages: messageQuery.data ?? [], onAnswered: () => setDraft('') });
+  const { drawing } = drafting;
+  const isSending = asking.isPending || drafting.isSending;
+
+  function sendDrawing() {
+    asking.reset();
+    drawingGate.runWhenAllowed(() => drafting.send(draft.trim()));
+  }
+
+  function getPlaceholder() {
+    if (!drawing) return t(project ? 'placeholder.project' : 'placeholder.general');
+    return t('drawing:placeholder', { cost: t('plan:cost', { count: METERED_FUNCTIONS.boqFromDrawing.units }) });
+  }
+
   const pendingExchange = (asking.isPending || asking.isError) && (
     <PendingExchange question={lastRequest.question} error={asking.error} onRetry={() => askWhenAllowed(lastRequest)} />
+  );
+  const pendingDraft = drafting.request && (
+    <PendingDraft
+      fileName={drawing.fileName}
+      request={drafting.request}
+      onRetry={sendDrawing}
+      onCancel={drafting.cancelUpload}
+    />
   );
 
   return (
@@ -53,23 +80,26 @@ export function ChatScreen({ route: { params } }) {
           {(messages) => (
             <MessageList
               messages={messages}
-              pendingExchange={pendingExchange || null}
+              pendingExchange={pendingExchange || pendingDraft}
               emptyState={<Suggestions project={project} onSelect={askWhenAllowed} />}
             />
           )}
         </QueryState>
         <Composer
-          text={asking.isPending && isDraft(lastRequest) ? '' : draft}
-          placeholder={t(project ? 'placeholder.project' : 'placeholder.general')}
-          isSending={asking.isPending}
-          gate={gate}
+          text={drafting.isSending || (asking.isPending && isDraft(lastRequest)) ? '' : draft}
+          placeholder={getPlaceholder()}
+          hasAttachment={Boolean(drawing)}
+          isSending={isSending}
+          gate={drawing ? drawingGate : gate}
           onChangeText={setDraft}
-          onSend={() => askWhenAllowed({ question: draft.trim(), projectId: project?.id })}
+          onSend={drawing ? sendDrawing : () => askWhenAllowed({ question: draft.trim(), projectId: project?.id })}
         >
-          <CalculationChip project={project} projects={projects} onChange={setProjectId} />
+          {!drawing && <CalculationChip project={project} projects={projects} onChange={setProjectId} />}
+          <DrawingChip drawing={drawing} gate={drawingGate} disabled={isSending} onChange={drafting.attachDrawing} />
         </Composer>
       </KeyboardAvoidingView>
       {gate.sheet}
+      {drawingGate.sheet}
     </Screen>
   );
 }

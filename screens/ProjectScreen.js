@@ -6,6 +6,7 @@ import { Screen } from '../components/common/Screen';
 import { useRecord } from '../hooks/useRecords';
 import { BoqScreen } from './BoqScreen';
 import { CalculatorScreen } from './CalculatorScreen';
+import { HouseScreen } from './HouseScreen';
 
 const EDITORS = {
   truss: CalculatorScreen,
@@ -14,6 +15,7 @@ const EDITORS = {
   simple: CalculatorScreen,
   foundation: CalculatorScreen,
   boq: BoqScreen,
+  house: HouseScreen,
 };
 
 /** Opens the editor of the project `route.params.projectId`. */

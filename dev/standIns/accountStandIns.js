@@ -3,6 +3,7 @@ import { ServiceError } from '../../services/serviceError';
 import { createBillingStandIn } from './billingStandIn';
 import { createMemoryChatFunctions } from './memoryChatFunctions';
 import { createMemoryCloud } from './memoryCloud';
+import { createMemoryHouseFunctions } from './memoryHouseFunctions';
 import { createMemoryMediaFunctions } from './memoryMediaFunctions';
 import { createMemoryPlanFunctions } from './memoryPlanFunctions';
 
@@ -68,14 +69,22 @@ function createMemoryAuth({ currentUser, getCloud, assertConnected }) {
  * unless it is null. `functionHandlers` answer callables by name. Media, the plan and chats are kept in memory, and
  * any other callable is unreachable. `plan` overrides the entitlement. `connection.set(isOnline)` switches airplane mode.
  */
-export function createAccountStandIns({ user = STAND_IN_USER, isOnline = true, functionHandlers = {}, plan } = {}) {
+export function createAccountStandIns({
+  user = STAND_IN_USER,
+  isOnline = true,
+  functionHandlers = {},
+  plan,
+  renderingImages,
+} = {}) {
   const connection = createObservable(isOnline);
   const clouds = new Map();
   const { functions: planFunctions, defineMetered } = createMemoryPlanFunctions(plan);
+  const mediaFunctions = createMemoryMediaFunctions();
   const memoryFunctions = {
-    ...createMemoryMediaFunctions(),
+    ...mediaFunctions,
     ...planFunctions,
     ...createMemoryChatFunctions(defineMetered),
+    ...createMemoryHouseFunctions({ defineMetered, uploadMedia: mediaFunctions.uploadMedia, images: renderingImages }),
   };
   const deviceState = user ? { user, disclaimerAcceptedAt: Date.now() } : {};
 

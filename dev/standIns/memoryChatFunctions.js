@@ -2,27 +2,38 @@ import { chatRequestSchema } from '@saoek/engine/chat.js';
 import { resolveAnswer } from '../../functions/chat/answer';
 import { createExchangeRecords } from '../../functions/chat/exchangeRecords';
 import { createQuestionMessage } from '../../functions/chat/prompt';
+import { describeDraftExchange } from '../../functions/drawing/exchange';
+import { ServiceError } from '../../services/serviceError';
 import { answerChat } from '../functions/ai/answerChat';
+import { createExampleDraft } from '../functions/ai/draftBoq';
 
 /** Returns the chat functions by name, for tests and scenes without a server. */
 export function createMemoryChatFunctions(defineMetered) {
   const threads = new Map();
   const messages = [];
 
+  function addExchange(threadId, exchange) {
+    const thread = threads.get(threadId) ?? { id: threadId, updatedAt: 0 };
+    const reply = createExchangeRecords({ ...exchange, thread, askedAt: Math.max(Date.now(), thread.updatedAt + 1) });
+    threads.set(thread.id, reply.thread);
+    messages.push(...reply.messages);
+    return reply;
+  }
+
   function answerQuestion({ requestId, ...data }) {
     const request = chatRequestSchema.parse(data);
-    const thread = threads.get(request.threadId) ?? { id: request.threadId, updatedAt: 0 };
-    const reply = createExchangeRecords({
-      thread,
-      askedAt: Math.max(Date.now(), thread.updatedAt + 1),
+    return addExchange(request.threadId, {
       requestId,
       projectId: request.calculation?.projectId ?? null,
       question: request.question,
       answer: { ...resolveAnswer(answerChat({ messages: [createQuestionMessage(request)] }), request), tokenCount: 0 },
     });
-    threads.set(thread.id, reply.thread);
-    messages.push(...reply.messages);
-    return reply;
+  }
+
+  function answerDrawing({ threadId, ...request }) {
+    const draft = createExampleDraft(request);
+    if (!draft.isReadable) throw new ServiceError('drawingUnreadable');
+    return addExchange(threadId, describeDraftExchange(request, draft, 0));
   }
 
   function deleteThread({ threadId }) {
@@ -38,5 +49,10 @@ export function createMemoryChatFunctions(defineMetered) {
     return { message: Object.assign(message, { reportedAt: Date.now(), updatedAt: message.updatedAt + 1 }) };
   }
 
-  return { chat: defineMetered('chat', answerQuestion), deleteThread, reportReply };
+  return {
+    chat: defineMetered('chat', answerQuestion),
+    boqFromDrawing: defineMetered('boqFromDrawing', answerDrawing),
+    deleteThread,
+    reportReply,
+  };
 }

@@ -6,6 +6,7 @@ import { createRefusal } from '../common/callable.js';
 import { loadMedia, mediaUrlSchema } from '../media/storeMedia.js';
 import { defineMeteredCallable } from '../plans/quota.js';
 import { modelDraftSchema, resolveDraft } from './draft.js';
+import { describeDraftExchange } from './exchange.js';
 import { createDrawingMessage, createInstructions } from './prompt.js';
 
 const PROVIDER_TIMEOUT_MS = 240000;
@@ -32,7 +33,8 @@ export function createDrawingFunctions(dependencies) {
     return drawing;
   }
 
-  async function draftBoq({ uid, data: { threadId, requestId, language, drawingUrl, fileName, note } }) {
+  async function draftBoq({ uid, data }) {
+    const { threadId, language, drawingUrl, note } = data;
     await readThread(firestore, uid, threadId);
     const { output, tokenCount } = await aiProvider.generateObject({
       task: 'boqDraft',
@@ -42,20 +44,12 @@ export function createDrawingFunctions(dependencies) {
       maxOutputTokens: MAX_OUTPUT_TOKENS,
       timeoutMs: PROVIDER_TIMEOUT_MS,
     });
-    const { summary, items } = resolveDraft(output);
+    const draft = resolveDraft(output);
     return createExchange(dependencies, {
       uid,
       // The thread is read again, because it can be deleted while the model runs.
       thread: await readThread(firestore, uid, threadId),
-      requestId,
-      projectId: null,
-      question: note || fileName,
-      attachment: { url: drawingUrl, fileName },
-      answer: {
-        content: { blocks: [{ type: 'paragraph', text: summary }], draft: { fileName, items } },
-        citations: [],
-        tokenCount,
-      },
+      ...describeDraftExchange(data, draft, tokenCount),
     });
   }
 

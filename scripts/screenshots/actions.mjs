@@ -18,6 +18,10 @@ export function tapText(page, text) {
   return page.getByText(text, { exact: true }).last().click();
 }
 
+export function tapLabel(page, language, key) {
+  return page.getByLabel(readText(language, key), { exact: true }).last().click();
+}
+
 export function closeSheet(page, language) {
   return page
     .getByRole('button', { name: readText(language, 'common:close'), exact: true })

@@ -68,4 +68,13 @@ export const COLLECTIONS = [
     ],
     clearedOnDelete: { text: '', content: null, citations: '[]' },
   },
+  {
+    name: 'renderings',
+    columns: ['projectId', 'params', 'imageUrl', 'savedAt', 'createdAt'],
+    clearedOnDelete: { params: '{}' },
+  },
 ];
+
+export function getCollection(name) {
+  return COLLECTIONS.find((collection) => collection.name === name);
+}

@@ -92,6 +92,17 @@ const MIGRATIONS = [
     createdAt INTEGER NOT NULL
   );
   CREATE INDEX chatMessagesByThread ON chatMessages (threadId, deleted);`,
+  `CREATE TABLE renderings (
+    id TEXT PRIMARY KEY NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    syncedUpdatedAt INTEGER,
+    deleted INTEGER NOT NULL DEFAULT 0,
+    projectId TEXT NOT NULL,
+    params TEXT NOT NULL,
+    imageUrl TEXT NOT NULL,
+    savedAt INTEGER,
+    createdAt INTEGER NOT NULL
+  );`,
 ];
 
 /** Applies each pending migration in its own transaction. Refuses a database from a newer release. */

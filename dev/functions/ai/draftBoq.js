@@ -15,13 +15,16 @@ const ITEMS = [
 ];
 
 /** Returns a fixed draft for any drawing. A note that contains "unreadable" makes the drawing unreadable. */
-export function draftBoq({ instructions, messages }) {
-  const language = instructions.includes('in Thai.') ? 'th' : 'en';
-  const { note } = JSON.parse(messages[0].content.at(-1).text);
+export function createExampleDraft({ language, note }) {
   if (note.includes('unreadable')) return { isReadable: false, summary: '', items: [] };
   const items = ITEMS.map(([category, unit, quantity, sheet, texts]) => {
     const [description, assumption] = texts[language];
     return { category, description, sheet, assumption, unit, quantity };
   });
   return { isReadable: true, summary: SUMMARIES[language], items };
+}
+
+export function draftBoq({ instructions, messages }) {
+  const { note } = JSON.parse(messages[0].content.at(-1).text);
+  return createExampleDraft({ language: instructions.includes('in Thai.') ? 'th' : 'en', note });
 }

@@ -8,11 +8,11 @@ import { TextField } from '../../../components/common/TextField';
 import { colors, radii, spacing } from '../../../constants/theme';
 
 /** The message field. `gate` is that of `useAiGate`, and `children` are the context chips. */
-export function Composer({ text, placeholder, isSending, gate, onChangeText, onSend, children }) {
+export function Composer({ text, placeholder, hasAttachment, isSending, gate, onChangeText, onSend, children }) {
   const { t } = useTranslation('assistant');
   const insets = useSafeAreaInsets();
   const excessLength = text.trim().length - MAX_QUESTION_LENGTH;
-  const canSend = text.trim() !== '' && excessLength <= 0 && !isSending && !gate.restriction;
+  const canSend = (hasAttachment || text.trim() !== '') && excessLength <= 0 && !isSending && !gate.restriction;
   return (
     <View style={[styles.composer, { paddingBottom: insets.bottom + spacing.md }]}>
       {gate.restriction && (

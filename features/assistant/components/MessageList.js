@@ -15,7 +15,8 @@ export function MessageList({ messages, pendingExchange, emptyState }) {
   const isPending = Boolean(pendingExchange);
 
   function renderMessage({ item, index }) {
-    if (item.role === 'user') return <QuestionBubble text={item.text} />;
+    if (item.role === 'user')
+      return <QuestionBubble text={item.text} fileName={JSON.parse(item.content)?.attachment.fileName} />;
     return <Reply message={item} isLatest={index === messages.length - 1} />;
   }
 

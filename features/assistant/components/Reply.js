@@ -5,6 +5,7 @@ import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { colors, spacing } from '../../../constants/theme';
+import { DraftCard } from '../../drawing/components/DraftCard';
 import { Citations } from './Citations';
 import { Proposal } from './Proposal';
 import { ReplyBlock } from './ReplyBlock';
@@ -13,7 +14,7 @@ import { ReportReplyButton } from './ReportReplyButton';
 /** Only the latest reply starts the search for its proposal by itself. */
 export const Reply = memo(function Reply({ message, isLatest }) {
   const { t } = useTranslation('assistant');
-  const { blocks, projectName, hasProposal } = JSON.parse(message.content);
+  const { blocks, projectName, hasProposal, draft } = JSON.parse(message.content);
   return (
     <Card testID="reply">
       <View style={styles.header}>
@@ -27,6 +28,7 @@ export const Reply = memo(function Reply({ message, isLatest }) {
         <ReplyBlock key={index} block={block} />
       ))}
       <Citations clauseIds={JSON.parse(message.citations)} />
+      {draft && <DraftCard messageId={message.id} draft={draft} />}
       {hasProposal && <Proposal projectId={message.projectId} startsAtOnce={isLatest} />}
       <Text variant="caption" color={colors.textMuted}>
         {t('disclaimer')}

@@ -1,5 +1,5 @@
 import { CALCULATOR_TOOLS } from '@saoek/engine';
-import { COLLECTIONS } from '../../../services/database/collections';
+import { getCollection } from '../../../services/database/collections';
 import { getProjectStatus } from '../../projects/services/projectRepository';
 
 export async function listMessages(database, threadId) {
@@ -15,8 +15,7 @@ export async function listCalculatedProjects(database) {
 
 /** Only the server writes threads and messages. This stores its response ahead of the next sync. */
 function mergeRecords(database, collectionName, records) {
-  const collection = COLLECTIONS.find(({ name }) => name === collectionName);
-  return database.syncStore.mergeRecords(collection, records);
+  return database.syncStore.mergeRecords(getCollection(collectionName), records);
 }
 
 export function saveMessages(database, messages) {

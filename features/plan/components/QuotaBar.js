@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from '../../../components/common/ProgressBar';
 import { colors } from '../../../constants/theme';
 
 const WARNING_FRACTION = 0.7;
@@ -15,20 +15,11 @@ export function QuotaBar({ entitlement: { usedUnits, quotaUnits } }) {
   const { t } = useTranslation('plan');
   const usedFraction = quotaUnits > 0 ? Math.min(1, usedUnits / quotaUnits) : 0;
   return (
-    <View
-      role="progressbar"
-      aria-label={t('quotaUsed')}
-      aria-valuemin={0}
-      aria-valuemax={quotaUnits}
-      aria-valuenow={usedUnits}
-      style={styles.track}
-    >
-      <View style={[styles.fill, { width: `${100 * usedFraction}%`, backgroundColor: getFillColor(usedFraction) }]} />
-    </View>
+    <ProgressBar
+      fraction={usedFraction}
+      label={t('quotaUsed')}
+      color={getFillColor(usedFraction)}
+      trackColor={colors.navyTrack}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  track: { height: 6, borderRadius: 3, backgroundColor: colors.navyTrack, overflow: 'hidden' },
-  fill: { height: 6, borderRadius: 3 },
-});

@@ -1,4 +1,4 @@
-import { closeSheet, readText, scrollBy, tapTestId, tapText } from '../actions.mjs';
+import { closeSheet, readText, scrollBy, tapLabel, tapTestId, tapText } from '../actions.mjs';
 
 const NAMES = { en: 'Warehouse roof', th: 'หลังคาโกดัง' };
 const QUESTIONS = {
@@ -11,10 +11,6 @@ function createSetup(options) {
     projects: [{ tool: 'truss', name: NAMES[language], status: 'calculated', inputs: { span: 15 } }],
     ...options,
   });
-}
-
-function tapLabel(page, language, key) {
-  return page.getByLabel(readText(language, key), { exact: true }).last().click();
 }
 
 async function typeQuestion(page, language) {
