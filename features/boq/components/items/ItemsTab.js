@@ -62,7 +62,11 @@ export function ItemsTab({ estimate, onPickSource, onShowSummary }) {
 
   if (items.length === 0) {
     return (
-      <EmptyState illustration={<ToolIcon tool="boq" />} title={t('empty.title')} message={t('empty.message')}>
+      <EmptyState
+        illustration={<ToolIcon tool="boq" />}
+        title={t('empty.title')}
+        message={t(estimate.project.conflictOf ? 'empty.conflictMessage' : 'empty.message')}
+      >
         <Button variant="secondary" icon="calculator-outline" label={t('addFromCalculation')} onPress={onPickSource} />
       </EmptyState>
     );

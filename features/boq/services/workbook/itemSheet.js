@@ -50,7 +50,7 @@ function createLineRow(t, line, label, rowNumber) {
     createNumber(item.labourRate),
     createFormula(multiplyBy('G'), line.labour),
     createNumber(item.rate),
-    createFormula(`F${rowNumber}+H${rowNumber}+${multiplyBy('I')}`, line.amount),
+    createFormula(`ROUND(F${rowNumber}+H${rowNumber}+${multiplyBy('I')},2)`, line.amount),
     createText(describeRemarks(t, line)),
   ];
 }
