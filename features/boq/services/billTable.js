@@ -1,6 +1,6 @@
-// The item list of the PDF, as a table block of the report builder.
+// The item list of the PDF, as table blocks of the report builder.
 import { hasSplitRate } from '@saoek/engine/boq/items.js';
-import { describeRemarks, formatMoney } from './boqText';
+import { describeRemarks, formatLineNumber, formatMoney } from './boqText';
 import { formatUnit } from './units';
 
 function formatRate(rate) {
@@ -45,11 +45,8 @@ export function createBillTable(t, bill) {
 
   function createLineRow(line, label) {
     const { description, quantity, unit } = line.item;
-    const remarks = describeRemarks(t, line);
-    const title = remarks ? `${description} (${remarks})` : description;
     return [
-      label,
-      title,
+ label, description,
       formatMoney(quantity),
       formatUnit(t, unit),
       ...amountColumns.map(({ getCell }) => getCell(line)),
@@ -67,7 +64,7 @@ export function createBillTable(t, bill) {
     const category = t(`category.${group.category}`);
     return [
       { style: 'group', cells: [`${groupIndex + 1} · ${category}`] },
-      ...group.lines.map((line, index) => createLineRow(line, `${groupIndex + 1}.${index + 1}`)),
+      ...group.lines.map((line, index) => createLineRow(line, formatLineNumber(groupIndex, index))),
       createTotalRow(t('form.categoryTotal', { category }), group),
     ];
   });
@@ -82,4 +79,17 @@ export function createBillTable(t, bill) {
     ],
     rows: [...groupRows, createTotalRow(t('subtotal'), { ...bill, amount: bill.subtotal })],
   };
+}
+
+/** A portrait page has no room for a remarks column, so remarks get a table of their own. Null if there are none. */
+export function createRemarksTable(t, bill) {
+  const rows = bill.groups
+    .flatMap((group, groupIndex) => group.lines.map((line, index) => [formatLineNumber(groupIndex, index), line.item.description, describeRemarks(t, line)]))
+    .filter(([, , remarks]) => remarks !== '');
+  const columns = [
+    { title: t('form.number'), widthFraction: 0.08 },
+    { title: t('form.description'), widthFraction: 0.42 },
+    { title: t('form.remarks'), widthFraction: 0.5 },
+  ];
+  return rows.length > 0 ? { type: 'table', columns, rows } : null;
 }

@@ -1,6 +1,6 @@
 import { calculateBill } from '@saoek/engine/boq/bill.js';
 import { joinDetails } from '../../calculation/services/resultText';
-import { createBillTable } from './billTable';
+import { createBillTable, createRemarksTable } from './billTable';
 import { formatBaht, formatBahtInWords, formatMoney, listCautions, listCostRows, listMarkupRows } from './boqText';
 import { readSettings } from './estimateSettings';
 import { listItems } from './itemRepository';
@@ -40,6 +40,7 @@ export function createBoqContent(t, bill, sources) {
     bill.markup.method === 'factorF' && t('form.factorBasis', { replace: bill.markup }),
     sources.length > 0 && t('scopeNote'),
   ].filter(Boolean);
+  const remarksTable = createRemarksTable(t, bill);
   return {
     documentTitle: t('form.itemsTitle'),
     verdict: {
@@ -53,6 +54,7 @@ export function createBoqContent(t, bill, sources) {
         title: t('form.itemsTitle'),
         blocks: [createBillTable(t, bill), { type: 'paragraph', text: t('form.signature') }],
       },
+      ...(remarksTable ? [{ title: t('form.remarks'), blocks: [remarksTable] }] : []),
     ],
   };
 }

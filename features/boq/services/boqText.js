@@ -18,6 +18,10 @@ export function formatDecimal(value) {
   return formatFixed(value, Number.isInteger(value) ? 0 : 2);
 }
 
+export function formatLineNumber(groupIndex, lineIndex) {
+  return `${groupIndex + 1}.${lineIndex + 1}`;
+}
+
 /** bahttext truncates a number's binary fraction, so it is given the decimal text. */
 export function formatBahtInWords(amount) {
   return bahttext(amount.toFixed(2));

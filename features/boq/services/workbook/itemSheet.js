@@ -1,4 +1,4 @@
-import { describeRemarks } from '../boqText';
+import { describeRemarks, formatLineNumber } from '../boqText';
 import { formatUnit } from '../units';
 import { createFormula, createHeadingRows, createNumber, createText, STYLES } from './cells';
 
@@ -76,7 +76,7 @@ export function createItemSheet(t, context) {
     rows.push(createStrongRow(String(groupIndex + 1), category));
     const firstRowNumber = rows.length + 1;
     group.lines.forEach((line, index) =>
-      rows.push(createLineRow(t, line, `${groupIndex + 1}.${index + 1}`, rows.length + 1)),
+      rows.push(createLineRow(t, line, formatLineNumber(groupIndex, index), rows.length + 1)),
     );
     const sumLines = (column) => `ROUND(SUM(${column}${firstRowNumber}:${column}${rows.length}),2)`;
     return rows.push(createStrongRow('', t('form.categoryTotal', { category }), group, sumLines));
