@@ -64,7 +64,7 @@ test('an emptied rate makes the item unpriced', async () => {
   await pressText('Gutter');
   await typeInto('Unit rate', '');
   await pressText('Save');
-  expect(await screen.findByText('1 item is unpriced')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByTestId('boq-total-bar')).toHaveTextContent(/1 item is unpriced/));
 });
 
 test('a split rate is totalled as material and labour', async () => {
@@ -149,9 +149,13 @@ test('Factor F replaces overhead and VAT', async () => {
 
 describe('a sync-conflict duplicate', () => {
   async function openConflict() {
-    const { database } = await renderApp({ projects: [{ tool: 'boq', name: 'Estimate', items: [ITEMS[0]] }] });
+    const { database, services } = await renderApp({
+      projects: [{ tool: 'boq', name: 'Estimate', items: [ITEMS[0]] }],
+    });
     const [original] = await database.boqItems.list();
     await database.boqItems.create({ ...original, description: 'Wide gutter', rate: 300, conflictOf: original.id });
+    screen.unmount();
+    await renderApp({ services });
     await pressText('Estimate');
   }
 

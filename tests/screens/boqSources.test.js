@@ -21,7 +21,7 @@ async function findItem(database, description) {
   return (await database.boqItems.list()).find((item) => item.description === description);
 }
 
-/** Doubles the building's length in the calculator, without running it, and returns to the estimate. */
+/** Doubles the building's length in the calculator, without running it, and returns to Home. */
 async function lengthenBuilding({ database, projectId }) {
   const { buildingLength } = JSON.parse((await database.projects.get(projectId)).inputs);
   goBack();
@@ -29,7 +29,6 @@ async function lengthenBuilding({ database, projectId }) {
   await pressTestId('group-wind');
   await typeInto('Building length', String(2 * buildingLength));
   goBack();
-  await pressText('Roof estimate');
 }
 
 test('Add to BOQ opens a priced estimate that shows its source and allowances', async () => {
@@ -88,6 +87,7 @@ test('an estimate adds a calculated project from its own screen', async () => {
 
 test('a changed source marks the items and blocks the export', async () => {
   await lengthenBuilding(await openTrussEstimate());
+  await pressText('Roof estimate');
   expect(await screen.findAllByText('Out of date')).not.toHaveLength(0);
   await pressTestId('boq-export');
   expect(await screen.findByRole('button', { name: /^Excel/ })).toBeDisabled();
@@ -102,6 +102,7 @@ test('Refresh updates the quantities and keeps a typed rate', async () => {
   const { id, quantity } = await findItem(app.database, 'Metal sheet roofing');
 
   await lengthenBuilding(app);
+  await pressText('Roof estimate');
   await pressText('Refresh');
   await waitFor(() => expect(screen.queryByText('Refresh')).toBeNull());
   expect(await findItem(app.database, 'Metal sheet roofing')).toMatchObject({

@@ -46,7 +46,8 @@ export function createBillTable(t, bill) {
   function createLineRow(line, label) {
     const { description, quantity, unit } = line.item;
     return [
- label, description,
+      label,
+      description,
       formatMoney(quantity),
       formatUnit(t, unit),
       ...amountColumns.map(({ getCell }) => getCell(line)),
@@ -84,7 +85,13 @@ export function createBillTable(t, bill) {
 /** A portrait page has no room for a remarks column, so remarks get a table of their own. Null if there are none. */
 export function createRemarksTable(t, bill) {
   const rows = bill.groups
-    .flatMap((group, groupIndex) => group.lines.map((line, index) => [formatLineNumber(groupIndex, index), line.item.description, describeRemarks(t, line)]))
+    .flatMap((group, groupIndex) =>
+      group.lines.map((line, index) => [
+        formatLineNumber(groupIndex, index),
+        line.item.description,
+        describeRemarks(t, line),
+      ]),
+    )
     .filter(([, , remarks]) => remarks !== '');
   const columns = [
     { title: t('form.number'), widthFraction: 0.08 },

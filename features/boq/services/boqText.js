@@ -44,7 +44,7 @@ export function describeAllowance(t, item) {
 }
 
 export function describeQuantity(t, { quantity, unit }) {
-  return `${formatDecimal(quantity)} ${formatUnit(t, unit)}`.trim();
+  return `${formatDecimal(quantity)} ${formatUnit(t, unit, quantity)}`.trim();
 }
 
 /** Returns `10 m³ × 250`, or `10 m³ × (3,080 + 421)` for material and labour. */

@@ -21,22 +21,25 @@ function hasSameRates(first, second) {
 }
 
 /** A custom rate is one that the user typed. Neither a refresh nor the price list replaces it. */
-function isRateCustom(values, item, priceList) {
-  if (hasSameRates(values, getListedRates(priceList, values.priceId))) return false;
-  return !item || Boolean(item.hasCustomRate) || !hasSameRates(values, item);
+function selectRateFields({ rate, materialRate, labourRate, priceId }, priceList) {
+  const rates = { rate, materialRate, labourRate };
+  return { ...rates, priceId, hasCustomRate: Number(!hasSameRates(rates, getListedRates(priceList, priceId))) };
 }
 
-/** Saves the edited `values` over `item`, or as a new item if `item` is undefined. */
+/**
+ * Saves `values` as a new item if `item` is undefined. Otherwise writes only what differs from `item`, the version that
+ * the form opened, so that a change which a sync brought in the meantime survives.
+ */
 export async function saveItem(database, { projectId, item, values, priceList }) {
-  const fields = {
-    ...itemSchema.parse(values),
-    priceId: values.priceId,
-    hasCustomRate: Number(isRateCustom(values, item, priceList)),
-    needsReview: 0,
-  };
-  if (item) return database.boqItems.update(item.id, fields);
-  const [record] = prepareNewItems(projectId, await listItems(database, projectId), [fields]);
-  return database.boqItems.create(record);
+  const fields = itemSchema.parse(values);
+  const rateFields = selectRateFields(values, priceList);
+  if (!item) {
+    const [record] = prepareNewItems(projectId, await listItems(database, projectId), [{ ...fields, ...rateFields }]);
+    return database.boqItems.create(record);
+  }
+  const changes = Object.fromEntries(Object.entries(fields).filter(([name, value]) => value !== item[name]));
+  const isRepriced = !hasSameRates(fields, item) || values.priceId !== item.priceId;
+  return database.boqItems.update(item.id, { ...changes, ...(isRepriced && rateFields), needsReview: 0 });
 }
 
 /** The copy of a calculated item is manual, so that a refresh of the source leaves it alone. */

@@ -19,6 +19,7 @@ export function parseUnit(text) {
   return UNITS.find((unit) => unit === spelling || UNIT_SPELLINGS[unit].includes(spelling)) ?? text.trim();
 }
 
-export function formatUnit(t, unit) {
-  return UNITS.includes(unit) ? t(`unit.${unit}`) : unit;
+/** The optional `count` selects the plural. */
+export function formatUnit(t, unit, count) {
+  return UNITS.includes(unit) ? t(`unit.${unit}`, { count }) : unit;
 }

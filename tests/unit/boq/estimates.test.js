@@ -6,7 +6,7 @@ import { createMemorySqlite } from '../../../dev/standIns/memorySqlite';
 import { loadBoqChapter } from '../../../features/boq/services/boqChapter';
 import { describeLine, formatBahtInWords } from '../../../features/boq/services/boqText';
 import { createEstimateFromDrafts } from '../../../features/boq/services/createEstimate';
-import { listItems } from '../../../features/boq/services/itemRepository';
+import { listItems, saveItem } from '../../../features/boq/services/itemRepository';
 import { addSources, loadSources, refreshSources } from '../../../features/boq/services/sourceRepository';
 import { createLinkedFoundation } from '../../../features/foundation/services/loadLink';
 import {
@@ -108,6 +108,14 @@ describe('projects', () => {
     await expect(database.boqItems.writeBatch({ removedIds: [items[0].id, 'missing'] })).rejects.toThrow('missing');
     expect(await database.boqItems.list()).toEqual(items);
   });
+});
+
+test('saving an item keeps a change that arrived while its form was open', async () => {
+  const [projectId] = await seedProjects(database, [{ tool: 'boq', name: 'Estimate', items: [{ rate: 100 }] }]);
+  const [item] = await listItems(database, projectId);
+  await database.boqItems.update(item.id, { rate: 300 });
+  await saveItem(database, { projectId, item, values: { ...item, quantity: 5 }, priceList: createPriceList() });
+  expect(await database.boqItems.get(item.id)).toMatchObject({ quantity: 5, rate: 300 });
 });
 
 describe('drafts', () => {

@@ -44,13 +44,14 @@ export function ItemEditor({ projectId, item, items }) {
   const database = useDatabase();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [blockedAction, setBlockedAction] = useState(null);
+  const [openedItem] = useState(item);
   const [initialValues] = useState(() => createFormValues(t, item, items.at(-1)?.category ?? 'other'));
 
   const save = useMutation({
     async mutationFn(formValues) {
       const values = readFormValues(formValues);
       if (formValues.isSplit && values.shouldSavePrice) await savePrice(database, values.priceId, values);
-      await saveItem(database, { projectId, item, values, priceList: await loadPriceList(database) });
+      await saveItem(database, { projectId, item: openedItem, values, priceList: await loadPriceList(database) });
     },
   });
   const form = useFormik({

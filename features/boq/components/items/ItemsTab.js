@@ -16,9 +16,6 @@ import { ConflictSheet } from './ConflictSheet';
 import { ItemActionsSheet } from './ItemActionsSheet';
 import { ItemRow } from './ItemRow';
 
-// A longer list pushes the totals card off a small screen, so the total is pinned below it.
-const SHORT_LIST_LENGTH = 3;
-
 function listRows(t, { groups, conflicts }) {
   const listLineRows = (lines) => lines.map((line, index) => ({ key: line.item.id, line, index }));
   return [
@@ -90,7 +87,7 @@ export function ItemsTab({ estimate, onPickSource, onShowSummary }) {
         windowSize={9}
         contentContainerStyle={styles.list}
       />
-      {items.length > SHORT_LIST_LENGTH && <TotalBar bill={bill} onPress={onShowSummary} />}
+      <TotalBar bill={bill} onPress={onShowSummary} />
       {selectedItem && <SelectionSheet item={selectedItem} items={items} onClose={() => selectId(null)} />}
     </>
   );
