@@ -14,8 +14,10 @@ const SLOTS = {
   inputActions: [AutoSizeButton, ImportLoadsButton],
   // Buttons under the Results and Diagrams tabs.
   resultActions: [ExplainButton, ReportButton],
+  // Rows under the verdict.
+  verdictActions: [SuggestedFix],
   // Rows under the member groups.
-  resultSuggestions: [SuggestedFix, AddFootingsRow, AddToBoqRow],
+  resultSuggestions: [AddFootingsRow, AddToBoqRow],
   // Buttons under the Quantities tab.
   quantityActions: [AddToBoqButton],
 };

@@ -1,5 +1,5 @@
 // Captures the browser preview into screenshots/<language>-<width>/.
-// Usage: npm run screenshots -- [scene file ...] [--language th] [--width 390] [--only name] [--skip-export]
+// Usage: npm run screenshots -- [scene file ...] [--language th] [--width 390] [--only name] [--large-text] [--skip-export]
 //
 // Each file in scenes/ exports `scenes`: `[{ name, setup, run }]`. `setup` is JSON for dev/preview/sceneServices.js, or
 // a function of the language that returns it. `run({ page, capture, language })` drives the app and captures images.
@@ -14,6 +14,7 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 360, height: 640 },
 ];
+const LARGE_TEXT_SCALE = 1.3;
 const ANIMATION_DURATION_MS = 700;
 
 // Requests to this origin are answered from the exported files, so no server runs.
@@ -28,6 +29,7 @@ const { values: options, positionals: sceneFileNames } = parseArgs({
     language: { type: 'string' },
     width: { type: 'string' },
     only: { type: 'string' },
+    'large-text': { type: 'boolean' },
     'skip-export': { type: 'boolean' },
   },
 });
@@ -46,8 +48,27 @@ function serveExportedFile(route) {
   return existsSync(path) ? route.fulfill({ path }) : route.fulfill({ status: 404 });
 }
 
+/** Runs in the page. A browser has no system font scale, so this enlarges each text and field as a phone would. */
+function enlargeText(scale) {
+  const { document, getComputedStyle, MutationObserver } = globalThis;
+  const enlarged = new WeakSet();
+  new MutationObserver(() => {
+    for (const element of document.querySelectorAll('div[dir], h1, input, textarea')) {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      if (enlarged.has(element) || !/Inter|Noto/.test(fontFamily)) continue;
+      enlarged.add(element);
+      element.style.fontSize = `${scale * parseFloat(fontSize)}px`;
+      if (lineHeight !== 'normal') element.style.lineHeight = `${scale * parseFloat(lineHeight)}px`;
+    }
+  }).observe(document, { childList: true, subtree: true });
+}
+
 async function runScene(browser, scene, language, viewport) {
-  const outputDirectory = join(rootDirectory, 'screenshots', `${language}-${viewport.width}`);
+  const outputDirectory = join(
+    rootDirectory,
+    'screenshots',
+    `${language}-${viewport.width}${options['large-text'] ? '-large' : ''}`,
+  );
   mkdirSync(outputDirectory, { recursive: true });
   const context = await browser.newContext({ viewport, deviceScaleFactor: 1.5 });
   await context.route(`${ORIGIN}/**`, serveExportedFile);
@@ -56,6 +77,7 @@ async function runScene(browser, scene, language, viewport) {
     ...setup,
     language,
   });
+  if (options['large-text']) await context.addInitScript(enlargeText, LARGE_TEXT_SCALE);
   const page = await context.newPage();
   page.on('pageerror', (error) => {
     console.error(`${scene.name}: ${error.stack}`);

@@ -1,4 +1,4 @@
-import { readText, scrollBy, tapTestId, tapText } from '../actions.mjs';
+import { readText, tapTestId, tapText } from '../actions.mjs';
 
 const NAMES = { en: 'Warehouse', th: 'โกดัง' };
 
@@ -35,7 +35,6 @@ export const scenes = [
   ),
   defineScene('fix', { tool: 'truss', status: 'calculated', inputs: { span: 14 } }, async ({ page, capture }) => {
     await page.getByTestId('apply-fix').waitFor();
-    await scrollBy(page, 250);
     await capture('offer');
     await tapTestId(page, 'apply-fix');
     await capture('applied');

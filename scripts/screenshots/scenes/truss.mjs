@@ -7,6 +7,7 @@ const LARGE_SECTIONS = {
   bottomChord: 'H-250x250x9x14',
   diagonals: 'CHS-165.2x6',
   verticals: 'CHS-139.8x4.5',
+  purlins: 'C-200x75x20x3.2',
 };
 
 const defineScene = createSceneFactory('truss', NAMES);

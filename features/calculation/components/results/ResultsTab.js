@@ -58,6 +58,7 @@ export function ResultsTab() {
   const header = (
     <View style={styles.header}>
       <VerdictCard tool={tool} result={result} isFresh={isFresh} />
+      <Slot name="verdictActions" />
       <DiagramCard
         title={t('utilisation')}
         caption={t('tapMember')}
