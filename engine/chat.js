@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 export const MAX_QUESTION_LENGTH = 2000;
-export const MAX_CALCULATION_LENGTH = 40000;
+const MAX_CALCULATION_LENGTH = 40000;
 export const REPORT_REASONS = ['incorrect', 'unsafe', 'offensive', 'other'];
 
 const stepSchema = z.object({ id: z.string(), name: z.string(), equation: z.string(), clause: z.string().nullable() });

@@ -5,7 +5,7 @@ import { addMonths, countWholeMonths } from './calendar.js';
 
 const MONTH_COUNTS = { month: 1, year: 12 };
 
-export function getPurchases(firestore, uid) {
+function getPurchases(firestore, uid) {
   return getUserDocument(firestore, uid).collection('purchases');
 }
 

@@ -61,11 +61,34 @@ test('acceptance check 9: AI Explain cites clauses and uses 1 unit', async () =>
   expect((await functions.call('refreshEntitlement')).usedUnits).toBe(1);
 });
 
-test('a thread from another phone arrives by sync', async () => {
+async function createTrialAccount() {
   const account = await createAccount();
   const functions = connectFunctions(account);
   await functions.call('startTrial');
   await functions.call('setAiConsent', { hasAiConsent: true });
+  return { account, functions };
+}
+
+test('a charged reply whose response was lost replaces the failure', async () => {
+  const { services } = await renderOnEmulators({ account: (await createTrialAccount()).account });
+  await screen.findByText('100 of 100 AI units left');
+  const { call } = services.functions;
+  jest.spyOn(services.functions, 'call').mockImplementationOnce(async (name, data) => {
+    await call(name, data);
+    throw new ServiceError('timeout');
+  });
+  await pressTestId('navigation-Assistant');
+  await pressTestId('new-chat');
+  await sendQuestion();
+
+  await findReply();
+  await screen.findByText('99 units left');
+  expect(screen.queryByText('AI unavailable, try again')).toBeNull();
+  expect(screen.getByTestId('question')).toHaveDisplayValue('');
+});
+
+test('a thread from another phone arrives by sync', async () => {
+  const { account, functions } = await createTrialAccount();
   await functions.call('chat', { requestId: randomUUID(), threadId: randomUUID(), language: 'en', question: QUESTION });
   await renderOnEmulators({ account });
   await pressTestId('navigation-Assistant');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { calculateProject, CALCULATOR_TOOLS, explainResult, getDefaultInputs } from '@saoek/engine';
+import { createFooting } from '@saoek/engine/calculators/foundation/inputs.js';
 import { chatRequestSchema } from '@saoek/engine/chat.js';
 import { createCalculationContext } from '../../features/assistant/services/calculationContext';
 import { formatEquation, parseEquation } from '../../features/assistant/services/equationText';
@@ -37,6 +38,16 @@ describe.each(CALCULATOR_TOOLS)('the context of %s', (tool) => {
 test('the context of the largest truss is a valid request', () => {
   const inputs = { ...getDefaultInputs('truss'), span: 80, pitch: 6, panelCount: 40, heelDepth: 3 };
   expect(findRequestIssues(createContext('th', 'truss', inputs).calculation)).toEqual([]);
+});
+
+test('the context of 100 different footings is a valid request', () => {
+  const footings = Array.from({ length: 100 }, (_, index) => ({
+    ...createFooting({ xIndex: index % 10, yIndex: Math.floor(index / 10) }),
+    loads: { dead: { axial: 100 + 10 * index }, live: { axial: 50 }, wind: {} },
+  }));
+  const spacings = Array(9).fill(6);
+  const inputs = { ...getDefaultInputs('foundation'), spacingsX: spacings, spacingsY: spacings, footings };
+  expect(findRequestIssues(createContext('th', 'foundation', inputs).calculation)).toEqual([]);
 });
 
 test('an equation keeps its subscripts through plain text', () => {

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDatabase } from '../../../hooks/useRecords';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
 import { ServiceError } from '../../../services/serviceError';
 import { yieldToUi } from '../../../utils/scheduling';
-import { useMeteredCall } from '../../plan/hooks/useEntitlement';
+import { useEntitlement, useMeteredCall } from '../../plan/hooks/useEntitlement';
 import { getProjectStatus } from '../../projects/services/projectRepository';
 import { createCalculationContext } from '../services/calculationContext';
 import { saveExchange } from '../services/chatRepository';
@@ -20,6 +20,7 @@ export function useAskQuestion(threadId, onAnswered) {
   const { sync } = useSession();
   const database = useDatabase();
   const callChat = useMeteredCall('chat');
+  const { refresh: refreshEntitlement } = useEntitlement();
   const unanswered = useRef(null);
 
   async function readCalculation(projectId) {
@@ -44,10 +45,23 @@ export function useAskQuestion(threadId, onAnswered) {
     unanswered.current = null;
   }
 
-  return useMutation({
+  const mutation = useMutation({
     mutationFn: askQuestion,
     onSuccess: (_data, request) => onAnswered(request),
-    // A reply whose response was lost arrives by sync.
     onError: () => void sync.syncNow(),
   });
+
+  /** A reply whose response was lost arrives by sync, and then replaces the failure. */
+  const acceptSyncedReply = useEffectEvent(async ({ collection }) => {
+    if (collection !== 'chatMessages' || !mutation.isError || !unanswered.current) return;
+    const messages = await database.chatMessages.list({ requestId: unanswered.current.requestId });
+    if (messages.length === 0) return;
+    unanswered.current = null;
+    onAnswered(mutation.variables);
+    mutation.reset();
+    refreshEntitlement();
+  });
+  useEffect(() => database.subscribe((change) => acceptSyncedReply(change)), [database]);
+
+  return mutation;
 }

@@ -13,10 +13,10 @@ async function captureNewAccount({ page, capture, language }) {
   await tapTestId(page, 'purchase');
   await capture('purchased');
   await scrollBy(page, 2000);
-  await capture('bottom');
   await tapText(page, readText(language, 'plan:manage.title'));
   await capture('manage');
   await closeSheet(page, language);
+  await capture('bottom');
 }
 
 async function capturePlan({ page, capture }) {
