@@ -11,7 +11,7 @@ import { getFontFamily } from './Text';
 /** A sheet moves above the keyboard only for its own text input component. */
 export const IsInSheetContext = createContext(false);
 
-export function TextField({ label, error, hint, leading, trailing, style, onBlur, ...inputProps }) {
+export function TextField({ label, error, hint, leading, trailing, style, onBlur, selectTextOnFocus, ...inputProps }) {
   const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
 
@@ -28,6 +28,8 @@ export function TextField({ label, error, hint, leading, trailing, style, onBlur
           aria-label={label ?? inputProps.placeholder}
           maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
+          // Android selects the text again at the next layout of a focused field, and the next key then replaces it.
+          selectTextOnFocus={selectTextOnFocus && !isFocused}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[

@@ -104,3 +104,11 @@ test('TalkBack cannot reach the screen under a sheet until the sheet closes', as
   fireEvent.press(screen.getByLabelText('Close'));
   expect(isHiddenFromTalkBack(runButton)).toBe(false);
 });
+
+test('a number field selects its text on focus, and not again while it is edited', async () => {
+  await openProject({ tool: 'truss' });
+  expect(screen.getByLabelText('Span')).toHaveProp('selectTextOnFocus', true);
+  fireEvent(screen.getByLabelText('Span'), 'focus');
+
+  expect(screen.getByLabelText('Span')).toHaveProp('selectTextOnFocus', false);
+});
