@@ -1,42 +1,46 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use, useEffect, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBackHandler } from '../../hooks/useBackHandler';
 
-const SetOverlayCountContext = createContext(null);
+// The state of the ids of the open overlays, lowest first.
+const OverlayIdsContext = createContext(null);
 
-/** Renders every `Overlay` above `children`. Android ignores `aria-modal`, so this hides `children` from TalkBack. */
+/** Android ignores `aria-modal`, so whatever is covered is hidden from TalkBack explicitly. */
+function Layer({ isCovered, ...props }) {
+  return <View collapsable={false} importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'} {...props} />;
+}
+
+/** Renders every `Overlay` above `children`. */
 export function OverlayHost({ children }) {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState([]);
   return (
-    <SetOverlayCountContext value={setOverlayCount}>
+    <OverlayIdsContext value={{ overlayIds, setOverlayIds }}>
       <PortalProvider>
-        <View
-          collapsable={false}
-          importantForAccessibility={overlayCount > 0 ? 'no-hide-descendants' : 'auto'}
-          style={styles.screens}
-        >
+        <Layer isCovered={overlayIds.length > 0} style={styles.screens}>
           {children}
-        </View>
+        </Layer>
       </PortalProvider>
-    </SetOverlayCountContext>
+    </OverlayIdsContext>
   );
 }
 
-/** Covers the whole window while it is mounted. The Android back button calls `onBack`. */
+/** Covers the whole window while it is mounted. The Android back button calls `onBack` of the top overlay. */
 export function Overlay({ onBack, style, children }) {
-  const setOverlayCount = use(SetOverlayCountContext);
+  const id = useId();
+  const { overlayIds, setOverlayIds } = use(OverlayIdsContext);
+  const isTop = overlayIds.at(-1) === id;
   useBackHandler(onBack);
   useEffect(() => {
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
-  }, [setOverlayCount]);
+    setOverlayIds((ids) => [...ids, id]);
+    return () => setOverlayIds((ids) => ids.filter((openId) => openId !== id));
+  }, [id, setOverlayIds]);
 
   return (
     <Portal>
-      <View aria-modal style={[StyleSheet.absoluteFill, style]}>
+      <Layer aria-modal={isTop} isCovered={!isTop} style={[StyleSheet.absoluteFill, style]}>
         {children}
-      </View>
+      </Layer>
     </Portal>
   );
 }

@@ -1,4 +1,3 @@
-import { Portal } from '@gorhom/portal';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +5,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmSheet } from '../../../components/common/ActionSheet';
 import { Button, IconButton } from '../../../components/common/Button';
+import { Overlay } from '../../../components/common/Overlay';
 import { Text } from '../../../components/common/Text';
 import { colors, radii, spacing } from '../../../constants/theme';
-import { useBackHandler } from '../../../hooks/useBackHandler';
 import { formatRecentDate } from '../../../utils/dates';
 import { useRenderingActions } from '../hooks/useRenderingActions';
 import { formatHouseDetails, formatHouseTitle } from '../services/houseText';
@@ -23,46 +22,43 @@ export function RenderingViewer({ rendering, projectName, onReuse, onClose, ...b
   const actions = useRenderingActions(rendering, projectName);
   const [isConfirming, setIsConfirming] = useState(false);
   const { house } = rendering;
-  useBackHandler(isConfirming ? () => setIsConfirming(false) : onClose);
 
   return (
     <>
-      <Portal>
-        <View aria-modal={!isConfirming} style={[StyleSheet.absoluteFill, styles.viewer, { paddingTop: insets.top }]}>
-          <StatusBar style="light" />
-          <View style={styles.header}>
-            <IconButton icon="close" color={colors.onNavy} label={t('close')} onPress={onClose} />
-            <Text variant="label" color={colors.onNavy} align="center" style={styles.date}>
-              {formatRecentDate(rendering.createdAt, t, i18n.language)}
-            </Text>
-            <IconButton
-              icon="trash-outline"
-              color={colors.onNavy}
-              label={t('deletion.action')}
-              onPress={() => setIsConfirming(true)}
-            />
-          </View>
-          <ZoomablePicture>
-            <RenderingImage rendering={rendering} alt={formatHouseTitle(t, house)} allowDownscaling={false} />
-          </ZoomablePicture>
-          <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xs }]}>
-            <ScrollView style={styles.details} contentContainerStyle={styles.detailsContent}>
-              <Text variant="title" role="heading">
-                {formatHouseTitle(t, house)}
-              </Text>
-              <Text variant="small" color={colors.textSecondary}>
-                {formatHouseDetails(t, house)}
-              </Text>
-              {house.note !== '' && <Text variant="small">{`“${house.note}”`}</Text>}
-            </ScrollView>
-            <Text variant="caption" color={colors.textMuted} style={styles.caption}>
-              {t('illustrationNote')}
-            </Text>
-            <RenderingButtons rendering={rendering} actions={actions} {...buttonProps} />
-            <Button variant="link" icon="options-outline" label={t('reuse')} onPress={() => onReuse(house)} />
-          </View>
+      <Overlay onBack={onClose} style={[styles.viewer, { paddingTop: insets.top }]}>
+        <StatusBar style="light" />
+        <View style={styles.header}>
+          <IconButton icon="close" color={colors.onNavy} label={t('close')} onPress={onClose} />
+          <Text variant="label" color={colors.onNavy} align="center" style={styles.date}>
+            {formatRecentDate(rendering.createdAt, t, i18n.language)}
+          </Text>
+          <IconButton
+            icon="trash-outline"
+            color={colors.onNavy}
+            label={t('deletion.action')}
+            onPress={() => setIsConfirming(true)}
+          />
         </View>
-      </Portal>
+        <ZoomablePicture>
+          <RenderingImage rendering={rendering} alt={formatHouseTitle(t, house)} allowDownscaling={false} />
+        </ZoomablePicture>
+        <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xs }]}>
+          <ScrollView style={styles.details} contentContainerStyle={styles.detailsContent}>
+            <Text variant="title" role="heading">
+              {formatHouseTitle(t, house)}
+            </Text>
+            <Text variant="small" color={colors.textSecondary}>
+              {formatHouseDetails(t, house)}
+            </Text>
+            {house.note !== '' && <Text variant="small">{`“${house.note}”`}</Text>}
+          </ScrollView>
+          <Text variant="caption" color={colors.textMuted} style={styles.caption}>
+            {t('illustrationNote')}
+          </Text>
+          <RenderingButtons rendering={rendering} actions={actions} {...buttonProps} />
+          <Button variant="link" icon="options-outline" label={t('reuse')} onPress={() => onReuse(house)} />
+        </View>
+      </Overlay>
       {isConfirming && (
         <ConfirmSheet
           title={t('deletion.title')}
