@@ -19,6 +19,8 @@ function subscribeToForeground(listener) {
 
 /** Builds the services that come from the phone itself. */
 export function createDeviceServices() {
+  // The app reads only isConnected. On iOS, NetInfo would otherwise poll a Google server every minute.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     deviceLanguage: getLocales().find((locale) => LANGUAGES.includes(locale.languageCode))?.languageCode ?? 'en',
     decimalSeparator: getLocales()[0].decimalSeparator ?? '.',
