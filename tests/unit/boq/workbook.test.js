@@ -78,10 +78,10 @@ describe('LibreOffice recalculates every formula to the figure of the app', () =
 
   test.each(CASES)('$name', ({ language, bill, fileName }) => {
     const { Sheets: recalculatedSheets } = XLSX.read(readFileSync(join(outputDirectory, fileName)));
-    const amounts = listCells(readWorkbook(language, bill)).filter(({ cell }) => cell.f && cell.t === 'n');
-    const recalculatedValues = amounts.map(({ sheetName, address }) => recalculatedSheets[sheetName][address].v);
+    const formulas = listCells(readWorkbook(language, bill)).filter(({ cell }) => cell.f);
+    const recalculatedValues = formulas.map(({ sheetName, address }) => recalculatedSheets[sheetName][address].v);
     expect(recalculatedValues).toContain(bill.total);
-    expect(recalculatedValues).toEqual(amounts.map(({ cell }) => cell.v));
+    expect(recalculatedValues).toEqual(formulas.map(({ cell }) => cell.v));
   });
 });
 

@@ -32,6 +32,15 @@ function listMarkupRows(t, bill, subtotalRow) {
   ];
 }
 
+/** LibreOffice does not read BAHTTEXT from an XLSX file. There the app's words show until the total changes. */
+function createWordsCell(totalCell, total) {
+  const words = formatBahtInWords(total);
+  return {
+    ...createText(words, STYLES.plain),
+    f: `IFERROR(BAHTTEXT(${totalCell}),IF(${totalCell}=${total},"${words}",""))`,
+  };
+}
+
 /** Returns the summary sheet, and the address of the direct cost in `subtotalCell`. */
 export function createSummarySheet(t, context, itemSheet) {
   const { bill, sources } = context;
@@ -51,7 +60,7 @@ export function createSummarySheet(t, context, itemSheet) {
   const totalRow = rows.push(...listMarkupRows(t, bill, subtotalRow));
 
   const createNoteRow = (text) => [null, createText(text, STYLES.plain)];
-  rows.push([null, { ...createText(formatBahtInWords(bill.total), STYLES.plain), f: `BAHTTEXT(D${totalRow})` }]);
+  rows.push([null, createWordsCell(`D${totalRow}`, bill.total)]);
   rows.push(...listCautions(t, bill, sources).map(createNoteRow));
   const disclaimerRow = rows.push(
     [],
