@@ -5,7 +5,7 @@ import { SKETCH_STYLES, STOREY_HEIGHT } from './styles.js';
 import { drawBase, drawTerraces } from './terraces.js';
 import { drawWalls } from './walls.js';
 
-/** The width of a sketch or a rendering over its height. */
+/** The width of a rendering over its height. */
 export const PICTURE_ASPECT_RATIO = 1.5;
 
 const MAIN_WIDTH = 7.6;
@@ -41,14 +41,14 @@ function drawBlock(block, design) {
   ];
 }
 
-/** Returns the smallest frame that holds `layers` with `margin` metres on each side. */
-function fitFrame(layers, margin) {
+/** Returns the smallest frame of `aspectRatio` that holds `layers` with `margin` metres on each side. */
+function fitFrame(layers, margin, aspectRatio) {
   const points = layers.flatMap((layer) => layer.polygons.flat());
   const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
   const [left, right, top] = [Math.min(...xs) - margin, Math.max(...xs) + margin, Math.min(...ys) - margin / 2];
   const bottom = Math.min(FOREGROUND_HEIGHT, 1.4 + margin);
-  const height = Math.max(bottom - top, (right - left) / PICTURE_ASPECT_RATIO);
-  const width = height * PICTURE_ASPECT_RATIO;
+  const height = Math.max(bottom - top, (right - left) / aspectRatio);
+  const width = height * aspectRatio;
   return { left: (left + right - width) / 2, top: bottom - height + (height - (bottom - top)) * 0.25, width, height };
 }
 
@@ -56,7 +56,10 @@ function fitFrame(layers, margin) {
  * Returns an illustration of `house` as `{ frame, layers }`; geometry.js describes a layer. `lighting` is a key of
  * LIGHTINGS. An `isCloseUp` sketch has a narrow margin, for a thumbnail.
  */
-export function drawHouseSketch(house, { lighting = 'midday', isCloseUp = false } = {}) {
+export function drawHouseSketch(
+  house,
+  { lighting = 'midday', isCloseUp = false, aspectRatio = PICTURE_ASPECT_RATIO } = {},
+) {
   const design = {
     roofType: house.roofType,
     wallColor: WALL_COLORS[house.wallColor],
@@ -66,7 +69,7 @@ export function drawHouseSketch(house, { lighting = 'midday', isCloseUp = false 
   };
   const blocks = layOutBlocks(house, design.sketchStyle);
   const building = [...drawBlock(blocks.wing, design), ...drawBlock(blocks.main, design)];
-  const frame = fitFrame(building, isCloseUp ? 0.7 : 3);
+  const frame = fitFrame(building, isCloseUp ? 0.7 : 3, aspectRatio);
   const layers = [...drawBackground(frame, blocks, design), ...building, ...drawGarden(blocks, design)];
   return { frame, layers: layers.filter((layer) => layer.polygons.length > 0) };
 }

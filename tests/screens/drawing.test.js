@@ -1,9 +1,9 @@
 import { MAX_MEDIA_BYTES } from '@saoek/engine/media.js';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ServiceError } from '../../services/serviceError';
 import { createDrawingPdf, createEncryptedPdf, HEIC_BYTES, JPEG_BYTES } from '../support/drawings';
 import { pressTestId, pressText, renderApp } from '../support/renderApp';
-import { failNextCall, interceptCalls } from '../support/serverCalls';
+import { failNextCall, holdCalls, interceptCalls } from '../support/serverCalls';
 
 async function openChat(tier = 'engineer') {
   const app = await renderApp({ plan: { tier, hasAiConsent: true } });
@@ -138,6 +138,17 @@ test('reports an unreadable drawing and removes its upload', async () => {
   await sendDrawing(services);
   await screen.findByText(/could not read this drawing/);
   await waitFor(() => expect(removals).toEqual([{ url: requests[0].drawingUrl }]));
+});
+
+test('reports a failure after the user has left the chat', async () => {
+  const { services } = await openChat();
+  failNextCall(services, 'boqFromDrawing', new ServiceError('aiUnavailable'));
+  const release = holdCalls(services, 'boqFromDrawing');
+  await sendDrawing(services);
+  await screen.findByText('Reading the drawing…');
+  fireEvent.press(screen.getByLabelText('Back'));
+  await act(async () => release());
+  expect(await screen.findByText(/draft has not arrived/)).toBeOnTheScreen();
 });
 
 test('a retry after a timeout repeats the request without another upload', async () => {

@@ -23,8 +23,8 @@ export function MessageList({ messages, pendingExchange, emptyState }) {
   function scrollAfterLayout(index) {
     clearTimeout(timer.current);
     timer.current = setTimeout(() => {
-      if (index === null) list.current.scrollToEnd();
-      else if (index >= 0) list.current.scrollToIndex({ index, viewOffset: spacing.md });
+      if (index === null) list.current?.scrollToEnd();
+      else if (index >= 0) list.current?.scrollToIndex({ index, viewOffset: spacing.md });
     }, LAYOUT_DELAY_MS);
   }
 

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDatabase } from '../../../hooks/useRecords';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
+import { showToast } from '../../../hooks/useToast';
 import { saveExchange } from '../../assistant/services/chatRepository';
 import { useMeteredCall } from '../../plan/hooks/useEntitlement';
 
@@ -18,7 +20,8 @@ const INCONCLUSIVE_REASONS = ['timeout', 'unreachable', 'unknown', 'requestInPro
  * `uploadFraction` is null once the upload has ended. `messages` are those of the thread.
  */
 export function useDrawingDraft({ threadId, messages, onAnswered }) {
-  const { i18n } = useTranslation();
+  const { t, i18n } = useTranslation('drawing');
+  const navigation = useNavigation();
   const { createId } = useServices();
   const { mediaStore, sync } = useSession();
   const database = useDatabase();
@@ -57,8 +60,11 @@ export function useDrawingDraft({ threadId, messages, onAnswered }) {
       setAttachment(null);
       onAnswered();
     },
-    // Sync removes an unused upload, and brings a draft whose response was lost.
-    onError: () => void sync.syncNow(),
+    onError: (error) => {
+      // Sync removes an unused upload, and brings a draft whose response was lost.
+      sync.syncNow();
+      if (!navigation.isFocused()) showToast({ message: t([`error.${error.reason}`, 'error.interrupted']) });
+    },
   });
 
   /** Every attempt with one attachment has the same `requestId`, so that a lost reply is not charged twice. */

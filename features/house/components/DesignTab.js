@@ -21,6 +21,7 @@ import { HouseElevation } from './HouseElevation';
 import { HouseSketch } from './HouseSketch';
 import { PictureLabel } from './PictureLabel';
 
+const PREVIEW_ASPECT_RATIO = 1.8;
 const STOREY_COUNTS = Array.from({ length: COUNT_RANGES.storeys.maximum }, (_, index) => index + 1);
 const ROOM_ICONS = { bedrooms: 'bed-outline', bathrooms: 'water-outline' };
 
@@ -106,7 +107,7 @@ export function DesignTab({ house, onChange }) {
   const { note: _note, ...drawnParameters } = house;
   const preview = (
     <View style={styles.preview}>
-      <HouseSketch {...drawnParameters} />
+      <HouseSketch aspectRatio={PREVIEW_ASPECT_RATIO} {...drawnParameters} />
       <PictureLabel label={t('sketchLabel')} />
     </View>
   );
@@ -126,7 +127,12 @@ export function DesignTab({ house, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { width: '100%', aspectRatio: 1.8, backgroundColor: colors.tableHeader, overflow: 'hidden' },
+  preview: {
+    width: '100%',
+    aspectRatio: PREVIEW_ASPECT_RATIO,
+    backgroundColor: colors.tableHeader,
+    overflow: 'hidden',
+  },
   scrollView: { flex: 1 },
   form: { gap: spacing.lg, padding: spacing.lg },
 });

@@ -26,27 +26,27 @@ function EstimatedProgress({ submittedAt, label }) {
 /** Shows the `unfinished` request of `useGeneration`. */
 export function GenerationCard({ unfinished: { house, submittedAt, error }, onRetry }) {
   const { t } = useTranslation('house');
-  if (error) {
-    const message = error.reason === 'storageFull' ? t('storageFull') : describeAiError(t, error);
-    return (
-      <View style={styles.failure}>
-        <Banner tone="error" message={message} actionLabel={t('retry')} onAction={onRetry} />
-        <Text variant="small" color={colors.textMuted}>
-          {t('failureNote')}
-        </Text>
-      </View>
-    );
-  }
   return (
     <Card isFlush aria-live="polite">
       <View style={styles.sketch}>
         <HouseSketch {...house} />
       </View>
       <View style={styles.status}>
-        <Text variant="label">{t('generating')}</Text>
-        <EstimatedProgress submittedAt={submittedAt} label={t('generating')} />
+        {error ? (
+          <Banner
+            tone="error"
+            message={error.reason === 'storageFull' ? t('storageFull') : describeAiError(t, error)}
+            actionLabel={t('retry')}
+            onAction={onRetry}
+          />
+        ) : (
+          <>
+            <Text variant="label">{t('generating')}</Text>
+            <EstimatedProgress submittedAt={submittedAt} label={t('generating')} />
+          </>
+        )}
         <Text variant="small" color={colors.textMuted}>
-          {t('generatingNote')}
+          {t(error ? 'failureNote' : 'generatingNote')}
         </Text>
       </View>
     </Card>
@@ -54,7 +54,6 @@ export function GenerationCard({ unfinished: { house, submittedAt, error }, onRe
 }
 
 const styles = StyleSheet.create({
-  failure: { gap: spacing.sm },
   sketch: { aspectRatio: PICTURE_ASPECT_RATIO, opacity: 0.35 },
   status: { gap: spacing.sm, padding: spacing.md },
 });

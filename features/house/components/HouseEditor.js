@@ -24,14 +24,14 @@ export function HouseEditor({ project, renderings }) {
   const { t } = useTranslation('house');
   const { entitlement } = useEntitlement();
   const gate = useAiGate('renderHouse');
-  const { generate, unfinished } = useGeneration(project.id, renderings);
+  const { generate, unfinished, hasRequested } = useGeneration(project.id, renderings);
   const isGenerating = Boolean(unfinished) && !unfinished.error;
 
   const [values, setValues] = useState(() => JSON.parse(project.inputs));
   const { hasSaveFailed, retrySave } = useDraftPersistence(project, { values, setValues });
   const house = { ...DEFAULT_HOUSE, ...values };
 
-  const [tabId, selectTab] = useState(unfinished || renderings.length > 0 ? 'gallery' : 'design');
+  const [tabId, selectTab] = useState(hasRequested || renderings.length > 0 ? 'gallery' : 'design');
   const [viewedId, setViewedId] = useState(null);
   const viewedRendering = renderings.find(({ id }) => id === viewedId);
 

@@ -10,8 +10,8 @@ function formatPath(polygons) {
 }
 
 /** Covers its parent with the sketch of the house whose parameters are its props. The note is not drawn. */
-export const HouseSketch = memo(function HouseSketch({ isCloseUp, ...house }) {
-  const { frame, layers } = drawHouseSketch(house, { isCloseUp });
+export const HouseSketch = memo(function HouseSketch({ isCloseUp, aspectRatio, ...house }) {
+  const { frame, layers } = drawHouseSketch(house, { isCloseUp, aspectRatio });
   const viewBox = [frame.left, frame.top, frame.width, frame.height].map(toCentimetres).join(' ');
   return (
     <Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="xMidYMid slice" aria-hidden>

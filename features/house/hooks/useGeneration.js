@@ -11,8 +11,8 @@ const RENDER_TIMEOUT_MS = 190000;
 const POLL_INTERVAL_MS = 5000;
 
 /**
- * Returns `generate(house)` and `unfinished`, which is null or the `{ house, submittedAt, error }` of a request that is
- * running or has failed. A request outlives the screen. `renderings` are those of the project.
+ * Returns `generate(house)`, `hasRequested` and `unfinished`, which is null or the `{ house, submittedAt, error }` of a
+ * request that is running or has failed. A request outlives the screen. `renderings` are those of the project.
  */
 export function useGeneration(projectId, renderings) {
   const { createId } = useServices();
@@ -63,5 +63,5 @@ export function useGeneration(projectId, renderings) {
   const unfinished = isUnfinished
     ? { house: latest.variables.house, submittedAt: latest.submittedAt, error: latest.error }
     : null;
-  return { generate, unfinished };
+  return { generate, unfinished, hasRequested: Boolean(latest) };
 }
