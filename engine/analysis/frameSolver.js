@@ -170,6 +170,7 @@ export function solveFrame(model, loadCases) {
 /** Returns the global displacement `{ x, y }` at `fraction` of a member, including its bending between the nodes. */
 export function getMemberDisplacement(element, breakpoints, forces, displacements, fraction) {
   const start = 3 * element.startNode;
+  if (fraction === 0) return { x: displacements[start], y: displacements[start + 1] };
   const end = 3 * element.endNode;
   const integralAtPoint = integrateMomentTwice(breakpoints, forces, fraction * element.length);
   const integralAtEnd = integrateMomentTwice(breakpoints, forces, element.length);

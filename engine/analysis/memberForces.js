@@ -62,6 +62,13 @@ export function addStartForces(breakpoints, forces, startAxial, startShear, star
   }
 }
 
+/** Returns whether `forces` is one constant axial force, as in an unloaded pin-ended member. */
+export function isPurelyAxial(forces) {
+  if (forces.length > SEGMENT_SIZE) return false;
+  for (let index = 1; index < SEGMENT_SIZE; index += 1) if (forces[index] !== 0) return false;
+  return true;
+}
+
 const NO_ROOTS = [];
 
 /** Returns the real roots of `constant + linear x + quadratic x²`. */
@@ -97,13 +104,23 @@ function extendExtremes(extremes, axial, shear, moment) {
   if (sum !== sum) for (const name of Object.keys(extremes)) extremes[name] = NaN;
 }
 
-function extendExtremesAt(extremes, forces, offset, x) {
-  extendExtremes(
-    extremes,
-    getAxialForce(forces, offset, x),
-    getShearForce(forces, offset, x),
-    getMoment(forces, offset, x),
-  );
+/** The axial force and the shear are linear, and the moment peaks only where the shear changes sign. */
+function extendOverUniformLoad(extremes, forces, offset, length) {
+  const axial = forces[offset];
+  const shear = forces[offset + 1];
+  const moment = forces[offset + 2];
+  const intensity = forces[offset + 4];
+  const endShear = shear + intensity * length;
+  extendExtremes(extremes, axial, shear, moment);
+  extendExtremes(extremes, axial - forces[offset + 3] * length, endShear, moment + ((shear + endShear) * length) / 2);
+  if (shear * endShear < 0) extendExtremes(extremes, axial, 0, moment - (shear * shear) / (2 * intensity));
+}
+
+function extendOverVaryingLoad(extremes, forces, offset, length) {
+  for (const x of [0, length, ...findStationaryPoints(forces, offset, length)]) {
+    const axial = getAxialForce(forces, offset, x);
+    extendExtremes(extremes, axial, getShearForce(forces, offset, x), getMoment(forces, offset, x));
+  }
 }
 
 /** Returns the exact signed extremes of axial force and moment, and the largest shear magnitude. */
@@ -118,12 +135,9 @@ export function findForceExtremes(breakpoints, forces) {
   for (let segment = 0; segment < breakpoints.length - 1; segment += 1) {
     const offset = segment * SEGMENT_SIZE;
     const length = breakpoints[segment + 1] - breakpoints[segment];
-    extendExtremes(extremes, forces[offset], forces[offset + 1], forces[offset + 2]);
-    extendExtremesAt(extremes, forces, offset, length);
-    const stationaryPoints = findStationaryPoints(forces, offset, length);
-    for (let index = 0; index < stationaryPoints.length; index += 1) {
-      extendExtremesAt(extremes, forces, offset, stationaryPoints[index]);
-    }
+    const isUniform = forces[offset + 5] === 0 && forces[offset + 6] === 0;
+    if (isUniform) extendOverUniformLoad(extremes, forces, offset, length);
+    else extendOverVaryingLoad(extremes, forces, offset, length);
   }
   return extremes;
 }

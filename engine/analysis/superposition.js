@@ -1,6 +1,6 @@
 import { N_PER_KN, NMM_PER_KNM } from '../utils/numbers.js';
 import { getMemberDisplacement } from './frameSolver.js';
-import { findForceExtremes } from './memberForces.js';
+import { findForceExtremes, isPurelyAxial } from './memberForces.js';
 
 /**
  * Binds each combination `{ id, terms }` to the solutions of its load cases. `solutions[i]` belongs to `loadCases[i]`.
@@ -39,28 +39,43 @@ export function combineMemberForces(combination, memberIndex) {
   return sumLeadingTerms(combination, memberIndex, combination.solutions.length);
 }
 
+/** Converts force `extremes` in kN and m, plus a constant `axialForce`, to a design demand in N and mm. */
+function createDemand(combination, extremes, axialForce) {
+  const { maximumMoment, minimumMoment } = extremes;
+  const maximumAxial = extremes.maximumAxial + axialForce;
+  const minimumAxial = extremes.minimumAxial + axialForce;
+  return {
+    combination,
+    tension: maximumAxial < 0 ? 0 : maximumAxial * N_PER_KN,
+    compression: minimumAxial > 0 ? 0 : -minimumAxial * N_PER_KN,
+    sagging: maximumMoment < 0 ? 0 : maximumMoment * NMM_PER_KNM,
+    hogging: minimumMoment > 0 ? 0 : -minimumMoment * NMM_PER_KNM,
+    shear: extremes.maximumShear * N_PER_KN,
+  };
+}
+
 /** Returns a member's design demand in N and mm for each bound combination, from an analysis in kN and m. */
 export function listMemberDemands(frame, combinations, memberIndex) {
+  const breakpoints = frame.breakpoints[memberIndex];
   // Consecutive combinations mostly differ in their last term only, so they share the sum of the others.
   let leadingKey;
   let leadingSum;
+  let leadingExtremes;
   return combinations.map((combination) => {
-    const { solutions, factors } = combination;
+    const { id, solutions, factors } = combination;
     const last = solutions.length - 1;
     if (combination.leadingKey !== leadingKey) {
       leadingKey = combination.leadingKey;
       leadingSum = sumLeadingTerms(combination, memberIndex, last);
+      leadingExtremes = null;
     }
-    const forces = addScaledForces(leadingSum.slice(), solutions[last].memberForces[memberIndex], factors[last]);
-    const extremes = findForceExtremes(frame.breakpoints[memberIndex], forces);
-    return {
-      combination: combination.id,
-      tension: extremes.maximumAxial < 0 ? 0 : extremes.maximumAxial * N_PER_KN,
-      compression: extremes.minimumAxial > 0 ? 0 : -extremes.minimumAxial * N_PER_KN,
-      sagging: extremes.maximumMoment < 0 ? 0 : extremes.maximumMoment * NMM_PER_KNM,
-      hogging: extremes.minimumMoment > 0 ? 0 : -extremes.minimumMoment * NMM_PER_KNM,
-      shear: extremes.maximumShear * N_PER_KN,
-    };
+    const lastForces = solutions[last].memberForces[memberIndex];
+    if (isPurelyAxial(lastForces)) {
+      leadingExtremes ??= findForceExtremes(breakpoints, leadingSum);
+      return createDemand(id, leadingExtremes, factors[last] * lastForces[0]);
+    }
+    const forces = addScaledForces(leadingSum.slice(), lastForces, factors[last]);
+    return createDemand(id, findForceExtremes(breakpoints, forces), 0);
   });
 }
 
