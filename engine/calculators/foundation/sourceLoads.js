@@ -1,6 +1,6 @@
 // Converts the reactions of a truss, PEB or Simple Structure result to unfactored loads on footings.
 import { createWindCases } from '../../loads/windCases.js';
-import { clamp, countIntervals, createRange, MM_PER_M } from '../../utils/numbers.js';
+import { clamp, countIntervals, createRange, findMaximumBy, MM_PER_M, toRadians } from '../../utils/numbers.js';
 import { createTrussGeometry } from '../truss/geometry.js';
 import { CONCRETE_UNIT_WEIGHT } from './materials.js';
 import { roundUp } from './planSizing.js';
@@ -18,9 +18,14 @@ export function getConcreteColumnWeight(size) {
   return roundTo(CONCRETE_UNIT_WEIGHT * (size / MM_PER_M) ** 2, 2);
 }
 
-/** Returns square concrete columns with a side of a twelfth of their height. */
-export function getDefaultTrussColumns({ eaveHeight }) {
-  const size = clamp(roundUp((eaveHeight * MM_PER_M) / 12, 50), 250, 2000);
+/** Returns the heights in m of the left and the right column. The supports of a parallel-chord truss follow its slope. */
+function listColumnHeights({ eaveHeight, roofShape, span, pitch }) {
+  return [eaveHeight, eaveHeight + (roofShape === 'parallelChord' ? span * Math.tan(toRadians(pitch)) : 0)];
+}
+
+/** Returns square concrete columns with a side of a twelfth of the taller one's height. */
+export function getDefaultTrussColumns(inputs) {
+  const size = clamp(roundUp((Math.max(...listColumnHeights(inputs)) * MM_PER_M) / 12, 50), 250, 2000);
   return { size, weight: getConcreteColumnWeight(size), hasWalls: true };
 }
 
@@ -32,16 +37,26 @@ function toFootingLoad({ forceX, forceY, forceZ, momentX, momentZ }) {
   return [forceY, -forceX, -forceZ, momentZ, -momentX];
 }
 
+/**
+ * Returns the horizontal force with which the truss makes the top of `column` sway as far as that of `other`. Both are
+ * cantilevers `{ height, windIntensity }` of one section, and each takes `topShear` before they are linked.
+ */
+function getLinkForce(column, other, topShear) {
+  const getSway = ({ height, windIntensity }) => (topShear * height ** 3) / 3 + (windIntensity * height ** 4) / 8;
+  return (3 * (getSway(other) - getSway(column))) / (column.height ** 3 + other.height ** 3);
+}
+
 /** Returns a function from a truss reaction to the load at the base of its column, which stands as a cantilever. */
 function createColumnTransfer(inputs, { size, weight, hasWalls }) {
-  const height = inputs.eaveHeight;
+  const heights = listColumnHeights(inputs);
+  const supportSlope = (heights[1] - heights[0]) / inputs.span;
   const wind = createWindCases(inputs, createTrussGeometry(inputs).building);
 
-  function getWindIntensity({ x, loadCase }) {
+  function getWindIntensity(isLeft, loadCase) {
     const windCase = wind.cases.find(({ id }) => id === loadCase);
     if (!windCase) return 0;
     if (hasWalls) {
-      const pressure = x === 0 ? windCase.leftWall - windCase.internal : windCase.internal - windCase.rightWall;
+      const pressure = isLeft ? windCase.leftWall - windCase.internal : windCase.internal - windCase.rightWall;
       return pressure * inputs.trussSpacing;
     }
     const drag = windCase.direction === 'across' ? (OPEN_COLUMN_COEFFICIENT * wind.site.pressure * size) / MM_PER_M : 0;
@@ -49,10 +64,22 @@ function createColumnTransfer(inputs, { size, weight, hasWalls }) {
   }
 
   return (reaction) => {
+    const [column, other] = [reaction.x === 0, reaction.x !== 0].map((isLeft) => ({
+      height: heights[isLeft ? 0 : 1],
+      windIntensity: getWindIntensity(isLeft, reaction.loadCase),
+    }));
+    const { height, windIntensity } = column;
     const [axial, topShear] = toFootingLoad(reaction);
-    const windForce = getWindIntensity(reaction) * height;
+    const windForce = windIntensity * height;
     const columnWeight = reaction.loadCase === 'dead' ? weight * height : 0;
-    return [axial + columnWeight, topShear + windForce, 0, (topShear + windForce / 2) * height, 0];
+    const getBaseLoad = (linkForce) => {
+      const topForce = topShear + linkForce;
+      const axialLoad = axial + columnWeight - supportSlope * linkForce;
+      return [axialLoad, topForce + windForce, 0, (topForce + windForce / 2) * height, 0];
+    };
+    // Linking columns of one height only evens out their moments, but a short column draws load from a tall one.
+    const linkForces = supportSlope === 0 ? [0] : [0, getLinkForce(column, other, topShear)];
+    return findMaximumBy(linkForces.map(getBaseLoad), ([, , , moment]) => Math.abs(moment));
   };
 }
 
