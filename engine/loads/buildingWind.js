@@ -8,6 +8,9 @@ const GUST_FACTOR = 2;
 /** The drag coefficient of the members of an open frame. It holds no gust factor. */
 const MEMBER_DRAG_COEFFICIENT = 2;
 
+/** The friction coefficient of a ribbed surface (AS/NZS 1170.2 D3.2), which acts on both faces of an open roof. */
+const ROOF_FRICTION_COEFFICIENT = 0.04;
+
 // CpCg on the windward and leeward gable walls: figure B.1 load case 2, and the plain Cp of a tall building.
 const GABLE_WALL_COEFFICIENTS = {
   interior: [0.75, -0.55],
@@ -88,10 +91,21 @@ function listOpenCases(enclosedCases, building, basePressure) {
   }));
 }
 
+function getOpenFramePressures(p0, steps) {
+  const dragPressure = p0 * GUST_FACTOR * MEMBER_DRAG_COEFFICIENT;
+  const frictionPressure = 2 * p0 * GUST_FACTOR * ROOF_FRICTION_COEFFICIENT;
+  if (steps) {
+    const values = { p_0: p0, C_g: GUST_FACTOR, C_f: MEMBER_DRAG_COEFFICIENT, C_fr: ROOF_FRICTION_COEFFICIENT };
+    steps.add('dragPressure', 'p_d = p_0 * C_g * C_f', values, dragPressure, 'kPa', 'DPT 2.2');
+    steps.add('frictionPressure', 'p_fr = 2 * p_0 * C_g * C_fr', values, frictionPressure, 'kPa', 'DPT 2.2');
+  }
+  return { dragPressure, frictionPressure };
+}
+
 /**
- * Returns `{ site, cases, dragPressure }`. A case has the fields of `createWindCases`, the external pressures
- * `frontWall` and `backWall`, and the `source` of the wind: left, right, front or back. `dragPressure` in kPa acts on
- * the members of an open frame, and is 0 for an enclosed one.
+ * Returns `{ site, cases, dragPressure, frictionPressure }`. A case has the fields of `createWindCases`, the external
+ * pressures `frontWall` and `backWall`, and the `source` of the wind: left, right, front or back. `dragPressure` acts on
+ * the members of an open frame and `frictionPressure` along its roof. Both are in kPa, and 0 for an enclosed building.
  */
 export function createBuildingWindCases(inputs, building, steps) {
   const { isOpen } = building;
@@ -99,10 +113,9 @@ export function createBuildingWindCases(inputs, building, steps) {
   const { site, cases: frameCases } = createWindCases(windInputs, building, steps);
   const enclosedCases = frameCases.flatMap((windCase) => addGableWalls(windCase, site.pressure));
   const cases = isOpen ? listOpenCases(enclosedCases, building, site.pressure) : enclosedCases;
-  const dragPressure = isOpen ? site.pressure * GUST_FACTOR * MEMBER_DRAG_COEFFICIENT : 0;
-  if (isOpen) {
-    const values = steps && { p_0: site.pressure, C_g: GUST_FACTOR, C_f: MEMBER_DRAG_COEFFICIENT };
-    steps?.add('dragPressure', 'p_d = p_0 * C_g * C_f', values, dragPressure, 'kPa', 'DPT 2.2');
-  }
-  return { site, dragPressure, cases: cases.map((windCase, index) => ({ ...windCase, id: `W${index + 1}` })) };
+  return {
+    site,
+    ...(isOpen ? getOpenFramePressures(site.pressure, steps) : { dragPressure: 0, frictionPressure: 0 }),
+    cases: cases.map((windCase, index) => ({ ...windCase, id: `W${index + 1}` })),
+  };
 }

@@ -41,7 +41,8 @@ function describeBeam(inputs, groupId, plane, memberIndex, { topRestraintSpacing
 /** Adds the largest axial force with which the rafters of a mono-pitch roof link the columns of bay `xIndex`. */
 function addLinkForces(demands, crossFrames, xIndex) {
   const linkDemands = crossFrames.map(({ frame, strength }) => listMemberDemands(frame, strength, xIndex));
-  demands.forEach((demand, index) => {
+  // The combinations of the local wind cases follow those of the frames, and have no link force.
+  demands.slice(0, linkDemands[0].length).forEach((demand, index) => {
     demand.tension += Math.max(...linkDemands.map((link) => link[index].tension));
     demand.compression += Math.max(...linkDemands.map((link) => link[index].compression));
   });

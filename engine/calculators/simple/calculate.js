@@ -49,6 +49,7 @@ function listAssumptions({ inputs, geometry, purlinLayout }, groups, hasSplices)
     ...listWindAssumptions(windInputs, building).filter(({ key }) => key !== 'windZones'),
     ...selectMessages([
       [true, 'wholeBuildingWind'],
+      [true, 'rafterWind'],
       [isOpen, 'freeRoofWind'],
       [isOpen, 'openFrameDrag'],
       [!isOpen, 'wallLoadPath'],
@@ -70,9 +71,8 @@ function listNotices({ inputs, geometry: { building, isGable, rafterLine, column
   ];
 }
 
-function listQuantities({ inputs, geometry: { rafterLine, rafters, length, endOverhang } }, groups) {
+function listQuantities({ inputs, geometry: { rafterLine, rafters, roofArea } }, groups) {
   const slopeLength = sumBy(rafterLine.members, (member) => member.length);
-  const roofArea = slopeLength * (length + 2 * endOverhang);
   return [
     ...listSteelQuantities(groups),
     ...listSagRodQuantities(inputs, rafters.length - 1, slopeLength),

@@ -1,4 +1,5 @@
 import { createBuildingWindCases } from '../../loads/buildingWind.js';
+import { getWindSite } from '../../loads/windSite.js';
 import { formatSectionName } from '../../sections/library.js';
 import { recordSteps } from '../../steps.js';
 import { describeMembers, getMemberViews, recordAnalyzedMemberSteps } from '../analyzedMember.js';
@@ -8,6 +9,7 @@ import { analyzeSimple } from './analysis.js';
 import { recordColumnSwaySteps, recordSwayAmplifiers } from './columnMembers.js';
 import { drawSimplePlan, drawSimpleSection } from './drawings.js';
 import { formatCuts } from './pieces.js';
+import { getRafterPressures } from './rafterAnalysis.js';
 
 const ROOF_SURFACES = ['leftRoof', 'rightRoof'];
 const WALL_SURFACES = ['leftWall', 'rightWall', 'frontWall', 'backWall'];
@@ -26,6 +28,11 @@ function deriveWind(inputs, building) {
     { name: 'windPressure', steps: recordSteps((steps) => createBuildingWindCases(inputs, building, steps)) },
     { name: 'windCases', table: { columns: ['loadCase', 'description', ...surfaces], rows } },
   ];
+}
+
+function deriveRafterPressures(inputs, geometry) {
+  const site = getWindSite(inputs, geometry.building.meanRoofHeight);
+  return { name: 'rafterPressures', steps: recordSteps((steps) => getRafterPressures(inputs, geometry, site, steps)) };
 }
 
 function deriveCuttingList({ cuttingList }) {
@@ -68,6 +75,7 @@ export function explainSimple(result) {
     getDerivations: () => [
       ...deriveWind(inputs, geometry.building),
       derivePurlinLoads(inputs, purlinLayout),
+      deriveRafterPressures(inputs, geometry),
       deriveCombinations(inputs),
       deriveCuttingList(result),
     ],

@@ -70,12 +70,17 @@ function solveCases({ caseIds, windCasesById, combinations }, model, addLoads) {
   return solvePlane(model, loadCases, combinations);
 }
 
-/** Returns the drag in kN/m on a column and on the roof edge of an open frame, for wind along `axis` (x or z). */
-function getDrag({ wind, sections: { columns, eavesBeams, rafters, purlins } }, windCase, axis) {
-  const pressure = DRAG_SIGNS[axis][windCase.source] * wind.dragPressure;
+/**
+ * Returns the drag in kN/m on a column and on the roof edge of an open frame, for wind along `axis` (x or z). The edge
+ * also takes the friction on the roof behind it.
+ */
+function getDrag({ geometry, wind, sections: { columns, eavesBeams, rafters, purlins } }, windCase, axis) {
+  const sign = DRAG_SIGNS[axis][windCase.source];
+  const edgeDepth = (eavesBeams.depth + rafters.depth + purlins.depth) / 1000;
+  const edgeLength = axis === 'x' ? geometry.length : geometry.width;
   return {
-    column: (pressure * Math.max(columns.depth, columns.width)) / 1000,
-    roofEdge: (pressure * (eavesBeams.depth + rafters.depth + purlins.depth)) / 1000,
+    column: (sign * wind.dragPressure * Math.max(columns.depth, columns.width)) / 1000,
+    roofEdge: sign * (wind.dragPressure * edgeDepth + (wind.frictionPressure * geometry.roofArea) / edgeLength),
   };
 }
 

@@ -113,6 +113,7 @@ export function createSimpleGeometry(inputs) {
       width: end - start,
       area: getGableWallArea(start, end),
     })),
+    roofArea: ((width + 2 * overhang) / Math.cos(toRadians(pitch))) * (length + 2 * endOverhang),
     rafters: listRafters(inputs, gridZs, endOverhang),
     rafterLine: createRafterLine(inputs, gridXs, isGable, overhang, getRoofHeight),
     building: {

@@ -1,10 +1,12 @@
 import { calculateProject, getDefaultInputs } from '@saoek/engine';
+import { solveFrame } from '@saoek/engine/analysis/frameSolver.js';
 import {
   getSourceFingerprint,
   importLoads,
   selectFootingType,
 } from '@saoek/engine/calculators/foundation/importLoads.js';
 import { getDefaultTrussColumns } from '@saoek/engine/calculators/foundation/sourceLoads.js';
+import { createUniformLoad } from '@saoek/engine/calculators/purlins/purlinLoads.js';
 import { createTemplateInputs, getTemplateAnswers } from '@saoek/engine/calculators/simple/templates.js';
 import { createTrussGeometry } from '@saoek/engine/calculators/truss/geometry.js';
 import { createWindCases } from '@saoek/engine/loads/windCases.js';
@@ -135,13 +137,55 @@ describe('a truss import', () => {
   });
 });
 
+describe('a parallel-chord truss import', () => {
+  const source = createSource('truss', { roofShape: 'parallelChord', heelDepth: 1 });
+  const { link } = importIntoDefaults(source, COLUMNS);
+  const tallHeight = 5 + 12 * Math.tan(Math.PI / 12);
+  const getLoad = (supportIndex, loadCase) => link.loadSets[supportIndex][link.loadCases.indexOf(loadCase)];
+
+  // The last case is the regulation's 0.98 kPa from the right: 8/13 on the tall wall and 5/13 on the short one.
+  const loadCase = link.loadCases.at(-1);
+  const [shortIntensity, tallIntensity] = [5 / 13, 8 / 13].map((share) => -0.98 * share * 5);
+  const eavesForce = -source.result.reactions.at(-1).forceX;
+
+  test('gives the high side a column of its own height', () => {
+    const expected = eavesForce * tallHeight + (tallIntensity * tallHeight ** 2) / 2;
+    expect(getLoad(1, loadCase)[3]).toBeCloseTo(expected, 2);
+  });
+
+  test('loads the short column as a plane frame analysis of the linked columns does', () => {
+    const stiffness = { elasticModulus: 1e4, area: 1e5, momentOfInertia: 1 };
+    const model = {
+      nodes: [
+        { x: 0, y: 0 },
+        { x: 0, y: 5 },
+        { x: 12, y: 0 },
+        { x: 12, y: tallHeight },
+      ],
+      members: [
+        { startNode: 0, endNode: 1, ...stiffness },
+        { startNode: 2, endNode: 3, ...stiffness },
+        { startNode: 1, endNode: 3, startRelease: true, endRelease: true, ...stiffness },
+      ],
+      supports: [0, 2].map((node) => ({ node, fixedX: true, fixedY: true, fixedRotation: true })),
+    };
+    const loads = {
+      nodalLoads: [1, 3].map((node) => ({ node, forceX: eavesForce })),
+      memberLoads: [shortIntensity, tallIntensity].map((value, member) => createUniformLoad(member, 'globalX', value)),
+    };
+    const [{ forceX, forceY, moment }] = solveFrame(model, [loads]).solutions[0].reactions;
+    const expected = [source.result.reactions.at(-2).forceY + forceY, -forceX, 0, moment, 0];
+    expect(getLoad(0, loadCase)).toEqual(expected.map((value) => expect.closeTo(value, 2)));
+  });
+});
+
 describe('on the default soil', () => {
   const designUnder = (source) => calculateProject('foundation', selectFootingType(importIntoDefaults(source)));
 
-  test('a carport stands on spread footings of at most 1.6 m', () => {
+  test('a carport stands on spread footings of at most 1.7 m', () => {
     const { pass, types } = designUnder(createSource('simple', createTemplateInputs(getTemplateAnswers('carport'))));
     expect(pass).toBe(true);
-    expect(types.filter((type) => type.piles || type.sizeX > 1600)).toEqual([]);
+    expect(types.filter((type) => type.piles || type.sizeX > 1700)).toEqual([]);
   });
 
   test('a 20 × 40 m portal frame warehouse stands on one type of pile cap', () => {

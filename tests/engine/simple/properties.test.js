@@ -65,14 +65,18 @@ function sumRoofWind(windCase, { span, slope, isGable, roofLength }, overhang) {
   return { x: sumBy(strips, (strip) => strip.load * strip.slope), y: -sumBy(strips, (strip) => strip.load) };
 }
 
-/** Returns the wind force on the walls of an enclosed building, or on the members of an open one. */
-function sumSideWind(windCase, dragPressure, building, { inputs, groups }) {
+/** Returns the wind force on the walls of an enclosed building, or the drag and roof friction of an open one. */
+function sumSideWind(windCase, { dragPressure, site }, building, { inputs, groups }) {
   const { span, buildingLength, eaveHeight, rise, isGable } = building;
   const { leftWall, rightWall, frontWall, backWall, internal, source } = windCase;
   const { columns, eavesBeams, rafters, purlins } = inputs.sections;
   const edgeDepth = sumBy([eavesBeams, rafters, purlins], (sectionId) => getSection(sectionId).depth) / 1000;
   const columnArea = (groups[0].length * Math.max(getSection(columns).depth, getSection(columns).width)) / 1000;
-  const getDrag = (signs, edgeLength) => (signs[source] ?? 0) * dragPressure * (columnArea + edgeDepth * edgeLength);
+  // Cg = 2 and a friction coefficient of 0.04, on both faces of the roof.
+  const roofArea = (building.roofWidth * building.roofLength) / Math.cos(toRadians(building.pitch));
+  const friction = building.isOpen ? 0.16 * site.pressure * roofArea : 0;
+  const getDrag = (signs, edgeLength) =>
+    (signs[source] ?? 0) * (dragPressure * (columnArea + edgeDepth * edgeLength) + friction);
   const rightHeight = isGable ? eaveHeight : eaveHeight + rise;
   const wallForceX = ((leftWall - internal) * eaveHeight - (rightWall - internal) * rightHeight) * buildingLength;
   return {
@@ -111,10 +115,10 @@ test('superimposed dead reactions balance the ceiling between the eaves beams', 
 test('wind reactions balance the pressures on the roof, the walls and the open frame in every direction', () => {
   for (const result of results) {
     const building = measureBuilding(result.inputs);
-    const { cases, dragPressure } = createBuildingWindCases(result.inputs, building);
-    for (const windCase of cases) {
+    const wind = createBuildingWindCases(result.inputs, building);
+    for (const windCase of wind.cases) {
       const roof = sumRoofWind(windCase, building, result.inputs.overhang);
-      const sides = sumSideWind(windCase, dragPressure, building, result);
+      const sides = sumSideWind(windCase, wind, building, result);
       const total = sumReactions(result, windCase.id);
       expectBalance(total.forceX, -roof.x - sides.x);
       expectBalance(total.forceY, -roof.y);

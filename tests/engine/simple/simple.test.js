@@ -92,6 +92,39 @@ describe('a gable under a heavy live load matches hand statics', () => {
   });
 });
 
+describe('a rafter takes the cladding pressure on its own small area', () => {
+  // Each 3 m slope has two purlin bays and carries a strip 2 m wide, so its area is just over 5 m².
+  const result = calculateProject('simple', {
+    ...carport,
+    roofShape: 'gable',
+    pitch: 20,
+    lengthBays: [4],
+    overhang: 0,
+    endOverhang: 0,
+    rafterSpacing: 2,
+    purlinSpacing: 1.7,
+    deadLoad: 0,
+    liveLoad: 0,
+    enclosure: 'enclosed',
+    openings: 'normal',
+  });
+  const length = 3 / Math.cos(toRadians(20));
+  const basePressure = 0.390625 * 0.6 ** 0.2;
+  const getWindMoment = (netCoefficient) => (netCoefficient * basePressure * 2 * length ** 2) / 8;
+  const deadMoment =
+    (getWeight(result.inputs, 'purlins') * 2 * 3) / 4 + (getWeight(result.inputs, 'rafters') * length * 3) / 8;
+
+  test('downwards', () => {
+    const expected = 1.6 * getWindMoment(0.6 + 2 * 0.45) + 1.2 * deadMoment;
+    expectRelativelyClose(findCheck(result, 'R1', 'sagging').demand, expected, 1e-9);
+  });
+
+  test('upwards, in an edge strip', () => {
+    const expected = 1.6 * getWindMoment(3.1 + 2 * 0.3) - 0.9 * deadMoment;
+    expectRelativelyClose(findCheck(result, 'R1', 'hogging').demand, expected, 1e-9);
+  });
+});
+
 test('uplift reverses the moment in the carport purlins, rafters and beams, and pulls on its columns', () => {
   const result = calculateProject('simple', carport);
   const checks = [
