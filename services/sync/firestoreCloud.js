@@ -15,6 +15,7 @@ import {
   updateDoc,
 } from 'firebase/firestore/lite';
 import { rejectOnTimeout, ServiceError } from '../serviceError';
+import { packRecord, unpackRecord } from './resultPacking';
 
 const TIMEOUT_MS = 45000;
 const REFUSAL_CODES = ['permission-denied', 'invalid-argument', 'failed-precondition'];
@@ -35,7 +36,7 @@ function convertToTimestamp(microseconds) {
 function convertToRecord(snapshot) {
   const { serverUpdatedAt, ...fields } = snapshot.data();
   const serverTime = serverUpdatedAt.seconds * MICROSECONDS_PER_SECOND + serverUpdatedAt.nanoseconds / 1000;
-  return { ...fields, id: snapshot.id, serverTime };
+  return { ...unpackRecord(fields), id: snapshot.id, serverTime };
 }
 
 /** Returns the sync job's access to the Firestore documents of `uid`. A `serverTime` is in microseconds. */
@@ -62,7 +63,7 @@ export function connectFirestoreCloud(firestore, uid) {
       async function compareAndSet(transaction) {
         const snapshot = await transaction.get(reference);
         if (snapshot.exists() && snapshot.get('updatedAt') > (syncedUpdatedAt ?? -1)) return convertToRecord(snapshot);
-        transaction.set(reference, { ...record, serverUpdatedAt: serverTimestamp() });
+        transaction.set(reference, { ...packRecord(record), serverUpdatedAt: serverTimestamp() });
         return null;
       }
       return sendRequest(runTransaction(firestore, compareAndSet, { maxAttempts: 2 }));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { calculateProject, getDefaultInputs } from '@saoek/engine';
 import fc from 'fast-check';
 import { Timestamp } from 'firebase-admin/firestore';
 import { setLogLevel } from 'firebase/firestore/lite';
@@ -33,14 +34,27 @@ test.each(fc.sample(scenarioArbitrary, { seed: 2566, numRuns: 3 }))(
 test.each([
   ['the rules', 900000],
   ['the document size limit', 1100000],
-])('a record that is refused by %s does not block the others', async (_name, resultLength) => {
+])('a record that is refused by %s does not block the others', async (_name, inputsLength) => {
   const oversizedId = await device.createProject('Oversized');
-  await device.projects.update(oversizedId, { result: 'x'.repeat(resultLength) });
+  await device.projects.update(oversizedId, { inputs: 'x'.repeat(inputsLength) });
   await device.createProject('Valid');
 
   expect(await device.sync()).toBe(1);
   expect(await listServerProjects()).toMatchObject([{ name: 'Valid' }]);
   expect(await device.countPending()).toBe(1);
+});
+
+test('a result that exceeds the rules as plain JSON reaches another phone unchanged', async () => {
+  const { checks, ...rest } = calculateProject('truss', getDefaultInputs('truss'));
+  const result = JSON.stringify({ ...rest, checks: Array(4000).fill(checks[0]) });
+  expect(result.length).toBeGreaterThan(800000);
+  const projectId = await device.createProject('Large');
+  await device.projects.update(projectId, { result });
+  await device.sync();
+
+  const otherDevice = await createDevice(cloud, account.email);
+  await otherDevice.sync();
+  expect((await otherDevice.projects.get(projectId)).result === result).toBe(true);
 });
 
 test('the first sync pages through 1,000 projects that share a server timestamp', async () => {
