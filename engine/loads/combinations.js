@@ -17,7 +17,13 @@ export const THAI_FACTORS = [
   { D: 1.05, L: 1.275, W: 1.6 },
 ];
 
-const LIVE_SYMBOLS = { live: 'L', liveLeft: 'L(left)', liveRight: 'L(right)', liveOdd: 'L(odd)', liveEven: 'L(even)' };
+export const LIVE_SYMBOLS = {
+  live: 'L',
+  liveLeft: 'L(left)',
+  liveRight: 'L(right)',
+  liveOdd: 'L(odd)',
+  liveEven: 'L(even)',
+};
 
 function formatCombination({ D, L, W }, liveSymbol, windSymbol) {
   const terms = [

@@ -54,7 +54,7 @@ export function analyzeFirstOrder(inputs, geometry, selectedWindCaseIds) {
   const bind = (combinations) => bindCombinations(combinations, loadCases, frame.solutions);
   const windCaseIds = wind.cases.map((windCase) => windCase.id);
   const strength = bind(createStrengthCombinations(inputs.combinationSet, windCaseIds, liveCases));
-  const service = createServiceCombinations(wind);
+  const service = createServiceCombinations(wind, inputs.interiorColumnCount > 0 ? liveCases : ['live']);
   return {
     mesh,
     frame,

@@ -33,6 +33,7 @@ export function analyzeSimple(inputs, selectedWindCaseIds) {
   const geometry = createSimpleGeometry(inputs);
   const wind = selectWindCases(createBuildingWindCases(inputs, geometry.building), selectedWindCaseIds);
   const windCaseIds = wind.cases.map((windCase) => windCase.id);
+  const hasContinuousRafters = !geometry.isGable && inputs.widthBays.length > 1;
   const basis = {
     inputs,
     geometry,
@@ -40,7 +41,7 @@ export function analyzeSimple(inputs, selectedWindCaseIds) {
     sections: Object.fromEntries(SIMPLE_GROUPS.map((groupId) => [groupId, getSection(inputs.sections[groupId])])),
     combinations: {
       strength: createStrengthCombinations(inputs.combinationSet, windCaseIds, LIVE_CASES),
-      service: createServiceCombinations(wind),
+      service: createServiceCombinations(wind, hasContinuousRafters ? LIVE_CASES : ['live']),
     },
   };
   const rafters = analyzeRafters(basis);

@@ -136,6 +136,24 @@ test('interior columns add supports at equal spacing', () => {
   ]);
 });
 
+test('a rafter over an interior column deflects most with one span loaded', () => {
+  // The outer columns are far stiffer than the nearly level rafter, so each 10 m span is fixed at its knee.
+  const result = calculate({
+    span: 20,
+    pitch: 1,
+    eaveHeight: 5,
+    baseType: 'fixed',
+    interiorColumnCount: 1,
+    column: createTaper(2500, 2500, 600, 38),
+    rafter: createTaper(150, 150, 100, 6),
+  });
+  // Moment distribution gives end moments of 5/48 and 1/24 w L², and 0.00391 w L⁴ / EI at midspan. With both spans
+  // loaded it is 0.00260.
+  const momentOfInertia = (100 * 162 ** 3 - 94 * 150 ** 3) / 12;
+  const expected = ((5 / 384 - (5 / 48 + 1 / 24) / 16) * 0.5 * 6 * 10000 ** 4) / (2e5 * momentOfInertia);
+  expectRelativelyClose(findCheck(result, 'span', 'liveDeflection').demand, expected, 0.01);
+});
+
 test('a rafter without flange braces fails on its inner flange', () => {
   expect(findCheck(calculate({ rafterBraceSpacing: 80 }), 'R2', 'innerFlangeBending').pass).toBe(false);
 });

@@ -134,6 +134,13 @@ test('uplift reverses the moment in the carport purlins, rafters and beams, and 
   expect(checks.map((check) => check.combination.slice(0, 10))).toEqual(Array(4).fill('0.9D + 1.6'));
 });
 
+test('a rafter over two spans deflects most with one of them loaded', () => {
+  const inputs = { ...carport, widthBays: [4, 4], pitch: 1, overhang: 0, endOverhang: 0, purlinSpacing: 0.25 };
+  // 0.00915 w L⁴ / EI, against 0.0054 with both spans loaded. The rafters are 1.5 m apart.
+  const expected = (0.00915 * 0.5 * 1.5 * 4000 ** 4) / (2e5 * getSection(inputs.sections.rafters).Ix);
+  expectRelativelyClose(findCheck(calculateProject('simple', inputs), 'R1', 'liveDeflection').demand, expected, 0.015);
+});
+
 test('sag rods raise the uplift strength of a long purlin', () => {
   const getCapacity = (sagRodCount) =>
     findCheck(calculateProject('simple', { ...carport, rafterSpacing: 3, sagRodCount }), 'P1', 'hogging').capacity;
