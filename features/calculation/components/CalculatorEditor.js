@@ -2,9 +2,7 @@ import { Formik, useFormikContext } from 'formik';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../../components/common/Banner';
 import { UnderlineTabs } from '../../../components/common/UnderlineTabs';
-import { spacing } from '../../../constants/theme';
 import { formatRecentDate } from '../../../utils/dates';
 import { ProjectHeader } from '../../projects/components/ProjectHeader';
 import { useSavedReportsAction } from '../../report/hooks/useSavedReportsAction';
@@ -15,6 +13,7 @@ import { useRun } from '../hooks/useRun';
 import { findDraftErrors } from '../services/draftValidation';
 import { EditorFooter } from './EditorFooter';
 import { ResultGate } from './ResultGate';
+import { SaveFailedBanner } from './SaveFailedBanner';
 import { STANDARD_TABS } from './standardTabs';
 
 function EditorBody({ project, definition, slots }) {
@@ -42,15 +41,7 @@ function EditorBody({ project, definition, slots }) {
         selectedId={tabId}
         onSelect={selectTab}
       />
-      {hasSaveFailed && (
-        <Banner
-          tone="error"
-          message={t('saveFailed')}
-          actionLabel={t('retry')}
-          onAction={retrySave}
-          style={styles.banner}
-        />
-      )}
+      {hasSaveFailed && <SaveFailedBanner onRetry={retrySave} />}
       <View style={styles.content}>
         {tabId === 'inputs' ? (
           <Tab tool={tool} definition={definition} />
@@ -79,5 +70,4 @@ export function CalculatorEditor({ project, definition, slots }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  banner: { margin: spacing.sm },
 });

@@ -10,12 +10,11 @@ import {
   WALL_COLORS,
 } from '@saoek/engine/house/parameters.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { TextField } from '../../../components/common/TextField';
 import { colors, spacing } from '../../../constants/theme';
-import { KEYBOARD_CLEARANCE, PINNED_PREVIEW_WINDOW_HEIGHT } from '../../calculation/components/form/InputsTab';
+import { PreviewForm } from '../../calculation/components/form/InputsTab';
 import { ColorChoice, CountStepper, PictureChoice } from './ChoiceGroups';
 import { HouseElevation } from './HouseElevation';
 import { HouseSketch } from './HouseSketch';
@@ -103,7 +102,6 @@ function HouseForm({ house, onChange }) {
 /** The parameters of `house`, under a sketch that follows them. */
 export function DesignTab({ house, onChange }) {
   const { t } = useTranslation('house');
-  const isPreviewPinned = useWindowDimensions().height >= PINNED_PREVIEW_WINDOW_HEIGHT;
   const { note: _note, ...drawnParameters } = house;
   const preview = (
     <View style={styles.preview}>
@@ -112,17 +110,9 @@ export function DesignTab({ house, onChange }) {
     </View>
   );
   return (
-    <>
-      {isPreviewPinned && preview}
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-      >
-        {!isPreviewPinned && preview}
-        <HouseForm house={house} onChange={onChange} />
-      </KeyboardAwareScrollView>
-    </>
+    <PreviewForm preview={preview}>
+      <HouseForm house={house} onChange={onChange} />
+    </PreviewForm>
   );
 }
 
@@ -133,6 +123,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tableHeader,
     overflow: 'hidden',
   },
-  scrollView: { flex: 1 },
   form: { gap: spacing.lg, padding: spacing.lg },
 });

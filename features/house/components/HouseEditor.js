@@ -2,9 +2,8 @@ import { DEFAULT_HOUSE, houseSchema } from '@saoek/engine/house/parameters.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Banner } from '../../../components/common/Banner';
 import { UnderlineTabs } from '../../../components/common/UnderlineTabs';
-import { spacing } from '../../../constants/theme';
+import { SaveFailedBanner } from '../../calculation/components/SaveFailedBanner';
 import { useDraftPersistence } from '../../calculation/hooks/useDraftPersistence';
 import { useAiGate } from '../../plan/hooks/useAiGate';
 import { useEntitlement } from '../../plan/hooks/useEntitlement';
@@ -63,15 +62,7 @@ export function HouseEditor({ project, renderings }) {
         selectedId={tabId}
         onSelect={selectTab}
       />
-      {hasSaveFailed && (
-        <Banner
-          tone="error"
-          message={t('saveFailed')}
-          actionLabel={t('retry')}
-          onAction={retrySave}
-          style={{ margin: spacing.sm }}
-        />
-      )}
+      {hasSaveFailed && <SaveFailedBanner onRetry={retrySave} />}
       {tabId === 'design' ? (
         <>
           <DesignTab house={house} onChange={setValues} />

@@ -6,14 +6,14 @@ import { InputForm } from './InputForm';
 import { LivePreview } from './LivePreview';
 
 // On a shorter window a fixed drawing would leave no room for the field above the keyboard.
-export const PINNED_PREVIEW_WINDOW_HEIGHT = 780;
+const PINNED_PREVIEW_WINDOW_HEIGHT = 780;
 
 /** The space that the footer and a field's message need between the focused field and the keyboard. */
 export const KEYBOARD_CLEARANCE = 116;
 
-export const InputsTab = memo(function InputsTab({ tool, definition }) {
+/** Scrolls the form `children` under the element `preview`. */
+export function PreviewForm({ preview, children }) {
   const isPreviewPinned = useWindowDimensions().height >= PINNED_PREVIEW_WINDOW_HEIGHT;
-  const preview = <LivePreview tool={tool} />;
   return (
     <>
       {isPreviewPinned && preview}
@@ -23,11 +23,19 @@ export const InputsTab = memo(function InputsTab({ tool, definition }) {
         style={styles.scrollView}
       >
         {!isPreviewPinned && preview}
-        <View style={screenContentStyle}>
-          <InputForm tool={tool} groups={definition.formGroups} />
-        </View>
+        {children}
       </KeyboardAwareScrollView>
     </>
+  );
+}
+
+export const InputsTab = memo(function InputsTab({ tool, definition }) {
+  return (
+    <PreviewForm preview={<LivePreview tool={tool} />}>
+      <View style={screenContentStyle}>
+        <InputForm tool={tool} groups={definition.formGroups} />
+      </View>
+    </PreviewForm>
   );
 });
 
