@@ -9,6 +9,21 @@ import { expectRelativelyClose } from '../../support/assertions';
 
 const carport = getDefaultInputs('simple');
 
+// One 6 × 4 m bay. Rafters are 2 m apart, and each 3 m slope has two purlin bays.
+const gable = {
+  ...carport,
+  roofShape: 'gable',
+  pitch: 20,
+  widthBays: [6],
+  lengthBays: [4],
+  overhang: 0,
+  endOverhang: 0,
+  rafterSpacing: 2,
+  purlinSpacing: 1.7,
+  deadLoad: 0,
+  enclosure: 'enclosed',
+};
+
 function findCheck({ checks }, memberId, checkName) {
   return checks.find((check) => check.memberId === memberId && check.checkName === checkName);
 }
@@ -26,22 +41,7 @@ test.each(TEMPLATE_IDS.flatMap((templateId) => Object.keys(WIND_GROUPS).map((win
 );
 
 describe('a gable under a heavy live load matches hand statics', () => {
-  // One 6 × 4 m bay. Rafters are 2 m apart, and each 3 m slope has two purlin bays.
-  const inputs = {
-    ...carport,
-    roofShape: 'gable',
-    pitch: 20,
-    widthBays: [6],
-    lengthBays: [4],
-    overhang: 0,
-    endOverhang: 0,
-    rafterSpacing: 2,
-    purlinSpacing: 1.7,
-    deadLoad: 0,
-    liveLoad: 10,
-    enclosure: 'enclosed',
-    sagRodCount: 1,
-  };
+  const inputs = { ...gable, liveLoad: 10, sagRodCount: 1 };
   const result = calculateProject('simple', inputs);
   const cos = Math.cos(toRadians(20));
   const purlinLoad = 1.4 * getWeight(inputs, 'purlins') + 1.7 * 10 * 1.5;
@@ -93,21 +93,8 @@ describe('a gable under a heavy live load matches hand statics', () => {
 });
 
 describe('a rafter takes the cladding pressure on its own small area', () => {
-  // Each 3 m slope has two purlin bays and carries a strip 2 m wide, so its area is just over 5 m².
-  const result = calculateProject('simple', {
-    ...carport,
-    roofShape: 'gable',
-    pitch: 20,
-    lengthBays: [4],
-    overhang: 0,
-    endOverhang: 0,
-    rafterSpacing: 2,
-    purlinSpacing: 1.7,
-    deadLoad: 0,
-    liveLoad: 0,
-    enclosure: 'enclosed',
-    openings: 'normal',
-  });
+  // The area of a rafter is 6.4 m², so the coefficients are those of 5 m².
+  const result = calculateProject('simple', { ...gable, liveLoad: 0, openings: 'normal' });
   const length = 3 / Math.cos(toRadians(20));
   const basePressure = 0.390625 * 0.6 ** 0.2;
   const getWindMoment = (netCoefficient) => (netCoefficient * basePressure * 2 * length ** 2) / 8;
