@@ -11,3 +11,12 @@ function listKeys(node, path = '') {
 test('Thai and English have the same keys and placeholders', () => {
   expect(listKeys(resources.th).sort()).toEqual(listKeys(resources.en).sort());
 });
+
+// Hermes lacks Intl.PluralRules, so i18next asks for `_one` in Thai too, and shows the English text if it is missing.
+test('Thai has every singular form that English has', () => {
+  const listSingularKeys = (language) =>
+    JSON.stringify(resources[language])
+      .match(/"\w+_one":/g)
+      .sort();
+  expect(listSingularKeys('th')).toEqual(listSingularKeys('en'));
+});
