@@ -25,6 +25,22 @@ export const LIVE_SYMBOLS = {
   liveEven: 'L(even)',
 };
 
+/** Live load on the whole span and on each half of it. */
+export const HALF_SPAN_LIVE_CASES = ['live', 'liveLeft', 'liveRight'];
+
+/** Returns whether `loadCase` is live load on only a part of the structure. */
+export function isLivePattern(loadCase) {
+  return loadCase !== 'live' && loadCase in LIVE_SYMBOLS;
+}
+
+/** Returns the result fields `reactions` and `patternedReactions` from the reactions of every load case. */
+export function partitionReactions(allReactions) {
+  return {
+    reactions: allReactions.filter(({ loadCase }) => !isLivePattern(loadCase)),
+    patternedReactions: allReactions.filter(({ loadCase }) => isLivePattern(loadCase)),
+  };
+}
+
 function formatCombination({ D, L, W }, liveSymbol, windSymbol) {
   const terms = [
     [D, 'D'],
@@ -45,11 +61,13 @@ function createCombination(factors, liveCase, windCase) {
   return { id: formatCombination(factors, LIVE_SYMBOLS[liveCase], windCase), terms };
 }
 
-/** Expands rows of `{ D, L, W }` factors over the wind cases and, in rows without wind, over the live load cases. */
-export function expandCombinations(factorRows, windCaseIds, liveCases = ['live']) {
+/** Expands rows of `{ D, L, W }` factors over `liveCases` or, in rows with wind, `liveCasesWithWind` and `windCaseIds`. */
+export function expandCombinations(factorRows, windCaseIds, liveCases = ['live'], liveCasesWithWind = ['live']) {
   return factorRows.flatMap((factors) => {
-    if (factors.W) return windCaseIds.map((windCase) => createCombination(factors, 'live', windCase));
-    return (factors.L ? liveCases : ['live']).map((liveCase) => createCombination(factors, liveCase));
+    if (!factors.W) return (factors.L ? liveCases : ['live']).map((liveCase) => createCombination(factors, liveCase));
+    return (factors.L ? liveCasesWithWind : ['live']).flatMap((liveCase) =>
+      windCaseIds.map((windCase) => createCombination(factors, liveCase, windCase)),
+    );
   });
 }
 
@@ -58,8 +76,8 @@ function getStrengthFactors(combinationSet) {
 }
 
 /** Returns the strength combinations as `{ id, terms: [{ loadCase, factor }] }`. An id reads `0.9D + 1.6W3`. */
-export function createStrengthCombinations(combinationSet, windCaseIds, liveCases) {
-  return expandCombinations(getStrengthFactors(combinationSet), windCaseIds, liveCases);
+export function createStrengthCombinations(combinationSet, windCaseIds, liveCases, liveCasesWithWind) {
+  return expandCombinations(getStrengthFactors(combinationSet), windCaseIds, liveCases, liveCasesWithWind);
 }
 
 /** Returns each strength combination once, with W standing for every wind case, and the clause that requires it. */

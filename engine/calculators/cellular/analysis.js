@@ -2,7 +2,7 @@
 import { getMemberDisplacement, solveFrame } from '../../analysis/frameSolver.js';
 import { getForcesAt } from '../../analysis/memberForces.js';
 import { bindCombinations, combineMemberForces } from '../../analysis/superposition.js';
-import { expandCombinations } from '../../loads/combinations.js';
+import { expandCombinations, HALF_SPAN_LIVE_CASES } from '../../loads/combinations.js';
 import { createRange } from '../../utils/numbers.js';
 
 // Live load on half of the span gives the openings near midspan their largest shear.
@@ -12,7 +12,6 @@ const LOAD_CASES = [
   { id: 'liveLeft', field: 'liveLoad', startFraction: 0, endFraction: 0.5 },
   { id: 'liveRight', field: 'liveLoad', startFraction: 0.5, endFraction: 1 },
 ];
-const LIVE_CASES = ['live', 'liveLeft', 'liveRight'];
 
 // Under downward loads the largest deflection of a simple span lies within 0.077 of the span from midspan.
 const PEAK_DEFLECTION_FRACTIONS = createRange(17).map((index) => 0.42 + index / 100);
@@ -72,7 +71,7 @@ export function analyzeBeam(loading, factorRows) {
     frame,
     breakpoints: frame.breakpoints[0],
     reactions: { dead: frame.solutions[0].reactions, live: frame.solutions[1].reactions },
-    strengthCombinations: expandCombinations(factorRows, [], LIVE_CASES).map(combine),
+    strengthCombinations: expandCombinations(factorRows, [], HALF_SPAN_LIVE_CASES).map(combine),
     serviceCombinations: {
       live: combine({ id: 'L', terms: [{ loadCase: 'live', factor: 1 }] }),
       total: combine(expandCombinations([{ D: 1, L: 1 }], [])[0]),

@@ -5,10 +5,9 @@ import { designFooting } from './design.js';
 import { drawTypePlan, drawTypeSection } from './detailDrawings.js';
 import { formatPointId } from './grid.js';
 import { LOAD_COMPONENTS } from './inputs.js';
-import { createLoadCombiner, getLoadCases, SERVICE_FACTORS } from './loads.js';
+import { createLoadCombiner, getLoadCases, GRAVITY_SYMBOLS, SERVICE_FACTORS } from './loads.js';
 import { formatBars, formatMat, formatMetres, formatTypeSize } from './schedule.js';
 
-const CASE_SYMBOLS = { dead: 'D', superimposedDead: 'SDL', live: 'L' };
 const NONE = '–';
 const DETAIL_DRAWINGS = { footingPlan: drawTypePlan, footingSection: drawTypeSection };
 
@@ -42,7 +41,7 @@ function deriveSchedule({ types }) {
 
 /** Keeps the gravity cases that carry load, and the wind cases that hold the extreme of a component in either sense. */
 function selectListedCases(cases) {
-  const windCases = cases.filter(([id]) => !(id in CASE_SYMBOLS));
+  const windCases = cases.filter(([id]) => !(id in GRAVITY_SYMBOLS));
   const extremeCases = LOAD_COMPONENTS.flatMap((_, index) =>
     [1, -1].map((sign) => {
       const getValue = ([, values]) => sign * values[index];
@@ -68,7 +67,7 @@ function deriveLoads({ footings, link }) {
   const rows = [...groups.values()].flatMap(({ footing, pointIds }) => {
     return selectListedCases([...getLoadCases(footing, link)]).map(([id, values], index) => [
       index === 0 ? pointIds.join(', ') : '',
-      CASE_SYMBOLS[id] ?? id,
+      GRAVITY_SYMBOLS[id] ?? id,
       ...values,
     ]);
   });

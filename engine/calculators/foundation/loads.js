@@ -1,10 +1,15 @@
 // Load cases and combinations of one footing, in kN and m.
-import { createStrengthCombinations, expandCombinations } from '../../loads/combinations.js';
+import {
+  createStrengthCombinations,
+  expandCombinations,
+  isLivePattern,
+  LIVE_SYMBOLS,
+} from '../../loads/combinations.js';
 import { MM_PER_M } from '../../utils/numbers.js';
 import { LOAD_COMPONENTS } from './inputs.js';
 import { CONCRETE_UNIT_WEIGHT } from './materials.js';
 
-const GRAVITY_CASES = ['dead', 'superimposedDead', 'live'];
+export const GRAVITY_SYMBOLS = { dead: 'D', superimposedDead: 'SDL', ...LIVE_SYMBOLS };
 
 // Clause 6 of the 2566 regulation, and dead load alone, since live load steadies a footing.
 export const SERVICE_FACTORS = [{ D: 1 }, { D: 1, L: 1 }, { D: 1, L: 0.75, W: 0.75 }, { D: 0.6, W: 1 }];
@@ -17,6 +22,10 @@ const WIND_SENSES = [
   ['Wd', -1, -1],
 ];
 
+function listLiveCases(cases) {
+  return ['live', ...[...cases.keys()].filter(isLivePattern)];
+}
+
 function listTypedWindCases([axial, ...lateral]) {
   const hasLateral = lateral.some((value) => value !== 0);
   if (axial === 0 && !hasLateral) return [];
@@ -25,15 +34,18 @@ function listTypedWindCases([axial, ...lateral]) {
   );
 }
 
-/** Maps each load case id to its unfactored LOAD_COMPONENTS: the imported loads plus the typed ones. */
+/**
+ * Maps each load case id to its unfactored LOAD_COMPONENTS: the imported loads plus the typed ones. The typed live load
+ * acts in full with every imported pattern.
+ */
 export function getLoadCases({ loads, loadSetIndex }, link) {
   const toComponents = (load) => LOAD_COMPONENTS.map((name) => load[name] ?? 0);
   const cases = new Map(link?.loadSets[loadSetIndex]?.map((values, index) => [link.loadCases[index], values]));
-  for (const id of ['dead', 'live']) {
+  for (const id of ['dead', ...listLiveCases(cases)]) {
     const imported = cases.get(id);
     cases.set(
       id,
-      toComponents(loads[id]).map((value, index) => value + (imported?.[index] ?? 0)),
+      toComponents(id === 'dead' ? loads.dead : loads.live).map((value, index) => value + (imported?.[index] ?? 0)),
     );
   }
   for (const [id, values] of listTypedWindCases(toComponents(loads.wind))) cases.set(id, values);
@@ -57,18 +69,19 @@ function combineCases({ id, terms }, cases) {
 
 /** Returns a function from a footing to its `{ service, strength }` loads at ground level. */
 export function createLoadCombiner({ link, combinationSet }) {
-  const combinationsByWind = new Map();
+  const combinationsByCases = new Map();
   return (footing) => {
     const cases = getLoadCases(footing, link);
-    const windCaseIds = [...cases.keys()].filter((id) => !GRAVITY_CASES.includes(id));
-    const key = windCaseIds.join();
-    if (!combinationsByWind.has(key)) {
-      combinationsByWind.set(key, {
-        service: expandCombinations(SERVICE_FACTORS, windCaseIds),
-        strength: createStrengthCombinations(combinationSet, windCaseIds),
+    const key = [...cases.keys()].join();
+    if (!combinationsByCases.has(key)) {
+      const windCaseIds = [...cases.keys()].filter((id) => !(id in GRAVITY_SYMBOLS));
+      const liveCases = listLiveCases(cases);
+      combinationsByCases.set(key, {
+        service: expandCombinations(SERVICE_FACTORS, windCaseIds, liveCases, liveCases),
+        strength: createStrengthCombinations(combinationSet, windCaseIds, liveCases, liveCases),
       });
     }
-    const { service, strength } = combinationsByWind.get(key);
+    const { service, strength } = combinationsByCases.get(key);
     return {
       service: service.map((combination) => combineCases(combination, cases)),
       strength: strength.map((combination) => combineCases(combination, cases)),

@@ -92,7 +92,9 @@ export function roundTo(value, decimalCount) {
  * Returns the `loadCases` of a source result and its `supports`, each `{ x, y, loadSet }` with one row of
  * LOAD_COMPONENTS for each case. A single frame is repeated along the building. `columns` applies to a truss only.
  */
-export function listSourceSupports(tool, { inputs, reactions }, columns) {
+export function listSourceSupports(tool, result, columns) {
+  const { inputs, patternedReactions = [] } = result;
+  const reactions = [...result.reactions, ...patternedReactions];
   const getLoad = tool === 'truss' ? createColumnTransfer(inputs, columns) : toFootingLoad;
   const loadCases = [...new Set(reactions.map((reaction) => reaction.loadCase))];
   const supportsById = new Map();

@@ -59,6 +59,7 @@ export function analyzeFirstOrder(inputs, geometry, selectedWindCaseIds) {
     mesh,
     frame,
     solutionsById,
+    liveCases,
     windCaseIds,
     strengthCombinations: addNotionalLoads(strength, mesh, solutionsById, windCaseIds),
     serviceCombinations: { live: bind(service.live), total: bind(service.total), wind: bind(service.wind) },
@@ -83,9 +84,9 @@ export function analyzeSecondOrder({ frame, strengthCombinations }, combinations
   return { combinations: solved };
 }
 
-/** Returns the unfactored first-order reactions of one frame. The patterned live cases only serve the member checks. */
-export function listPebReactions({ mesh: { model }, solutionsById, windCaseIds }) {
-  return ['dead', 'superimposedDead', 'live', ...windCaseIds].flatMap((loadCase) =>
+/** Returns the unfactored first-order reactions of one frame. */
+export function listPebReactions({ mesh: { model }, solutionsById, liveCases, windCaseIds }) {
+  return ['dead', 'superimposedDead', ...liveCases, ...windCaseIds].flatMap((loadCase) =>
     solutionsById.get(loadCase).reactions.map(({ forceX, forceY, moment }, index) => ({
       supportId: SUPPORT_IDS[index],
       x: model.nodes[model.supports[index].node].x,

@@ -1,4 +1,5 @@
 import { createCheck } from '../../checks.js';
+import { partitionReactions } from '../../loads/combinations.js';
 import { checkWindMethodRange } from '../../loads/windSite.js';
 import { checkTaperedMember } from '../../standards/aisc-dg25/memberChecks.js';
 import { checkProportions } from '../../standards/aisc-dg25/proportions.js';
@@ -106,7 +107,7 @@ export function calculatePeb(inputs, windCaseIds) {
     ],
     groups: [...listPebGroups(geometry), purlins.group],
     steelMass: getFrameMass(geometry),
-    reactions: listPebReactions(analysis),
+    ...partitionReactions(listPebReactions(analysis)),
     quantities: listPebQuantities(inputs, geometry, frameCount, purlins),
     assumptions: [...listAssumptions(inputs, geometry, frameCount), ...purlins.assumptions],
     excludedChecks: EXCLUDED_CHECKS,

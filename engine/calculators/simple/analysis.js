@@ -1,5 +1,5 @@
 import { createBuildingWindCases } from '../../loads/buildingWind.js';
-import { createStrengthCombinations } from '../../loads/combinations.js';
+import { createStrengthCombinations, HALF_SPAN_LIVE_CASES } from '../../loads/combinations.js';
 import { createServiceCombinations } from '../../loads/serviceCombinations.js';
 import { selectWindCases } from '../../loads/windCases.js';
 import { getSection } from '../../sections/library.js';
@@ -13,8 +13,6 @@ import { analyzeFrames, listColumnReactions } from './frameAnalysis.js';
 import { createSimpleGeometry, getLargestRafterSpacing } from './geometry.js';
 import { SIMPLE_GROUPS } from './inputs.js';
 import { analyzeRafters } from './rafterAnalysis.js';
-
-const LIVE_CASES = ['live', 'liveLeft', 'liveRight'];
 
 /** The ceiling hangs from the rafters, so it neither loads the purlins nor limits their deflection. */
 function createPurlinLayout(geometry) {
@@ -40,8 +38,8 @@ export function analyzeSimple(inputs, selectedWindCaseIds) {
     wind,
     sections: Object.fromEntries(SIMPLE_GROUPS.map((groupId) => [groupId, getSection(inputs.sections[groupId])])),
     combinations: {
-      strength: createStrengthCombinations(inputs.combinationSet, windCaseIds, LIVE_CASES),
-      service: createServiceCombinations(wind, hasContinuousRafters ? LIVE_CASES : ['live']),
+      strength: createStrengthCombinations(inputs.combinationSet, windCaseIds, HALF_SPAN_LIVE_CASES),
+      service: createServiceCombinations(wind, hasContinuousRafters ? HALF_SPAN_LIVE_CASES : ['live']),
     },
   };
   const rafters = analyzeRafters(basis);

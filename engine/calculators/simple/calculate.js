@@ -1,3 +1,4 @@
+import { partitionReactions } from '../../loads/combinations.js';
 import { FREE_ROOF_HEIGHT_RATIOS } from '../../loads/freeRoofWind.js';
 import { checkWindMethodRange } from '../../loads/windSite.js';
 import { getSection } from '../../sections/library.js';
@@ -92,7 +93,7 @@ export function calculateSimple(inputs, windCaseIds) {
     ],
     groups,
     steelMass: sumBy(groups, ({ sectionId, length }) => length * getSection(sectionId).mass),
-    reactions: analysis.reactions,
+    ...partitionReactions(analysis.reactions),
     quantities: listQuantities(analysis, groups),
     cuttingList: createCuttingList(groupPieces),
     assumptions: listAssumptions(analysis, groups, hasSplices),

@@ -201,11 +201,10 @@ export function analyzeFrames(basis, { caseIds, getBeamLoads }) {
   return { ...upperPlanes, crossFrames: gridZs.map((_, zIndex) => analyzeCrossFrame(context, upperPlanes, zIndex)) };
 }
 
-/** Returns the unfactored reaction of every column. The half-roof live cases only serve the member checks. */
+/** Returns the unfactored reaction of every column. */
 export function listColumnReactions({ gridXs, gridZs }, { lengthFrames, crossFrames }, caseIds) {
-  return caseIds.flatMap((loadCase, caseIndex) => {
-    if (loadCase === 'liveLeft' || loadCase === 'liveRight') return [];
-    return gridXs.flatMap((x, xIndex) =>
+  return caseIds.flatMap((loadCase, caseIndex) =>
+    gridXs.flatMap((x, xIndex) =>
       gridZs.map((z, zIndex) => {
         const across = crossFrames[zIndex].frame.solutions[caseIndex].reactions[xIndex];
         const along = lengthFrames[xIndex].frame.solutions[caseIndex].reactions[zIndex];
@@ -222,6 +221,6 @@ export function listColumnReactions({ gridXs, gridZs }, { lengthFrames, crossFra
           momentZ: 0 + across.moment,
         };
       }),
-    );
-  });
+    ),
+  );
 }

@@ -1,12 +1,10 @@
 import { solveFrame } from '../../analysis/frameSolver.js';
 import { bindCombinations } from '../../analysis/superposition.js';
-import { createStrengthCombinations } from '../../loads/combinations.js';
+import { createStrengthCombinations, HALF_SPAN_LIVE_CASES, isLivePattern } from '../../loads/combinations.js';
 import { createServiceCombinations } from '../../loads/serviceCombinations.js';
-import { STEEL_ELASTIC_MODULUS } from '../../sections/grades.js';
 import { getSection } from '../../sections/library.js';
+import { getFrameProperties } from '../analyzedMember.js';
 import { createTrussLoadCases } from './loadCases.js';
-
-const LIVE_CASES = ['live', 'liveLeft', 'liveRight'];
 
 /** The chords are continuous and the web members are pin-ended. Units are kN and m. */
 function createFrameModel(inputs, { nodes, members, supportNodes }) {
@@ -18,9 +16,7 @@ function createFrameModel(inputs, { nodes, members, supportNodes }) {
         id,
         startNode,
         endNode,
-        elasticModulus: STEEL_ELASTIC_MODULUS * 1e3,
-        area: section.A / 1e6,
-        momentOfInertia: section.Ix / 1e12,
+        ...getFrameProperties(section),
         startRelease: !isChord,
         endRelease: !isChord,
       };
@@ -42,15 +38,15 @@ export function analyzeTruss(inputs, geometry, selectedWindCaseIds) {
   return {
     frame,
     loadCases,
-    strengthCombinations: bind(createStrengthCombinations(inputs.combinationSet, windCaseIds, LIVE_CASES)),
+    strengthCombinations: bind(createStrengthCombinations(inputs.combinationSet, windCaseIds, HALF_SPAN_LIVE_CASES)),
     serviceCombinations: { live: bind(service.live), total: bind(service.total), wind: bind(service.wind) },
   };
 }
 
-/** Returns the unfactored reactions of one truss. The half-span live cases only serve the member checks. */
+/** Returns the unfactored reactions of one truss. Live load on half of the span gives smaller ones. */
 export function listTrussReactions({ frame, loadCases }, { nodes, supportNodes }) {
   return loadCases.flatMap(({ id, rightReactionX = 0 }, caseIndex) => {
-    if (id === 'liveLeft' || id === 'liveRight') return [];
+    if (isLivePattern(id)) return [];
     return frame.solutions[caseIndex].reactions.map((reaction, supportIndex) => ({
       supportId: supportIndex === 0 ? 'A' : 'B',
       x: nodes[supportNodes[supportIndex]].x,
