@@ -101,7 +101,7 @@ describe('the plan', () => {
     await pressText('Select all');
     await pressTestId('edit-footing');
     await pressText('Lock this design');
-    await screen.findByText('6 values locked');
+    await screen.findByText('8 values locked');
     const { inputs, result } = await readProject(app);
     expect(inputs.footings[0].locks).toMatchObject({
       sizeX: result.types[0].sizeX,

@@ -12,7 +12,7 @@ import { getTieBeamMoments } from './pileChecks.js';
 import { POSITION_ERROR } from './pileGroup.js';
 import { createPileStatics } from './pileStatics.js';
 import { roundUp, sizePilePlan, sizeSpreadPlan, toMetres } from './planSizing.js';
-import { designMat } from './reinforcement.js';
+import { designMat, getMatLocks } from './reinforcement.js';
 import { createSpreadStatics } from './spreadStatics.js';
 
 const THICKNESS_STEP = 50;
@@ -91,9 +91,10 @@ function createSlab({ inputs, footing, column, loads }, plan, thickness) {
   };
 }
 
-/** A single pile takes a closed cage. Any other footing takes top bars when a load puts its top in tension. */
-function needsTopMat({ moments, cap }) {
-  return cap?.group.piles.length === 1 || AXES.some((axis) => moments[axis].top.value > 0);
+/** A single pile takes a closed cage. Any other footing takes top bars that are locked or in tension. */
+function needsTopMat({ moments, cap }, locks) {
+  const isLocked = Object.values(getMatLocks(locks, 'top')).some(Boolean);
+  return isLocked || cap?.group.piles.length === 1 || AXES.some((axis) => moments[axis].top.value > 0);
 }
 
 function selectConcreteChecks(slab) {
@@ -108,9 +109,9 @@ function designAtThickness(basis, thickness, previousPlan) {
   const plan = footing.type === 'pile' ? sizePilePlan(trial) : sizeSpreadPlan(trial, previousPlan);
   const slab = createSlab(trial, plan, thickness);
   const bottomMat = designMat(slab, 'bottom', footing.locks);
-  const topMat = needsTopMat(slab) ? designMat(slab, 'top') : null;
+  const topMat = needsTopMat(slab, footing.locks) ? designMat(slab, 'top', footing.locks) : null;
   const layers = [...bottomMat.layers, ...(topMat?.layers ?? [])];
-  const concrete = { slab, bottomMat, topMat, layers, dowels: designDowels(slab) };
+  const concrete = { slab, bottomMat, topMat, layers, dowels: designDowels(slab, footing.locks) };
   const evaluations = evaluateChecks(selectConcreteChecks(slab), concrete);
   return { plan, profile, concrete, evaluations, ratio: getLargestRatio(evaluations) };
 }

@@ -42,17 +42,29 @@ function getRequiredArea(slab, { heaviestLoad, tensileLoad }, steps) {
   return area;
 }
 
-/** Returns the smallest bars, in a multiple of four, that fit around the column and give the required area. */
-export function designDowels(slab) {
+function getDowelPerimeter(column) {
+  return 2 * (column.x + column.y) - 8 * DOWEL_INSET;
+}
+
+/** Returns the largest multiple of four dowels that fits around `column`. */
+export function getMaximumDowelCount(column) {
+  return 4 * Math.floor(getDowelPerimeter(column) / CLOSEST_SPACING / 4);
+}
+
+/** Returns the smallest bars that fit and give the required area. `locks` may fix `dowelDiameter` and `dowelCount`. */
+export function designDowels(slab, locks = {}) {
   const heaviestLoad = findMaximumBy(slab.loads, (load) => load.columnLoad);
   const tensileLoad = findMaximumBy(slab.loads, (load) => getTensionForce(slab, load));
   const requiredArea = getRequiredArea(slab, { heaviestLoad, tensileLoad });
-  const perimeter = 2 * (slab.column.x + slab.column.y) - 8 * DOWEL_INSET;
-  const largestCount = 4 * Math.floor(perimeter / CLOSEST_SPACING / 4);
-  const diameter = BAR_DIAMETERS.find((db) => largestCount * getBarArea(db) >= requiredArea) ?? BAR_DIAMETERS.at(-1);
-  const count = Math.min(largestCount, 4 * Math.ceil(requiredArea / getBarArea(diameter) / 4));
+  const maximumCount = locks.dowelCount ?? getMaximumDowelCount(slab.column);
+  const diameter =
+    locks.dowelDiameter ??
+    BAR_DIAMETERS.find((db) => maximumCount * getBarArea(db) >= requiredArea) ??
+    BAR_DIAMETERS.at(-1);
+  const count = locks.dowelCount ?? Math.min(maximumCount, 4 * Math.ceil(requiredArea / getBarArea(diameter) / 4));
   const area = count * getBarArea(diameter);
-  return { diameter, count, area, spacing: perimeter / count, requiredArea, heaviestLoad, tensileLoad };
+  const spacing = getDowelPerimeter(slab.column) / count;
+  return { diameter, count, area, spacing, requiredArea, heaviestLoad, tensileLoad };
 }
 
 function checkColumnBearing({ slab, dowels }, steps) {

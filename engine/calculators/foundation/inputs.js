@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { COMBINATION_SETS } from '../../loads/combinations.js';
 import { addIssue, defineInteger, defineNumber } from '../../validation.js';
+import { getMaximumDowelCount } from './dowels.js';
 import { AXES, formatPointId } from './grid.js';
 import { BAR_DIAMETERS, CONCRETE_GRADES, REBAR_GRADES } from './materials.js';
 
@@ -21,6 +22,7 @@ export const ASSUMED_SOIL_CAPACITY = 20;
 const loadComponent = defineNumber(-20000, 20000).optional();
 const load = z.object(Object.fromEntries(LOAD_COMPONENTS.map((name) => [name, loadComponent])));
 const footingSize = defineNumber(400, 10000).optional();
+const barDiameter = z.literal(BAR_DIAMETERS).optional();
 const barCount = defineInteger(2, 150).optional();
 
 // Dimensions are in mm. The design chooses each value that `locks` omits.
@@ -39,9 +41,14 @@ const footingSchema = z.object({
     longAxis: z.enum(AXES).optional(),
     pileCount: defineInteger(1, MAXIMUM_PILE_COUNT).optional(),
     pileSpacing: defineNumber(300, 5000).optional(),
-    barDiameter: z.literal(BAR_DIAMETERS).optional(),
+    barDiameter,
     barCountX: barCount,
     barCountY: barCount,
+    topBarDiameter: barDiameter,
+    topBarCountX: barCount,
+    topBarCountY: barCount,
+    dowelDiameter: barDiameter,
+    dowelCount: z.number().optional(),
   }),
 });
 
@@ -79,6 +86,11 @@ function refineFootings({ footings, spacingsX, spacingsY, link: loadLink }, cont
     pointIds.add(pointId);
     if (locks.sizeX < footing.columnSizeX) addIssue(context, `footings.${index}.locks.sizeX`, 'smallerThanColumn');
     if (locks.sizeY < footing.columnSizeY) addIssue(context, `footings.${index}.locks.sizeY`, 'smallerThanColumn');
+    const { dowelCount } = locks;
+    const maximum = getMaximumDowelCount({ x: footing.columnSizeX, y: footing.columnSizeY });
+    if (dowelCount !== undefined && !(dowelCount % 4 === 0 && dowelCount >= 4 && dowelCount <= maximum)) {
+      addIssue(context, `footings.${index}.locks.dowelCount`, 'dowelCount', { maximum });
+    }
   });
 }
 

@@ -119,16 +119,23 @@ function selectBarCount(slab, section, diameter, shear, punching) {
   );
 }
 
-/** Returns `{ diameter, layers, punching }`. `locks` may fix `barDiameter`, `barCountX` and `barCountY`. */
-export function designMat(slab, face, locks = {}) {
-  const diameter = locks.barDiameter ?? selectDiameter(slab, face);
+/** Returns the locked `diameter` of the mat at `face`, and its locked bar counts along `x` and `y`. */
+export function getMatLocks(locks, face) {
+  return face === 'bottom'
+    ? { diameter: locks.barDiameter, x: locks.barCountX, y: locks.barCountY }
+    : { diameter: locks.topBarDiameter, x: locks.topBarCountX, y: locks.topBarCountY };
+}
+
+/** Returns `{ diameter, layers, punching }`. `locks` are those of the footing. */
+export function designMat(slab, face, locks) {
+  const matLocks = getMatLocks(locks, face);
+  const diameter = matLocks.diameter ?? selectDiameter(slab, face);
   const punching = face === 'bottom' ? analyzePunching(slab, getMeanDepth(slab, diameter)) : null;
-  const lockedCounts = { x: locks.barCountX, y: locks.barCountY };
   const layers = AXES.map((axis) => {
     const section = describeSection(slab, face, axis, diameter);
     const { b, d, moment, spread } = section;
     const shear = slab.statics.getShears(axis, d / MM_PER_M)[face];
-    const count = lockedCounts[axis] ?? selectBarCount(slab, section, diameter, shear, punching);
+    const count = matLocks[axis] ?? selectBarCount(slab, section, diameter, shear, punching);
     const spacing = spread / (count - 1);
     // The bars of a cap act as ties between the piles, so they always end in hooks.
     const isHooked =

@@ -22,7 +22,7 @@ export function formatMat({ countX, countY, diameter }) {
 }
 
 /** Returns the locks that reproduce a footing type. */
-export function getTypeLocks({ sizeX, sizeY, thickness, piles, bottomBars }) {
+export function getTypeLocks({ sizeX, sizeY, thickness, piles, bottomBars, topBars, dowels }) {
   return {
     sizeX,
     sizeY,
@@ -31,6 +31,9 @@ export function getTypeLocks({ sizeX, sizeY, thickness, piles, bottomBars }) {
     barDiameter: bottomBars.diameter,
     barCountX: bottomBars.countX,
     barCountY: bottomBars.countY,
+    ...(topBars && { topBarDiameter: topBars.diameter, topBarCountX: topBars.countX, topBarCountY: topBars.countY }),
+    dowelDiameter: dowels.diameter,
+    dowelCount: dowels.count,
   };
 }
 

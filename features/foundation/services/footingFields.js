@@ -65,6 +65,8 @@ export function createFootingGroups(indexes) {
     return defineField(`locks.${name}`, { type: 'select', getOptions, isVisible });
   }
 
+  const defineDiameterLock = (name) => defineSelectLock(name, BAR_DIAMETERS, (diameter) => `DB${diameter}`);
+
   return [
     {
       id: 'footing',
@@ -98,9 +100,14 @@ export function createFootingGroups(indexes) {
         defineNumberLock('sizeX', 'mm'),
         defineNumberLock('sizeY', 'mm'),
         defineNumberLock('thickness', 'mm'),
-        defineSelectLock('barDiameter', BAR_DIAMETERS, (diameter) => `DB${diameter}`),
+        defineDiameterLock('barDiameter'),
         defineNumberLock('barCountX'),
         defineNumberLock('barCountY'),
+        defineNumberLock('topBarCountX'),
+        defineNumberLock('topBarCountY'),
+        defineDiameterLock('topBarDiameter'),
+        defineDiameterLock('dowelDiameter'),
+        defineNumberLock('dowelCount'),
         defineSelectLock(
           'longAxis',
           AXES,

@@ -102,6 +102,33 @@ describe('a spread footing', () => {
     expectRelativelyClose(findCheck(result, 'minimumSteel').ratio, (0.0018 * 2000 * 400) / (8 * Math.PI * 36), 1e-9);
   });
 
+  test('has the top bars that are locked, although no load needs them', () => {
+    const result = calculateSingleFooting({ locks: { ...SPREAD.locks, topBarDiameter: 16, topBarCountX: 11 } });
+    expect(result.types[0].topBars).toMatchObject({ diameter: 16, countX: 11 });
+  });
+
+  test('fails when its locked top bars are below the minimum steel', () => {
+    const result = calculateSingleFooting({ locks: { ...SPREAD.locks, topBarDiameter: 12, topBarCountY: 8 } });
+    expect(findCheck(result, 'minimumSteel').pass).toBe(false);
+  });
+
+  test('fails when its locked dowels are below 0.005 of the column', () => {
+    const result = calculateSingleFooting({ ...SPREAD, locks: { dowelDiameter: 12, dowelCount: 4 } });
+    expectRelativelyClose(findCheck(result, 'dowelArea').ratio, (0.005 * 400 ** 2) / (4 * Math.PI * 36), 1e-9);
+  });
+
+  test('takes larger dowels when their count is locked', () => {
+    const result = calculateSingleFooting({ ...SPREAD, locks: { dowelCount: 4 } });
+    expect(result.types[0].dowels).toEqual({ diameter: 16, count: 4 });
+  });
+
+  test.each([0, 6, 16])('refuses %i dowels in a 400 mm column', (dowelCount) => {
+    const inputs = createSingleFootingInputs({ ...SPREAD, locks: { dowelCount } });
+    expect(validateInputs('foundation', inputs).issues).toEqual([
+      { path: 'footings.0.locks.dowelCount', key: 'dowelCount', values: { maximum: 12 } },
+    ]);
+  });
+
   test('has net quantities that match a take-off by hand', () => {
     const { quantities } = calculateSingleFooting(SPREAD);
     const getQuantity = (id) => quantities.find((row) => row.id === id).quantity;
