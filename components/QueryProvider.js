@@ -1,8 +1,11 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-// A mutation runs at once even when offline: local writes succeed, and server calls fail with a message.
-const QUERY_DEFAULTS = { mutations: { networkMode: 'always', gcTime: 0 } };
+// Requests run immediately even when offline: local ones succeed, and server calls fail with a message and a retry.
+const QUERY_DEFAULTS = {
+  queries: { networkMode: 'always', retry: false },
+  mutations: { networkMode: 'always', gcTime: 0 },
+};
 
 /** Gives `children` a query cache of their own, which is emptied when they unmount. */
 export function QueryProvider({ children }) {

@@ -4,8 +4,8 @@ import { createContext, use } from 'react';
 
 export const DatabaseContext = createContext(null);
 
-// Local data needs no network, and changes only through writes that update or invalidate the cache.
-const LOCAL_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity, retry: false };
+// Local data changes only through writes that update or invalidate the cache.
+const LOCAL_QUERY_OPTIONS = { staleTime: Infinity };
 
 export function useDatabase() {
   return use(DatabaseContext);

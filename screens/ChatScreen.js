@@ -13,11 +13,12 @@ import { PendingExchange } from '../features/assistant/components/PendingExchang
 import { Suggestions } from '../features/assistant/components/Suggestions';
 import { useAskQuestion } from '../features/assistant/hooks/useAskQuestion';
 import { useDraft } from '../features/assistant/hooks/useDraft';
-import { listCalculatedProjects, listMessages } from '../features/assistant/services/chatRepository';
+import { listMessages } from '../features/assistant/services/chatRepository';
 import { DrawingChip } from '../features/drawing/components/DrawingChip';
 import { PendingDraft } from '../features/drawing/components/PendingDraft';
 import { useDrawingDraft } from '../features/drawing/hooks/useDrawingDraft';
 import { useAiGate } from '../features/plan/hooks/useAiGate';
+import { listCalculatedProjects } from '../features/projects/services/projectRepository';
 import { useListQuery, useRecord } from '../hooks/useRecords';
 import { useServices } from '../hooks/useServices';
 

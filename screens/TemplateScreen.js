@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader } from '../components/common/Screen';
 import { TemplateForm } from '../features/simple/components/TemplateForm';
 
-/** Starts a simple structure from a few answers, and then gives way to its editor. */
+/** Creates a simple structure from a few answers, and replaces itself with the project's editor. */
 export function TemplateScreen({ navigation }) {
   const { t } = useTranslation('simple');
   return (

@@ -13,7 +13,7 @@ export async function loadEntitlementStore(syncStore, billing) {
     lastKnown: savedState,
     status: 'idle',
 
-    /** Ignores a response that a newer one has overtaken. */
+    /** Ignores an entitlement whose `serverTime` is older than the stored one. */
     async saveEntitlement(entitlement) {
       set({ status: 'idle' });
       if (entitlement.serverTime < get().lastKnown?.entitlement.serverTime) return;

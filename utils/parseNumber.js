@@ -26,6 +26,10 @@ export function toDraftNumber(text) {
   return parseNumber(text).value ?? { invalidText: text };
 }
 
+export function isEmptyDraft(draft) {
+  return draft?.invalidText?.trim() === '';
+}
+
 export function formatDraftNumber(draft) {
   return draft?.invalidText ?? String(draft ?? '');
 }

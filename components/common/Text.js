@@ -12,8 +12,8 @@ function getScript(content) {
 }
 
 /** Returns the font that can show `content`: Noto Sans Thai if it contains Thai, else Inter. */
-export function getFontFamily(content, weight = 400) {
-  return fontFamilies[getScript(content)][weight];
+export function getFontFamily(content) {
+  return fontFamilies[getScript(content)][400];
 }
 
 export function Text({ variant = 'body', color = colors.text, weight, align, style, children, ...props }) {

@@ -42,7 +42,7 @@ export function ZoomableDiagram({ draw, palette = 'light', label, onSelectMember
     .onFinalize(() => setPinchStartZoom(null));
   const pan = Gesture.Pan()
     .runOnJS(true)
-    // A diagram that fits has nowhere to pan, so a scroll view around it keeps the drag.
+    // At zoom 1 panning is disabled, so an enclosing scroll view receives the drag.
     .enabled(camera.zoom > 1)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => setCamera((current) => panCamera(current, size, changeX, changeY)));

@@ -3,12 +3,10 @@ import { formatDraftNumber } from '../../utils/parseNumber';
 import { joinDetails } from '../calculation/services/resultText';
 import {
   ceilingField,
-  combinationSetField,
+  defineLoadGroup,
   definePressureField,
   defineWindGroup,
   purlinGroup,
-  roofingField,
-  summarizeRoofLoads,
 } from '../calculation/services/roofFields';
 import { defineMemberGroup, interiorPlateFields } from './services/memberFields';
 
@@ -48,19 +46,12 @@ export const pebDefinition = {
       ],
     },
     purlinGroup,
-    {
-      id: 'loads',
-      icon: 'arrow-down-outline',
-      getSummary: summarizeRoofLoads,
-      fields: [
-        roofingField,
-        definePressureField('deadLoad'),
-        definePressureField('liveLoad'),
-        definePressureField('superimposedDeadLoad'),
-        definePressureField('wallDeadLoad'),
-        combinationSetField,
-      ],
-    },
+    defineLoadGroup([
+      definePressureField('deadLoad'),
+      definePressureField('liveLoad'),
+      definePressureField('superimposedDeadLoad'),
+      definePressureField('wallDeadLoad'),
+    ]),
     defineWindGroup([{ name: 'buildingLength', type: 'number', unit: 'm', isWide: true }]),
     {
       id: 'bracing',

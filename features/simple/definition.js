@@ -12,14 +12,12 @@ import { STANDARD_TABS } from '../calculation/components/standardTabs';
 import { joinDetails } from '../calculation/services/resultText';
 import {
   ceilingField,
-  combinationSetField,
+  defineLoadGroup,
   definePressureField,
   defineSectionField,
   defineWindGroup,
   purlinGroup,
-  roofingField,
   steelGradeField,
-  summarizeRoofLoads,
 } from '../calculation/services/roofFields';
 import { BaysField } from './components/BaysField';
 import { CuttingListTab } from './components/CuttingListTab';
@@ -86,19 +84,12 @@ export const simpleDefinition = {
       ],
     },
     purlinGroup,
-    {
-      id: 'loads',
-      icon: 'arrow-down-outline',
-      getSummary: summarizeRoofLoads,
-      fields: [
-        roofingField,
-        definePressureField('deadLoad'),
-        definePressureField('liveLoad'),
-        { ...definePressureField('superimposedDeadLoad'), isWide: true },
-        ceilingField,
-        combinationSetField,
-      ],
-    },
+    defineLoadGroup([
+      definePressureField('deadLoad'),
+      definePressureField('liveLoad'),
+      { ...definePressureField('superimposedDeadLoad'), isWide: true },
+      ceilingField,
+    ]),
     defineSimpleWindGroup(),
   ],
 };

@@ -11,14 +11,12 @@ import { formatDraftNumber } from '../../utils/parseNumber';
 import { joinDetails } from '../calculation/services/resultText';
 import {
   ceilingField,
-  combinationSetField,
+  defineLoadGroup,
   definePressureField,
   defineSectionField,
   defineWindGroup,
   purlinGroup,
-  roofingField,
   steelGradeField,
-  summarizeRoofLoads,
 } from '../calculation/services/roofFields';
 
 function usesGussets({ webConnection, sections }) {
@@ -65,18 +63,11 @@ export const trussDefinition = {
       ],
     },
     purlinGroup,
-    {
-      id: 'loads',
-      icon: 'arrow-down-outline',
-      getSummary: summarizeRoofLoads,
-      fields: [
-        roofingField,
-        definePressureField('deadLoad'),
-        definePressureField('superimposedDeadLoad'),
-        definePressureField('liveLoad'),
-        combinationSetField,
-      ],
-    },
+    defineLoadGroup([
+      definePressureField('deadLoad'),
+      definePressureField('superimposedDeadLoad'),
+      definePressureField('liveLoad'),
+    ]),
     defineWindGroup([
       { name: 'eaveHeight', type: 'number', unit: 'm' },
       { name: 'buildingLength', type: 'number', unit: 'm' },

@@ -1,8 +1,8 @@
 // firestore.rules refuses a result above 800 kB, which the largest ones exceed as plain JSON. Nearly half of that is the
-// property names of their table rows, so a large result travels with each list of names written once. Packing is
+// property names of their table rows, so a large result is stored with each list of names written once. Packing is
 // lossless: unpacking returns the same text.
 
-const LARGEST_PLAIN_LENGTH = 300000;
+const MAXIMUM_PLAIN_LENGTH = 300000;
 const PACKED_PREFIX = '{"packedResult":';
 const TABLE_NAMES = ['checks', 'reactions'];
 
@@ -25,7 +25,7 @@ function convertTables(result, convertTable) {
 
 /** Returns `record` as Firestore stores it. Only a project with a large `result` changes. */
 export function packRecord(record) {
-  if (!(record.result?.length > LARGEST_PLAIN_LENGTH)) return record;
+  if (!(record.result?.length > MAXIMUM_PLAIN_LENGTH)) return record;
   return { ...record, result: JSON.stringify({ packedResult: convertTables(JSON.parse(record.result), packTable) }) };
 }
 

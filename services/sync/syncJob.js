@@ -3,7 +3,7 @@ import { ServiceError } from '../serviceError';
 
 const EDIT_DELAY_MS = 1500;
 const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+const MAXIMUM_RETRY_DELAY_MS = 5 * 60 * 1000;
 
 /**
  * Decides when to call `runSync({ timeoutCount })`, one run at a time. `status` is a zustand store whose `state` is
@@ -55,7 +55,7 @@ export function createSyncJob({ runSync, countPending, onAccountDeleted, reportE
     if (isRerunRequested || state === 'syncing') {
       scheduleRun(EDIT_DELAY_MS);
     } else if (failureCount > 0) {
-      scheduleRun(Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS));
+      scheduleRun(Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAXIMUM_RETRY_DELAY_MS));
     }
   }
 

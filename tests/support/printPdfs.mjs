@@ -4,7 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { json } from 'node:stream/consumers';
 import { launchChromium } from '../../scripts/chromium.mjs';
 
-const MAX_BUFFER_BYTES = 64 * 1024 * 1024;
+const MAXIMUM_BUFFER_BYTES = 64 * 1024 * 1024;
 
 /** Runs in the page. */
 function listOverflowingPages() {
@@ -13,7 +13,7 @@ function listOverflowingPages() {
 }
 
 function runPoppler(command, commandArguments, pdf) {
-  return execFileSync(command, commandArguments, { input: pdf, encoding: 'utf8', maxBuffer: MAX_BUFFER_BYTES });
+  return execFileSync(command, commandArguments, { input: pdf, encoding: 'utf8', maxBuffer: MAXIMUM_BUFFER_BYTES });
 }
 
 const browser = await launchChromium();

@@ -2,10 +2,12 @@ import { explainResult, getCalculator } from '@saoek/engine';
 import { findGoverningChecks } from '@saoek/engine/checks.js';
 import { formatFixed } from '@saoek/engine/utils/format.js';
 import {
+  describeCheckCount,
   describeFailure,
   formatCheckRatio,
   formatCheckTitle,
   formatCheckValues,
+  formatGroupName,
   formatGroupSection,
   joinDetails,
   translateMessage,
@@ -13,17 +15,17 @@ import {
 import { formatEquation } from './equationText';
 
 // These limits keep the context within MAX_CALCULATION_LENGTH at any project size.
-const MAX_CHECK_COUNT = 12;
-const MAX_STEP_COUNT = 80;
-const MAX_NOTE_COUNT = 40;
-const MAX_INPUT_LENGTH = 1500;
+const MAXIMUM_CHECK_COUNT = 12;
+const MAXIMUM_STEP_COUNT = 80;
+const MAXIMUM_NOTE_COUNT = 40;
+const MAXIMUM_INPUT_LENGTH = 1500;
 
 function describeCheck(t, result, check) {
   const group = result.groups.find(({ groupId }) => groupId === check.groupId);
   return {
     title: formatCheckTitle(t, check),
     details: joinDetails(
-      check.pass ? t(`group.${check.groupId}`, { defaultValue: check.groupId }) : describeFailure(t, check),
+      check.pass ? formatGroupName(t, check.groupId) : describeFailure(t, check),
       formatGroupSection(group),
       formatCheckValues(t, check),
       check.combination,
@@ -39,12 +41,12 @@ function describeChecks(t, tool, result) {
   const explanation = explainResult(tool, result);
   const checks = [...findGoverningChecks(result.checks, 'groupId').values()]
     .sort((first, second) => second.ratio - first.ratio)
-    .slice(0, MAX_CHECK_COUNT);
+    .slice(0, MAXIMUM_CHECK_COUNT);
   let stepCount = 0;
   return checks.map((check, checkIndex) => {
     const steps = explanation.getSteps(check);
     stepCount += steps.length;
-    const includedSteps = checkIndex === 0 || stepCount <= MAX_STEP_COUNT ? steps : [];
+    const includedSteps = checkIndex === 0 || stepCount <= MAXIMUM_STEP_COUNT ? steps : [];
     return {
       ...describeCheck(t, result, check),
       steps: includedSteps.map((step, stepIndex) => ({
@@ -58,9 +60,8 @@ function describeChecks(t, tool, result) {
 }
 
 function describeVerdict(t, { checks, pass, steelMass }) {
-  const counts = { total: checks.length, failed: checks.filter((check) => !check.pass).length };
   return joinDetails(
-    t(pass ? 'allChecksPass' : 'checksFail', counts),
+    describeCheckCount(t, { checks, pass }),
     steelMass > 0 && t('steelMass', { mass: formatFixed(steelMass, 0) }),
   );
 }
@@ -70,14 +71,16 @@ function listNotes(t, result) {
     `${t('excludedChecks')}: ${result.excludedChecks.map((key) => t(`excluded.${key}`)).join(', ')}`,
     ...result.notices.map((message) => translateMessage(t, 'notice', message)),
     ...result.assumptions.map((message) => translateMessage(t, 'assumption', message)),
-  ].slice(0, MAX_NOTE_COUNT);
+  ].slice(0, MAXIMUM_NOTE_COUNT);
 }
 
 /** Returns the `calculation` of a chat request for a calculated `project`. `t` translates the namespace of its tool. */
 export function createCalculationContext(t, project) {
   const { id, name, tool } = project;
   const result = JSON.parse(project.result);
-  const inputs = Object.entries(result.inputs).filter(([, value]) => JSON.stringify(value).length <= MAX_INPUT_LENGTH);
+  const inputs = Object.entries(result.inputs).filter(
+    ([, value]) => JSON.stringify(value).length <= MAXIMUM_INPUT_LENGTH,
+  );
   return {
     projectId: id,
     projectName: name,

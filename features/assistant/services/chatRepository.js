@@ -1,16 +1,7 @@
-import { CALCULATOR_TOOLS } from '@saoek/engine';
 import { getCollection } from '../../../services/database/collections';
-import { getProjectStatus } from '../../projects/services/projectRepository';
 
 export async function listMessages(database, threadId) {
   return (await database.chatMessages.list({ threadId })).sort((first, second) => first.createdAt - second.createdAt);
-}
-
-/** Returns the projects that a question can have attached. */
-export async function listCalculatedProjects(database) {
-  return (await database.projects.list()).filter(
-    (project) => CALCULATOR_TOOLS.includes(project.tool) && getProjectStatus(project) === 'calculated',
-  );
 }
 
 /** Only the server writes threads and messages. This stores its response ahead of the next sync. */

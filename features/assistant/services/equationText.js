@@ -1,4 +1,4 @@
-// Equations travel as plain text, with subscripts as _{cr} and superscripts as ^{0.5}.
+// Equations are serialised as plain text, with subscripts as _{cr} and superscripts as ^{0.5}.
 import { formatStep } from '@saoek/engine/steps.js';
 
 const SCRIPT_MARKERS = { subscript: '_', superscript: '^' };

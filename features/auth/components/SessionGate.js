@@ -54,13 +54,7 @@ export function SessionGate({ children }) {
     return deviceStore;
   }
 
-  const query = useQuery({
-    queryKey: ['device'],
-    queryFn: loadDevice,
-    networkMode: 'always',
-    staleTime: Infinity,
-    retry: false,
-  });
+  const query = useQuery({ queryKey: ['device'], queryFn: loadDevice, staleTime: Infinity });
   useHideSplashScreen(query.isError);
   return (
     <QueryState query={query}>

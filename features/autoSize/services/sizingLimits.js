@@ -1,5 +1,6 @@
 import { defineNumber, parseInputs } from '@saoek/engine/validation.js';
 import { z } from 'zod';
+import { isEmptyDraft } from '../../../utils/parseNumber';
 
 /** The `family` that keeps each group in the family that it has. */
 export const CURRENT_FAMILY = 'current';
@@ -16,10 +17,9 @@ const limitsSchema = z.object({ targetRatio: defineNumber(0.3, 1), depthLimit: d
 
 /** Converts the draft limits of the form to `{ options, issues }`. `options` is null if there are issues. */
 export function parseLimits({ targetRatio, depthLimit, family, lockedGroupIds }) {
-  const isDepthEmpty = depthLimit.invalidText?.trim() === '';
   const { inputs, issues } = parseInputs(limitsSchema, {
     targetRatio,
-    depthLimit: isDepthEmpty ? undefined : depthLimit,
+    depthLimit: isEmptyDraft(depthLimit) ? undefined : depthLimit,
   });
   return {
     options: inputs && { ...inputs, lockedGroupIds, family: family === CURRENT_FAMILY ? undefined : family },

@@ -1,7 +1,6 @@
 // Converts between an item and the values of its form, which hold draft numbers and the unit as text.
 import { hasSplitRate } from '@saoek/engine/boq/items.js';
-import { toDraftNumber } from '../../../utils/parseNumber';
-import { readRate } from './formValidation';
+import { isEmptyDraft, toDraftNumber } from '../../../utils/parseNumber';
 import { formatUnit, parseUnit } from './units';
 
 const EMPTY_ITEM = {
@@ -14,6 +13,11 @@ const EMPTY_ITEM = {
   labourRate: null,
   priceId: null,
 };
+
+/** An empty rate field is an unknown rate, not zero. */
+export function readRate(draft) {
+  return isEmptyDraft(draft) ? null : draft;
+}
 
 export function createFormValues(t, item, defaultCategory) {
   const values = item ?? { ...EMPTY_ITEM, category: defaultCategory };

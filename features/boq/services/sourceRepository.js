@@ -72,8 +72,8 @@ export function findOutdated(items, sources, knownLineKeys) {
   };
 }
 
-async function applySource(database, t, projectId, givenSource, knownKeys) {
-  const source = await runSource(database, givenSource);
+async function applySource(database, t, projectId, storedSource, knownKeys) {
+  const source = await runSource(database, storedSource);
   const items = await listItems(database, projectId);
   const { creations, ...otherWrites } = planRefresh(
     compareWithSource(selectSourceItems(items, source), source.lines, knownKeys),

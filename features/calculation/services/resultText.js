@@ -47,6 +47,12 @@ export function formatCheckValues(t, check) {
   });
 }
 
+/** Says how many of the checks of a result pass or fail. */
+export function describeCheckCount(t, { checks, pass }) {
+  const failedCount = checks.filter((check) => !check.pass).length;
+  return t(pass ? 'allChecksPass' : 'checksFail', { total: checks.length, failed: failedCount });
+}
+
 /** Returns the conditions that a verdict depends on: the notices that have a `verdictNote` text. */
 export function listVerdictNotes(t, notices) {
   return notices
@@ -54,7 +60,7 @@ export function listVerdictNotes(t, notices) {
     .map((notice) => translateMessage(t, 'verdictNote', notice));
 }
 
-/** Says in everyday words what a failed check means. */
+/** Returns the non-technical explanation of a failed `check`. */
 export function describeFailure(t, check) {
   const problem = check.cause
     ? t(`cause.${check.cause}`)

@@ -27,7 +27,7 @@ export function definePressureField(name) {
   };
 }
 
-export function formatLocationName(t, location) {
+function formatLocationName(t, location) {
   if (!location.en) return t('windGroup', { group: location.windGroup });
   const name = location[t('languageCode')];
   if (!location.districts) return name;
@@ -102,12 +102,22 @@ export const purlinGroup = {
   ],
 };
 
-export function summarizeRoofLoads(t, { roofing, deadLoad, liveLoad }) {
+function summarizeRoofLoads(t, { roofing, deadLoad, liveLoad }) {
   return t('loadSummary', {
     roofing: t(`option.roofing.${roofing}`),
     deadLoad: formatDraftNumber(deadLoad),
     liveLoad: formatDraftNumber(liveLoad),
   });
+}
+
+/** Returns the load group of a form, with the calculator's `loadFields` after the roofing. */
+export function defineLoadGroup(loadFields) {
+  return {
+    id: 'loads',
+    icon: 'arrow-down-outline',
+    getSummary: summarizeRoofLoads,
+    fields: [roofingField, ...loadFields, combinationSetField],
+  };
 }
 
 /** Returns the wind group of a form, with the calculator's `buildingFields` after the province. */

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { SOURCE_TOOLS } from '@saoek/engine/calculators/foundation/sourceLoads.js';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
 import { ToolIcon } from '../../../components/common/ToolIcon';
 import { colors } from '../../../constants/theme';
-import { useDatabase } from '../../../hooks/useRecords';
+import { useDatabase, useListQuery } from '../../../hooks/useRecords';
 import { showToast } from '../../../hooks/useToast';
 import { yieldToUi } from '../../../utils/scheduling';
 import { useEditor } from '../../calculation/hooks/useEditor';
@@ -18,11 +18,9 @@ function FootingsRow({ project }) {
   const { t } = useTranslation('foundation');
   const database = useDatabase();
   const navigation = useNavigation();
-  const { data: foundationId } = useQuery({
-    queryKey: ['projects', 'list', { linkedTo: project.id }],
-    queryFn: () => findLinkedFoundationId(database, project.id),
-    networkMode: 'always',
-  });
+  const { data: foundationId } = useListQuery('projects', { linkedTo: project.id }, () =>
+    findLinkedFoundationId(database, project.id),
+  );
 
   async function findOrCreateFoundation() {
     await yieldToUi();
@@ -33,7 +31,6 @@ function FootingsRow({ project }) {
 
   const { mutate, isPending } = useMutation({
     mutationFn: findOrCreateFoundation,
-    networkMode: 'always',
     onSuccess: (projectId) => navigation.navigate('Project', { projectId }, { pop: true }),
     onError: (error) => showToast({ message: translateMessage(t, '', describeLinkError(error)) }),
   });

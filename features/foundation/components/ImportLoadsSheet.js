@@ -4,7 +4,6 @@ import {
   getDefaultTrussColumns,
   SOURCE_TOOLS,
 } from '@saoek/engine/calculators/foundation/sourceLoads.js';
-import { parseInputs } from '@saoek/engine/validation.js';
 import { useMutation } from '@tanstack/react-query';
 import { Formik } from 'formik';
 import { useState } from 'react';
@@ -22,7 +21,7 @@ import { colors, spacing } from '../../../constants/theme';
 import { useDatabase, useRecordList } from '../../../hooks/useRecords';
 import { yieldToUi } from '../../../utils/scheduling';
 import { FieldGrid } from '../../calculation/components/form/InputForm';
-import { toFormErrors } from '../../calculation/services/draftValidation';
+import { findFormErrors } from '../../calculation/services/draftValidation';
 import { translateMessage } from '../../calculation/services/resultText';
 import { ProjectStatusBadge } from '../../projects/components/ProjectStatusBadge';
 import { describeLinkError, linkToSource, readSourceInputs } from '../services/loadLink';
@@ -41,7 +40,7 @@ const COLUMN_FIELDS = [
 
 function TrussColumnsForm({ initialColumns, isImporting, onSubmit }) {
   const { t } = useTranslation('foundation');
-  const validate = (values) => toFormErrors(t, values, parseInputs(trussColumnsSchema, values).issues);
+  const validate = (values) => findFormErrors(t, trussColumnsSchema, values);
   return (
     <Formik initialValues={initialColumns} validate={validate} onSubmit={(columns) => onSubmit(columns)}>
       {({ submitForm }) => (
@@ -96,7 +95,7 @@ export function ImportLoadsSheet({ inputs, onImported, onClose }) {
     onImported(linkToSource(inputs, source, columns));
   }
 
-  const { mutate, isPending, error } = useMutation({ mutationFn: importSource, networkMode: 'always' });
+  const { mutate, isPending, error } = useMutation({ mutationFn: importSource });
   return (
     <Sheet
       title={t(truss ? 'import.columnsTitle' : 'import.title')}

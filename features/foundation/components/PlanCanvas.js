@@ -41,7 +41,7 @@ export function PlanCanvas({ plan, designs, onOpenList }) {
           color={colors.onNavy}
           label={t('undo')}
           disabled={!plan.canUndo}
-          onPress={plan.undo}
+          onPress={plan.undoEdit}
         />
         <IconButton
           icon="checkmark-done-outline"

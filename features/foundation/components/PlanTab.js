@@ -49,7 +49,7 @@ function PlanSummary({ plan }) {
           variant="secondary"
           label={t('placeAll')}
           disabled={listEmptyPoints(values).length === 0}
-          onPress={plan.placeAll}
+          onPress={plan.fillGrid}
           style={styles.button}
         />
         <Button
@@ -57,7 +57,7 @@ function PlanSummary({ plan }) {
           label={t('selectAll')}
           testID="select-all"
           disabled={count === 0}
-          onPress={() => plan.select(plan.footingIds)}
+          onPress={() => plan.selectFootings(plan.footingIds)}
           style={styles.button}
         />
       </View>
@@ -77,7 +77,7 @@ function FootingErrorBanner({ plan }) {
       tone="error"
       message={t('footingHasError', { pointId })}
       actionLabel={t('show')}
-      onAction={() => plan.select([pointId])}
+      onAction={() => plan.selectFootings([pointId])}
     />
   );
 }

@@ -18,7 +18,7 @@ import { FootingForm } from './FootingForm';
 
 // The card shows these and every failure. The sheet behind a row has the rest.
 const HEADLINE_CHECKS = ['soilBearing', 'pileCompression', 'punchingShear', 'oneWayShear', 'footingFlexure'];
-const MAXIMUM_LISTED_IDS = 8;
+const MAXIMUM_LISTED_ID_COUNT = 8;
 
 function HeadlineChecks({ selectedIds }) {
   const { tool, result } = useEditor();
@@ -51,10 +51,10 @@ function HeadlineChecks({ selectedIds }) {
 
 function describeSelection(t, selectedIds, footing, design) {
   if (selectedIds.length > 1) {
-    const listedIds = selectedIds.slice(0, MAXIMUM_LISTED_IDS).join(', ');
+    const listedIds = selectedIds.slice(0, MAXIMUM_LISTED_ID_COUNT).join(', ');
     return {
       title: t('selectedCount', { count: selectedIds.length }),
-      subtitle: selectedIds.length > MAXIMUM_LISTED_IDS ? `${listedIds} …` : listedIds,
+      subtitle: selectedIds.length > MAXIMUM_LISTED_ID_COUNT ? `${listedIds} …` : listedIds,
     };
   }
   if (!design?.status)
@@ -92,7 +92,7 @@ export function SelectionCard({ plan, designs }) {
         label={t('removeFootings')}
         onPress={() => editPlan((values) => removeFootings(values, selectedIds))}
       />
-      {!isFresh && <IconButton icon="close" label={t('clearSelection')} onPress={() => plan.select([])} />}
+      {!isFresh && <IconButton icon="close" label={t('clearSelection')} onPress={() => plan.selectFootings([])} />}
     </View>
   );
   const hasChecks = isFresh && !isEditing;

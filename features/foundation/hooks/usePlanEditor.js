@@ -61,16 +61,16 @@ export function usePlanEditor() {
     () => footingIds.filter((id) => session.selectedIds.includes(id)),
     [footingIds, session.selectedIds],
   );
-  const select = (ids) => updateSession(projectId, () => ({ selectedIds: ids, lastEditKey: null }));
+  const selectFootings = (ids) => updateSession(projectId, () => ({ selectedIds: ids, lastEditKey: null }));
 
-  function place(points, nextSelectedIds) {
+  function addFootings(points, nextSelectedIds) {
     if (footings.length + points.length > MAXIMUM_FOOTING_COUNT) {
       showToast({ message: t('validation.tooManyFootings', { maximum: MAXIMUM_FOOTING_COUNT }) });
       return;
     }
     const template = footings[footingIds.indexOf(selectedIds[0])] ?? footings[0];
     editPlan((current) => placeFootings(current, points, template));
-    select(nextSelectedIds);
+    selectFootings(nextSelectedIds);
     Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
   }
 
@@ -78,18 +78,18 @@ export function usePlanEditor() {
   function pressPoint(pointId, isAdditive = isMultiSelect) {
     const keptIds = isAdditive ? selectedIds.filter((id) => id !== pointId) : [];
     if (!footingIds.includes(pointId)) {
-      place(
+      addFootings(
         listEmptyPoints(values).filter((point) => formatPointId(point) === pointId),
         [...keptIds, pointId],
       );
       return;
     }
     const isDeselecting = selectedIds.includes(pointId) && (isAdditive || selectedIds.length === 1);
-    select(isDeselecting ? keptIds : [...keptIds, pointId]);
+    selectFootings(isDeselecting ? keptIds : [...keptIds, pointId]);
     Haptics.selectionAsync();
   }
 
-  function undo() {
+  function undoEdit() {
     setValues((current) => ({ ...current, ...history.at(-1) }));
     updateSession(projectId, () => ({ history: history.slice(0, -1), lastEditKey: null }));
   }
@@ -99,10 +99,10 @@ export function usePlanEditor() {
     selectedIds,
     isMultiSelect,
     canUndo: history.length > 0,
-    select,
+    selectFootings,
     pressPoint,
-    undo,
-    placeAll: () => place(listEmptyPoints(values), []),
+    undoEdit,
+    fillGrid: () => addFootings(listEmptyPoints(values), []),
     toggleMultiSelect: () => updateSession(projectId, () => ({ isMultiSelect: !isMultiSelect })),
   };
 }

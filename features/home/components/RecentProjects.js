@@ -11,7 +11,7 @@ import { useRecordList } from '../../../hooks/useRecords';
 import { ProjectActionsSheet } from '../../projects/components/ProjectActionsSheet';
 import { ProjectRow } from '../../projects/components/ProjectRow';
 
-const RECENT_COUNT = 4;
+const RECENT_PROJECT_COUNT = 4;
 
 export function RecentProjects({ onOpen, onShowAll }) {
   const { t } = useTranslation('projects');
@@ -22,7 +22,7 @@ export function RecentProjects({ onOpen, onShowAll }) {
     if (projects.length === 0)
       return <ListRow icon="folder-open-outline" title={t('noRecent')} subtitle={t('noRecentMessage')} />;
     return projects
-      .slice(0, RECENT_COUNT)
+      .slice(0, RECENT_PROJECT_COUNT)
       .map((project, index) => (
         <ProjectRow
           key={project.id}

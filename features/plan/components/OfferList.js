@@ -53,7 +53,7 @@ function OfferRow({ offer, offers, isCurrent, ...rowProps }) {
 export function OfferList({ entitlement }) {
   const { t } = useTranslation('plan');
   const { billing } = useServices();
-  const query = useQuery({ queryKey: ['offers'], queryFn: billing.getOffers, networkMode: 'always', retry: false });
+  const query = useQuery({ queryKey: ['offers'], queryFn: billing.getOffers });
   const [period, setPeriod] = useState(entitlement?.period ?? 'month');
   const [selectedOffer, setSelectedOffer] = useState(null);
 

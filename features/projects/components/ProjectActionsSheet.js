@@ -19,7 +19,7 @@ export function ProjectActionsSheet({ project, extraActions = [], onDeleted, onC
     onError: () => showToast({ message: t('saveFailed') }),
     onSettled: onClose,
   });
-  const keeping = useMutation({
+  const conflictResolution = useMutation({
     mutationFn: () => keepConflictingCopy(database, project.id),
     onError: () => showToast({ message: t('saveFailed') }),
     onSettled: onClose,
@@ -58,11 +58,16 @@ export function ProjectActionsSheet({ project, extraActions = [], onDeleted, onC
   }
   const actions = [
     ...(project.conflictOf
-      ? [{ icon: 'git-branch-outline', label: t('conflict.keep'), onPress: () => keeping.mutate() }]
+      ? [{ icon: 'git-branch-outline', label: t('conflict.keep'), onPress: () => conflictResolution.mutate() }]
       : []),
     ...extraActions,
     { icon: 'create-outline', label: t('rename'), onPress: () => setStep('rename') },
-    { icon: 'copy-outline', label: t('duplicate'), onPress: () => duplication.mutate() },
+    {
+      icon: 'copy-outline',
+      label: t('duplicate'),
+      disabled: duplication.isPending,
+      onPress: () => duplication.mutate(),
+    },
     { icon: 'trash-outline', label: t('delete'), isDestructive: true, onPress: () => setStep('delete') },
   ];
   return (

@@ -5,8 +5,8 @@ import { IconButton } from '../../../components/common/Button';
 import { ScreenHeader } from '../../../components/common/Screen';
 import { ProjectActionsSheet } from './ProjectActionsSheet';
 
-/** The header of a project's editor, with its menu. `children` go before the menu button. */
-export function ProjectHeader({ project, detail, extraActions = [], hasBorder, children }) {
+/** The header of a project's editor, with its menu. */
+export function ProjectHeader({ project, detail, extraActions = [], hasBorder }) {
   const { t } = useTranslation('projects');
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -26,7 +26,6 @@ export function ProjectHeader({ project, detail, extraActions = [], hasBorder, c
         hasBorder={hasBorder}
         onBack={navigation.goBack}
       >
-        {children}
         <IconButton icon="ellipsis-horizontal" label={t('actions')} onPress={() => setIsMenuOpen(true)} />
       </ScreenHeader>
       {isMenuOpen && (

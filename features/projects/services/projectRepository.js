@@ -12,6 +12,13 @@ export function getProjectStatus({ status, engineVersion }) {
   return status === 'calculated' && engineVersion !== ENGINE_VERSION ? 'stale' : status;
 }
 
+/** Returns the calculator projects whose result is fresh. */
+export async function listCalculatedProjects(database) {
+  return (await database.projects.list()).filter(
+    (project) => CALCULATOR_TOOLS.includes(project.tool) && getProjectStatus(project) === 'calculated',
+  );
+}
+
 /** Creates a draft project and returns its id. A calculator starts from its default inputs. */
 export function createProject(database, { tool, name, inputs }) {
   return database.projects.create({
@@ -37,7 +44,8 @@ export function appendToName(name, suffix) {
 /** Copies a project and its BOQ items under its name followed by `suffix`. Returns the new id. */
 export async function duplicateProject(database, projectId, suffix) {
   const project = await database.projects.get(projectId);
-  const items = await database.boqItems.list({ projectId });
+  // An unresolved conflict refers to an item of the original project, so the copy could not resolve it.
+  const items = (await database.boqItems.list({ projectId })).filter((item) => !item.conflictOf);
   const copyId = await database.projects.create({
     ...project,
     name: appendToName(project.name, suffix),

@@ -10,7 +10,7 @@ import { buildReport, getReportName } from '../services/buildReport';
 import { loadLinkedChapters, selectChapters } from '../services/reportChapters';
 
 // A report takes megabytes, so none stays in the cache after its screen closes.
-const UNCACHED_QUERY_OPTIONS = { networkMode: 'always', gcTime: 0, retry: false, structuralSharing: false };
+const UNCACHED_QUERY_OPTIONS = { gcTime: 0, structuralSharing: false };
 
 /** Queries the chapters of a project and its linked projects. The key makes every project change reload them. */
 export function useLinkedChapters(projectId) {

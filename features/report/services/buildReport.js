@@ -1,4 +1,5 @@
 import { FONT_ASSETS } from '../../../constants/fonts';
+import { yieldToUi } from '../../../utils/scheduling';
 import { renderReport } from './document/renderReport';
 
 const FONTS = [
@@ -14,10 +15,6 @@ function loadFonts(files) {
   );
 }
 
-function yieldToEventLoop() {
-  return new Promise((resolve) => setTimeout(resolve));
-}
-
 /** A combined report takes the name of its first project, which is the structure that the others derive from. */
 export function getReportName(chapters) {
   return chapters[0].project.name;
@@ -31,7 +28,7 @@ export async function buildReport({ files, i18n }, { projectId, chapters, langua
   const fonts = await loadFonts(files);
   const contents = [];
   for (const { project, createContent } of chapters) {
-    await yieldToEventLoop();
+    await yieldToUi();
     const t = i18n.getFixedT(language, project.tool);
     contents.push({ name: project.name, toolName: t(`tool.${project.tool}.name`), ...createContent({ t, detail }) });
   }

@@ -1,7 +1,7 @@
 import { loadCalculatorChapter } from './calculator/calculatorChapter';
 import { CHAPTER_LOADERS } from './chapterLoaders';
 
-// Loads flow down this list, and the price comes last.
+// Structures precede the foundations that carry their loads, and estimates come last.
 const CHAPTER_ORDER = ['truss', 'peb', 'cellular', 'simple', 'foundation', 'boq'];
 
 /** Returns null for a deleted project. */

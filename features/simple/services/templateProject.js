@@ -1,12 +1,12 @@
 import { createTemplateInputs, templateAnswersSchema } from '@saoek/engine/calculators/simple/templates.js';
 import { formatNumber } from '@saoek/engine/utils/format.js';
 import { parseInputs } from '@saoek/engine/validation.js';
-import { toFormErrors } from '../../calculation/services/draftValidation';
+import { findFormErrors } from '../../calculation/services/draftValidation';
 import { createProject, saveProjectResult } from '../../projects/services/projectRepository';
 
 /** Returns the Formik errors of draft template `answers`. */
 export function findAnswerErrors(t, answers) {
-  return toFormErrors(t, answers, parseInputs(templateAnswersSchema, answers).issues);
+  return findFormErrors(t, templateAnswersSchema, answers);
 }
 
 /** Returns the calculator inputs of draft `answers`, or null if an answer is invalid. */

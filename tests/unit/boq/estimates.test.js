@@ -96,6 +96,14 @@ describe('projects', () => {
     expect(await database.boqItems.list()).toHaveLength(4);
   });
 
+  test('a duplicate leaves out the unresolved conflict of an item', async () => {
+    const [projectId] = await seedProjects(database, [estimate]);
+    const [item] = await listItems(database, projectId);
+    await database.boqItems.create({ ...item, conflictOf: item.id });
+    const copyId = await duplicateProject(database, projectId, ' (copy)');
+    expect(await listItems(database, copyId)).toMatchObject(estimate.items);
+  });
+
   test('deleting a project deletes only its own items', async () => {
     const [deletedId, keptId] = await seedProjects(database, [estimate, estimate]);
     await deleteProject(database, deletedId);

@@ -40,14 +40,14 @@ export function ConflictSheet({ item, items, onClose }) {
     onClose();
   }
 
-  const replace = () => write((database) => replaceWithDuplicate(database, original, item));
+  const replaceOriginal = () => write((database) => replaceWithDuplicate(database, original, item));
   const keepBoth = () => write((database) => keepDuplicate(database, item));
   return (
     <Sheet title={t('conflict.heading')} subtitle={t('conflict.message')} onClose={onClose}>
       <View style={sheetContentStyle}>
         <Version heading={t('conflict.current')} item={original} />
         <Version heading={t('conflict.other')} item={item} />
-        <Button label={t('conflict.useOther')} onPress={() => resolveConflict(replace)} />
+        <Button label={t('conflict.useOther')} onPress={() => resolveConflict(replaceOriginal)} />
         {original && (
           <Button variant="secondary" label={t('conflict.keepBoth')} onPress={() => resolveConflict(keepBoth)} />
         )}

@@ -4,7 +4,7 @@ import { useItemRemoval } from '../../hooks/useItemRemoval';
 import { useWrite } from '../../hooks/useWrite';
 import { duplicateItem, markItemsReviewed, swapItems } from '../../services/itemRepository';
 
-/** The sheet stays open after a move, so that an item can travel several rows. `onDeleted` is optional. */
+/** The sheet stays open after a move, so that an item can be moved several rows. `onDeleted` is optional. */
 export function ItemActionsSheet({ item, items, onDeleted, onClose }) {
   const { t } = useTranslation('boq');
   const write = useWrite();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NumberField } from '../../../../components/common/NumberField';
 import { spacing } from '../../../../constants/theme';
-import { readRate } from '../../services/formValidation';
+import { readRate } from '../../services/itemForm';
 
 /** The material and labour rates of a Formik `form`. */
 export function SplitRateFields({ form: { values, errors, setFieldValue } }) {

@@ -37,9 +37,7 @@ export function AddSourceSheet({ sourceId, estimateId, onAdded, onBack, onClose 
   const query = useQuery({
     queryKey: ['sourceChoices', sourceId],
     queryFn: () => loadChoices(database, sourceId),
-    networkMode: 'always',
     gcTime: 0,
-    retry: false,
   });
   const [chosenId, chooseId] = useState(estimateId);
   const [isChoosing, setIsChoosing] = useState(false);

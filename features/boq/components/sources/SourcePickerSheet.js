@@ -1,4 +1,3 @@
-import { CALCULATOR_TOOLS } from '@saoek/engine';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../../components/common/EmptyState';
@@ -6,14 +5,14 @@ import { QueryState } from '../../../../components/common/QueryState';
 import { OptionSheet } from '../../../../components/common/SelectField';
 import { Sheet } from '../../../../components/common/Sheet';
 import { ToolIcon } from '../../../../components/common/ToolIcon';
-import { useRecordList } from '../../../../hooks/useRecords';
-import { getProjectStatus } from '../../../projects/services/projectRepository';
+import { useListQuery } from '../../../../hooks/useRecords';
+import { listCalculatedProjects } from '../../../projects/services/projectRepository';
 import { AddSourceSheet } from './AddSourceSheet';
 
 /** Asks for a calculated project, and adds it to the estimate `estimateId`. */
 export function SourcePickerSheet({ estimateId, onClose }) {
   const { t } = useTranslation('boq');
-  const query = useRecordList('projects');
+  const query = useListQuery('projects', 'calculated', listCalculatedProjects);
   const [sourceId, selectSource] = useState(null);
   if (sourceId) {
     return (
@@ -27,14 +26,12 @@ export function SourcePickerSheet({ estimateId, onClose }) {
     );
   }
 
-  const options = (query.data ?? [])
-    .filter((project) => CALCULATOR_TOOLS.includes(project.tool) && getProjectStatus(project) === 'calculated')
-    .map(({ id, name, tool }) => ({
-      value: id,
-      label: name,
-      description: t(`tool.${tool}.name`),
-      leading: <ToolIcon tool={tool} width={34} />,
-    }));
+  const options = (query.data ?? []).map(({ id, name, tool }) => ({
+    value: id,
+    label: name,
+    description: t(`tool.${tool}.name`),
+    leading: <ToolIcon tool={tool} width={34} />,
+  }));
   if (options.length > 0)
     return <OptionSheet title={t('addFromCalculation')} options={options} onSelect={selectSource} onClose={onClose} />;
   return (

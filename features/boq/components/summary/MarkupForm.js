@@ -7,9 +7,9 @@ import { Card } from '../../../../components/common/Card';
 import { NumberField } from '../../../../components/common/NumberField';
 import { SelectField } from '../../../../components/common/SelectField';
 import { spacing } from '../../../../constants/theme';
+import { findFormErrors } from '../../../calculation/services/draftValidation';
 import { useWrite } from '../../hooks/useWrite';
 import { saveMarkup } from '../../services/estimateSettings';
-import { findFormErrors } from '../../services/formValidation';
 
 function listPercentOptions(percents) {
   return percents.map((value) => ({ value, label: `${value} %` }));

@@ -14,9 +14,9 @@ export function createFactorSheet(t, { bill }, costCell) {
   const lastRow = FIRST_TABLE_ROW + table.length - 2;
   const [costs, factors] = ['A', 'B'].map((column) => `${column}${FIRST_TABLE_ROW}:${column}${lastRow}`);
   const getStep = (range) => `(INDEX(${range},B5+1)-INDEX(${range},B5))`;
-  // The factor falls as the cost rises. Rounding the fall up, in whole ten-thousandths, truncates the factor exactly.
-  const fall = `ROUNDUP(ROUND(-${getStep(factors)}*10000,0)*(B4-INDEX(${costs},B5))/${getStep(costs)},0)/10000`;
-  const factorFormula = `IF(B4<=A${FIRST_TABLE_ROW},B${FIRST_TABLE_ROW},IF(B4>A${lastRow},B${lastRow + 1},ROUND(INDEX(${factors},B5)-${fall},4)))`;
+  // The factor decreases with cost. Rounding the decrement up, in whole ten-thousandths, truncates the factor exactly.
+  const decrement = `ROUNDUP(ROUND(-${getStep(factors)}*10000,0)*(B4-INDEX(${costs},B5))/${getStep(costs)},0)/10000`;
+  const factorFormula = `IF(B4<=A${FIRST_TABLE_ROW},B${FIRST_TABLE_ROW},IF(B4>A${lastRow},B${lastRow + 1},ROUND(INDEX(${factors},B5)-${decrement},4)))`;
   const lowerRowCount = table.filter(({ cost }) => cost !== null && cost < bill.subtotal).length;
 
   const rows = [

@@ -8,6 +8,7 @@ import { Card } from '../../../../components/common/Card';
 import { Text } from '../../../../components/common/Text';
 import { colors, spacing, statusStyles } from '../../../../constants/theme';
 import {
+  describeCheckCount,
   describeFailure,
   formatCheckRatio,
   formatCheckTitle,
@@ -22,7 +23,6 @@ export function VerdictCard({ tool, result, isFresh }) {
   const governingCheck = findMaximumBy(checks, (check) => check.ratio);
   const status = isFresh ? getRatioStatus(result.maxRatio) : 'neutral';
   const { color } = statusStyles[status];
-  const counts = { total: checks.length, failed: checks.filter((check) => !check.pass).length };
   const mass = steelMass > 0 && t('steelMass', { mass: formatFixed(steelMass, 0) });
   const verdict = t(pass ? 'pass' : 'fail');
 
@@ -33,7 +33,7 @@ export function VerdictCard({ tool, result, isFresh }) {
           {formatCheckRatio(governingCheck)}
         </Text>
         <Text variant="label" style={styles.summary}>
-          {t(pass ? 'allChecksPass' : 'checksFail', counts)}
+          {describeCheckCount(t, result)}
         </Text>
         <Badge status={status} label={isFresh ? verdict : t('previousResult')} />
       </View>

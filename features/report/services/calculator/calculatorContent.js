@@ -1,6 +1,7 @@
 import { explainResult, getCalculator } from '@saoek/engine';
 import { findMaximumBy } from '@saoek/engine/utils/numbers.js';
 import {
+  describeCheckCount,
   describeFailure,
   formatCheckRatio,
   formatCheckTitle,
@@ -39,18 +40,18 @@ const SECTIONS = [
 
 function createVerdict(t, { pass, checks, notices }) {
   const governingCheck = findMaximumBy(checks, (check) => check.ratio);
-  const counts = { total: checks.length, failed: checks.filter((check) => !check.pass).length };
+  const title = describeCheckCount(t, { checks, pass });
   const governing = `${formatCheckTitle(t, governingCheck)} = ${formatCheckRatio(governingCheck)}`;
   const notes = listVerdictNotes(t, notices).map((note) => `(${note})`);
   return pass
     ? {
         pass,
-        title: t('allChecksPass', counts),
+        title,
         detail: [t('report:highestRatio', { check: governing }), ...notes].join(' '),
       }
     : {
         pass,
-        title: t('checksFail', counts),
+        title,
         detail: t('report:doNotBuild', { failure: describeFailure(t, governingCheck) }),
       };
 }

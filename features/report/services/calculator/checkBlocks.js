@@ -5,6 +5,7 @@ import {
   formatCheckRatio,
   formatCheckTitle,
   formatClause,
+  formatGroupName,
   formatGroupSection,
   formatMemberName,
   joinDetails,
@@ -17,7 +18,7 @@ export function groupChecks(t, { checks, groups }) {
     const ownChecks = checks.filter((check) => check.groupId === groupId);
     const section = formatGroupSection(groups.find((group) => group.groupId === groupId));
     return {
-      title: joinDetails(t(`group.${groupId}`, { defaultValue: groupId }), section),
+      title: joinDetails(formatGroupName(t, groupId), section),
       checks: ownChecks,
       governingChecks: [...findGoverningChecks(ownChecks, 'checkName').values()],
     };

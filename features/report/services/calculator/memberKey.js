@@ -4,7 +4,7 @@ import { sumBy } from '@saoek/engine/utils/numbers.js';
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const LABEL_OFFSETS = [0, -13, 13];
 
-function findCentre({ points, x, y }) {
+function findCenter({ points, x, y }) {
   if (!points) return { x, y };
   return { x: sumBy(points, (point) => point.x) / points.length, y: sumBy(points, (point) => point.y) / points.length };
 }
@@ -16,7 +16,7 @@ export function drawMemberKey({ width, height, primitives }) {
   const labelledIds = new Set();
   for (const shape of shapes) {
     if (!shape.memberId || labelledIds.has(shape.memberId)) continue;
-    const { x, y } = findCentre(shape);
+    const { x, y } = findCenter(shape);
     const positions = LABEL_OFFSETS.map((offset) => ({ x, y: y + offset }));
     if (canvas.addLabel(positions, shape.memberId, 'label')) labelledIds.add(shape.memberId);
   }

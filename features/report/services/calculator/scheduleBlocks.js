@@ -3,6 +3,7 @@ import { formatSectionName, getSection } from '@saoek/engine/sections/library.js
 import { formatFixed, formatNumber } from '@saoek/engine/utils/format.js';
 import {
   formatCheckRatio,
+  formatGroupName,
   formatGroupSection,
   formatQuantityItem,
   formatReactionTable,
@@ -32,7 +33,7 @@ function createScheduleRow(t, group, check) {
   return {
     style: check?.pass === false ? 'fail' : undefined,
     cells: [
-      t(`group.${groupId}`, { defaultValue: groupId }),
+      formatGroupName(t, groupId),
       formatGroupSection(group) ?? '–',
       material,
       String(yieldStress),

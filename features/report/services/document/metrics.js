@@ -49,7 +49,7 @@ export function measureText(text, fontSize) {
 }
 
 /** Returns how many lines `text` needs at most when it wraps at `lineWidth`. */
-export function countLines(text, lineWidth, fontSize) {
+function countLines(text, lineWidth, fontSize) {
   if (measureText(text, fontSize) <= lineWidth) return 1;
   const spaceWidth = measureText(' ', fontSize);
   const brokenLineWidth = Math.max(lineWidth / 2, lineWidth - THAI_WORD_WIDTH * fontSize);

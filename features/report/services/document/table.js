@@ -65,8 +65,8 @@ function mustKeepWithNext(rows, index) {
 }
 
 /** Returns one fragment for each row. They share a `frame`, which each page repeats around its rows. */
-export function layOutTable({ columns, rows: givenRows }) {
-  const rows = givenRows.map((row) => (Array.isArray(row) ? { cells: row } : row));
+export function layOutTable({ columns, rows: sourceRows }) {
+  const rows = sourceRows.map((row) => (Array.isArray(row) ? { cells: row } : row));
   const widths = resolveWidths(columns, rows);
   const cellLayouts = columns.map(({ isNumeric }, index) =>
     createCellLayout(widths[index], isNumeric ? ' class="number"' : ''),
