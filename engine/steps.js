@@ -8,7 +8,7 @@ import { formatNumber, formatQuantity } from './utils/format.js';
  * `values`, the operators + - * / ^, and pi, sqrt, min, max and abs. An underscore starts a subscript. The tests
  * evaluate each expression and compare it with `value`, so a printed formula cannot differ from the computed one.
  */
-export function createStepRecorder() {
+function createStepRecorder() {
   const items = [];
   return {
     items,
@@ -47,7 +47,7 @@ function formatToken(token, values) {
 }
 
 /** Converts `expression` to text spans `{ text, script? }`. With `values`, each variable prints as its number. */
-export function formatExpression(expression, values) {
+function formatExpression(expression, values) {
   const spans = [];
   for (const span of expression.match(TOKEN_PATTERN).flatMap((token) => formatToken(token, values))) {
     const previous = spans.at(-1);

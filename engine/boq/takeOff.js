@@ -1,5 +1,5 @@
 // Turns the net quantities of a result into the lines of a bill, with the allowances of the 2569 estimating rules.
-import { formatSectionName, getSection } from '../sections/library.js';
+import { formatSectionName, getSection, STOCK_LENGTH } from '../sections/library.js';
 import { countIntervals, sumBy } from '../utils/numbers.js';
 import { FOUNDATION_RULES, listTieWireLines } from './foundationLines.js';
 import { addWaste, createLine } from './lines.js';
@@ -9,9 +9,6 @@ import { selectSteelPrice } from './priceList.js';
 const STEEL_WASTE_PERCENT = 3;
 const ROOFING_WASTE_PERCENT = 3;
 const CONNECTION_PERCENT = 10;
-
-/** In m. */
-const STOCK_LENGTH = 6;
 
 function createSectionLine(row, tool) {
   const { groupId, sectionId, length } = row;

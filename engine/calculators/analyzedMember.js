@@ -6,26 +6,16 @@ import { bindCombinations, combineDisplacement, combineMemberForces } from '../a
 import { createCheck } from '../checks.js';
 import { createForceViews } from '../diagrams/forceViews.js';
 import { DEFLECTION_LIMITS } from '../loads/roofing.js';
-import { STEEL_ELASTIC_MODULUS } from '../sections/grades.js';
 import { getEffectiveInertiaRatio } from '../standards/as-nzs-4600/directStrength.js';
 import { getSectionBuckling } from '../standards/as-nzs-4600/strengths.js';
 import { checkMember, recordMemberSteps } from '../standards/memberChecks.js';
 import { exceeds, MM_PER_M, NMM_PER_KNM } from '../utils/numbers.js';
-import { DEFLECTION_CHECK_NAMES } from './roofDeflection.js';
+import { DEFLECTION_CHECK_NAMES, recordDeflectionRatio } from './roofDeflection.js';
 
 export const CANTILEVER_LENGTH_FACTOR = 2.1;
 
 // The largest deflection of a pinned or continuous span lies within 1 % of the largest at these fractions.
 const SPAN_FRACTIONS = [0.42, 0.5, 0.58];
-
-/** Returns the stiffness fields of a frame member in kN and m, for bending about `axis` (x or y). */
-export function getFrameProperties(section, axis = 'x') {
-  return {
-    elasticModulus: STEEL_ELASTIC_MODULUS * 1e3,
-    area: section.A / 1e6,
-    momentOfInertia: (axis === 'x' ? section.Ix : section.Iy) / 1e12,
-  };
-}
 
 /** Solves a plane frame and binds `combinations`, which is `{ strength, service: { live, total, wind } }`. */
 export function solvePlane(model, loadCases, { strength, service }) {
@@ -121,8 +111,7 @@ function getDeflection(member, analyzedSection, measurement, steps) {
   if (steps) {
     const values = { δ_g: grossDeflection, I_g: grossInertia, I_eff: effectiveInertia };
     steps.add('deflection', member.section.isColdFormed ? 'δ = δ_g * I_g / I_eff' : 'δ', values, demand, 'mm', clause);
-    steps.add('deflectionLimit', 'δ_max = L / n', { L: length, n: divisor }, capacity, 'mm', clause);
-    steps.add('ratio', 'u = δ / δ_max', { δ: demand, δ_max: capacity }, demand / capacity, '', clause);
+    recordDeflectionRatio({ demand, capacity, length, divisor, clause }, steps);
   }
   return { demand, capacity };
 }

@@ -4,13 +4,9 @@ import { MINIMUM_ROOF_LIVE_LOAD, ROOFING_TYPES } from '../loads/roofing.js';
 import { createWindCases, isOutsideLowRiseTable } from '../loads/windCases.js';
 import { getLocation } from '../loads/windSite.js';
 import { recordSteps } from '../steps.js';
+import { selectMessages } from './messages.js';
 
 export const LICENSED_DESIGN_LIMITS = { span: 5, height: 4, cantilever: 2 };
-
-/** Converts `[condition, key, values]` rows to the messages whose condition holds. */
-export function selectMessages(rows) {
-  return rows.filter(([condition]) => condition).map(([, key, values = {}]) => ({ key, values }));
-}
 
 export function listWindAssumptions(inputs, building) {
   return selectMessages([

@@ -37,10 +37,15 @@ export function checkRoofDeflection(inputs, parts, { frame, serviceCombinations 
   );
 }
 
+/** Records the limit `length / divisor` of a deflection, and its ratio. */
+export function recordDeflectionRatio({ demand, capacity, length, divisor, clause }, steps) {
+  steps.add('deflectionLimit', 'δ_max = L / n', { L: length, n: divisor }, capacity, 'mm', clause);
+  steps.add('ratio', 'u = δ / δ_max', { δ: demand, δ_max: capacity }, demand / capacity, '', clause);
+}
+
 export function recordDeflectionSteps(inputs, { checkName, demand, capacity }, steps) {
   const load = Object.keys(DEFLECTION_CHECK_NAMES).find((key) => DEFLECTION_CHECK_NAMES[key] === checkName);
   const n = DEFLECTION_LIMITS[inputs.ceiling][load];
   steps.add('deflection', 'δ', {}, demand, 'mm', 'MN 8');
-  steps.add('deflectionLimit', 'δ_max = L / n', { L: capacity * n, n }, capacity, 'mm', 'MN 8');
-  steps.add('ratio', 'u = δ / δ_max', { δ: demand, δ_max: capacity }, demand / capacity, '', 'MN 8');
+  recordDeflectionRatio({ demand, capacity, length: capacity * n, divisor: n, clause: 'MN 8' }, steps);
 }

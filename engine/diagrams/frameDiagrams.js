@@ -3,7 +3,7 @@
 // `elementIndices`, if it is a chain of elements.
 import { findGoverningChecks, getRatioStatus } from '../checks.js';
 import { formatFixed, formatNumber, formatRatio } from '../utils/format.js';
-import { clamp, findMaximumBy, interpolate } from '../utils/numbers.js';
+import { clamp, findMaximumBy, interpolate, MM_PER_M } from '../utils/numbers.js';
 import { createCanvas } from './canvas.js';
 
 // A member shorter than this many pixels is labelled only if it has the largest value.
@@ -175,6 +175,6 @@ export function drawDeflectedShape(outline, shapes, viewport) {
   const peak = displace(largest);
   canvas.addCircle(peak, 3, 'deflection');
   const labelY = peak.y + (largest.displacement.y < 0 ? 14 : -14);
-  canvas.addLabel([{ x: peak.x, y: labelY }], `${formatNumber(largest.magnitude * 1000)} mm`, 'deflection');
+  canvas.addLabel([{ x: peak.x, y: labelY }], `${formatNumber(largest.magnitude * MM_PER_M)} mm`, 'deflection');
   return canvas.toDiagram();
 }

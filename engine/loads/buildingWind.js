@@ -2,11 +2,10 @@
 // over the building's length. Z runs along the ridge from the front gable.
 import { ALONG_RIDGE_COEFFICIENTS, listFreeRoofCoefficients } from './freeRoofWind.js';
 import { createWindCases } from './windCases.js';
-
-const GUST_FACTOR = 2;
+import { GUST_FACTOR } from './windSite.js';
 
 /** The drag coefficient of the members of an open frame. It holds no gust factor. */
-const MEMBER_DRAG_COEFFICIENT = 2;
+export const MEMBER_DRAG_COEFFICIENT = 2;
 
 /** The friction coefficient of a ribbed surface (AS/NZS 1170.2 D3.2), which acts on both faces of an open roof. */
 const ROOF_FRICTION_COEFFICIENT = 0.04;

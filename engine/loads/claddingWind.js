@@ -1,6 +1,6 @@
 // DPT 1311-50 wind pressures on purlins. A positive coefficient or pressure acts towards the top surface.
 import { ALONG_RIDGE_COEFFICIENTS, listFreeRoofCoefficients } from './freeRoofWind.js';
-import { INTERNAL_COEFFICIENTS } from './windSite.js';
+import { GUST_FACTOR, INTERNAL_COEFFICIENTS } from './windSite.js';
 
 const TRIBUTARY_AREAS = [1, 2, 5, 10];
 
@@ -38,7 +38,6 @@ const WALL_COEFFICIENTS = { positive: 1.75, interior: -1.8, edge: -2.1, corner: 
 
 export const MAXIMUM_TABULATED_PITCH = ROOF_ROWS.at(-1).maximumPitch;
 
-const INTERNAL_GUST_FACTOR = 2;
 const CLADDING_GUST_FACTOR = 2.5;
 
 const STEP_NAMES = {
@@ -77,7 +76,7 @@ function getZonePressure(roof, basePressure, zone, steps) {
   const isPositive = zone === 'positive';
   const Cpi = INTERNAL_COEFFICIENTS[roof.isOpen ? 'large' : roof.openings][isPositive ? 1 : 0];
   const others = getOtherCoefficients(roof, row, zone);
-  const coefficients = [CpCg - INTERNAL_GUST_FACTOR * Cpi];
+  const coefficients = [CpCg - GUST_FACTOR * Cpi];
   if (others.C_o) coefficients.push(others.C_o);
   if (others.C_N) coefficients.push(CLADDING_GUST_FACTOR * others.C_N);
   const pressure = basePressure * (isPositive ? Math.max(...coefficients) : Math.min(...coefficients));
@@ -87,7 +86,7 @@ function getZonePressure(roof, basePressure, zone, steps) {
     const values = {
       p_0: basePressure,
       CpCg,
-      C_gi: INTERNAL_GUST_FACTOR,
+      C_gi: GUST_FACTOR,
       C_pi: Cpi,
       C_g: CLADDING_GUST_FACTOR,
       ...others,

@@ -3,7 +3,13 @@
 // `building` is `{ span, buildingLength, eaveHeight, meanRoofHeight, pitch, isGable }` in m and degrees. x runs across
 // the span from the left eave. A positive coefficient or pressure acts towards the outer surface.
 import { clamp, interpolate } from '../utils/numbers.js';
-import { getExposureFactor, getRegulationPressure, getWindSite, INTERNAL_COEFFICIENTS } from './windSite.js';
+import {
+  getExposureFactor,
+  getRegulationPressure,
+  getWindSite,
+  GUST_FACTOR,
+  INTERNAL_COEFFICIENTS,
+} from './windSite.js';
 
 // Figure B.1, load case 1: CpCg on the windward wall, windward roof, leeward roof and leeward wall.
 const ACROSS_RIDGE_ROWS = [
@@ -18,10 +24,8 @@ const ACROSS_RIDGE_ROWS = [
 // Figure B.1, load case 2: the same four surfaces, starting from the side with the windward corner.
 const ALONG_RIDGE = { interior: [-0.85, -1.3, -0.7, -0.85], end: [-0.9, -2, -1, -0.9] };
 
-const GUST_FACTOR = 2;
-
 /** Returns CpCg on surfaces 1 to 4 for wind across the ridge. `zone` is `interior` or `end`. */
-export function getAcrossRidgeCoefficients(pitch, zone) {
+function getAcrossRidgeCoefficients(pitch, zone) {
   const upperIndex = ACROSS_RIDGE_ROWS.findIndex((row) => row.pitch > pitch);
   const lower = ACROSS_RIDGE_ROWS[upperIndex - 1];
   const upper = ACROSS_RIDGE_ROWS[upperIndex];

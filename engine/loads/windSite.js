@@ -4,6 +4,9 @@ import { createCheck } from '../checks.js';
 import { addIssue } from '../validation.js';
 import { PROVINCES } from './provinces.js';
 
+/** Cg of the main structure, and Cgi of the internal pressure. */
+export const GUST_FACTOR = 2;
+
 export const WIND_GROUPS = {
   1: { speed: 25, typhoonFactor: 1 },
   2: { speed: 27, typhoonFactor: 1 },

@@ -34,6 +34,9 @@ import {
 /** In kg/m³. */
 export const STEEL_DENSITY = 7850;
 
+/** The length in m in which sections are sold. */
+export const STOCK_LENGTH = 6;
+
 /** The gusset thickness in mm, which is also the gap of a double angle. */
 export const GUSSET_THICKNESS = 10;
 

@@ -5,6 +5,9 @@ export const NMM_PER_KNM = 1e6;
 /** Standard gravity in m/s². */
 export const GRAVITY = 9.80665;
 
+/** A difference below this is floating-point error, in a value of ordinary magnitude. */
+export const ROUND_OFF_TOLERANCE = 1e-9;
+
 export function toRadians(degrees) {
   return (degrees * Math.PI) / 180;
 }
@@ -16,6 +19,16 @@ export function toWeight(mass) {
 
 export function clamp(value, minimum, maximum) {
   return Math.min(Math.max(value, minimum), maximum);
+}
+
+/** Returns the least multiple of `step` that is not below `value`. */
+export function roundUp(value, step) {
+  return Math.ceil(value / step - ROUND_OFF_TOLERANCE) * step;
+}
+
+/** Rounds to `decimalCount` decimals. Adding zero turns −0 into 0, which JSON would do on saving. */
+export function roundTo(value, decimalCount) {
+  return Number(value.toFixed(decimalCount)) + 0;
 }
 
 /** Returns the value at `fraction` of the interval from `start` to `end`. */
@@ -53,6 +66,5 @@ export function createRange(count) {
 
 /** Returns the least number of equal intervals of `length` that are each at most `maximumSpacing`. */
 export function countIntervals(length, maximumSpacing) {
-  const roundOffTolerance = 1e-9;
-  return Math.max(1, Math.ceil(length / maximumSpacing - roundOffTolerance));
+  return Math.max(1, Math.ceil(length / maximumSpacing - ROUND_OFF_TOLERANCE));
 }

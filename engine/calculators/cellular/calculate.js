@@ -1,6 +1,7 @@
 import { formatFixed } from '../../utils/format.js';
 import { MM_PER_M, N_PER_KN } from '../../utils/numbers.js';
-import { LICENSED_DESIGN_LIMITS, selectMessages } from '../roofBasis.js';
+import { selectMessages } from '../messages.js';
+import { LICENSED_DESIGN_LIMITS } from '../roofBasis.js';
 import { checkPart } from './checkRules.js';
 import { createModel, toSteelMass } from './model.js';
 import { formatOpeningSize } from './outlines.js';

@@ -1,7 +1,7 @@
 import { createCanvas } from '../../diagrams/canvas.js';
 import { formatFixed } from '../../utils/format.js';
 import { createRange } from '../../utils/numbers.js';
-import { formatOpeningSize, traceOpening, traceRectangle, traceUpperEdge } from './outlines.js';
+import { formatOpeningSize, traceOpening, traceUpperEdge, traceWebPanel } from './outlines.js';
 
 const PADDING = { top: 22, right: 44, bottom: 10, left: 12 };
 const OPENING_COUNT = 3;
@@ -24,7 +24,7 @@ function traceCut(beam, side, length) {
 
 /** Circular openings need a cut for each half. The slivers between the two cuts are waste, and are left blank. */
 function drawParent(canvas, beam, length, project) {
-  canvas.addPolygon(traceRectangle(0, length, beam.parent.d / 2).map(project), 'opening');
+  canvas.addPolygon(traceWebPanel(0, length, beam.parent.d / 2).map(project), 'opening');
   for (const side of [1, -1]) {
     const cut = traceCut(beam, side, length);
     const flange = [length, 0].map((x) => ({ x, y: (side * beam.parent.d) / 2 }));
@@ -34,7 +34,7 @@ function drawParent(canvas, beam, length, project) {
 }
 
 function drawWeldedBeam(canvas, beam, length) {
-  canvas.addPolygon(traceRectangle(0, length, beam.depth / 2).map(canvas.project), 'web');
+  canvas.addPolygon(traceWebPanel(0, length, beam.depth / 2).map(canvas.project), 'web');
   canvas.addLine(
     [0, length].map((x) => canvas.project({ x, y: 0 })),
     'cut',

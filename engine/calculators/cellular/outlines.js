@@ -4,7 +4,7 @@ import { createRange } from '../../utils/numbers.js';
 
 const ARC_INTERVAL_COUNT = 16;
 
-export function traceRectangle(left, right, halfHeight) {
+export function traceWebPanel(left, right, halfHeight) {
   return [
     { x: left, y: halfHeight },
     { x: right, y: halfHeight },

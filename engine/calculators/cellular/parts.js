@@ -1,6 +1,7 @@
 // Lists the parts of the beam that are checked, each with its rules and its actions under every combination.
 import { findForceExtremes } from '../../analysis/memberForces.js';
 import { MM_PER_M, sumBy } from '../../utils/numbers.js';
+import { DEFLECTION_CHECK_NAMES } from '../roofDeflection.js';
 import { envelopeActions, findPeakDeflection, listPostActions, listSectionActions } from './analysis.js';
 import { defineRule } from './checkRules.js';
 import { listSideswayRules } from './dg31Method.js';
@@ -8,8 +9,6 @@ import { BEAM_DEFLECTION_LIMITS } from './inputs.js';
 
 // Cb of a uniformly loaded simple span, 1.14, divided by 1.4 for a load on a top flange that is free to sway.
 const TOP_FLANGE_LOAD_FACTOR = 0.8;
-
-const DEFLECTION_CHECK_NAMES = { live: 'liveDeflection', total: 'totalDeflection' };
 
 /** Returns `{ unbracedLength, momentGradientFactor }`. The brace positions are unknown, so no gradient is credited. */
 export function describeBracing({ span, bracingSpacing }) {
@@ -90,11 +89,10 @@ function listPointLoads({ inputs, method, beam, material, loading, analysis }) {
 }
 
 function listDeflections({ inputs, method, beam, layout, analysis }) {
-  return Object.entries(DEFLECTION_CHECK_NAMES).map(([load, checkName]) => {
-    const combination = analysis.serviceCombinations[load];
+  return Object.entries(analysis.serviceCombinations).map(([load, combination]) => {
     const n = BEAM_DEFLECTION_LIMITS[inputs.deflectionLimit][load];
     const rule = defineRule({
-      checkName,
+      checkName: DEFLECTION_CHECK_NAMES[load],
       clause: 'MN 8',
       unit: 'mm',
       ratio: 'δ / δ_max',

@@ -2,7 +2,7 @@ import { createCanvas } from '../../diagrams/canvas.js';
 import { formatFixed } from '../../utils/format.js';
 import { createRange, MM_PER_M } from '../../utils/numbers.js';
 import { createBeam, createLayout } from './layout.js';
-import { formatOpeningSize, traceOpening, traceRectangle } from './outlines.js';
+import { formatOpeningSize, traceOpening, traceWebPanel } from './outlines.js';
 
 const LOAD_ARROW_SPACING = 24;
 const DETAIL_OPENING_COUNT = 3;
@@ -11,7 +11,7 @@ const DETAIL_OPENING_COUNT = 3;
 const ELEVATION_SHARE = 0.54;
 
 function drawWeb(canvas, beam, openings, length) {
-  canvas.addPolygon(traceRectangle(0, length, beam.depth / 2).map(canvas.project), 'web');
+  canvas.addPolygon(traceWebPanel(0, length, beam.depth / 2).map(canvas.project), 'web');
   for (const { center, isFilled } of openings) {
     canvas.addPolygon(traceOpening(beam, center).map(canvas.project), isFilled ? 'infill' : 'opening');
   }

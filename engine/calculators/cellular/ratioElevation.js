@@ -5,7 +5,7 @@ import { createCanvas } from '../../diagrams/canvas.js';
 import { formatRatio } from '../../utils/format.js';
 import { createRange, findMaximumBy } from '../../utils/numbers.js';
 import { createBeam, createLayout } from './layout.js';
-import { traceOpening, traceRectangle } from './outlines.js';
+import { traceOpening, traceWebPanel } from './outlines.js';
 
 const PADDING = { top: 4, right: 12, bottom: 24, left: 12 };
 const MINIMUM_OPENINGS_PER_ROW = 4;
@@ -43,7 +43,7 @@ function splitRows(beam, { openings, span }, rowCount) {
 function drawRow(canvas, { beam, layout, governingChecks }, { firstIndex, endIndex, start, end }, rowIndex) {
   const project = ({ x, y }) => canvas.project({ x: x - start, y: y - rowIndex * ROW_PITCH * beam.depth });
   const getRole = (id, variant) => `${getRatioStatus(governingChecks.get(id).ratio)}${variant}`;
-  canvas.addPolygon(traceRectangle(start, end, beam.depth / 2).map(project), 'web');
+  canvas.addPolygon(traceWebPanel(start, end, beam.depth / 2).map(project), 'web');
 
   for (let index = rowIndex === 0 ? 0 : firstIndex + 1; index <= endIndex; index += 1) {
     const { id, isSolid } = layout.posts[index];
@@ -51,7 +51,7 @@ function drawRow(canvas, { beam, layout, governingChecks }, { firstIndex, endInd
     const left = index === 0 ? 0 : layout.stations[index] + beam.openingWidth / 2;
     const right = index === layout.openings.length ? layout.span : layout.stations[index + 1] - beam.openingWidth / 2;
     const halfWidth = (POST_MARKER_SHARE * beam.postWidth) / 2;
-    const outline = traceRectangle(
+    const outline = traceWebPanel(
       (left + right) / 2 - halfWidth,
       (left + right) / 2 + halfWidth,
       beam.openingHeight / 2,

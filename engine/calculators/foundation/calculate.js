@@ -1,6 +1,6 @@
 import { createCheck } from '../../checks.js';
-import { MM_PER_M, sumBy } from '../../utils/numbers.js';
-import { selectMessages } from '../roofBasis.js';
+import { MM_PER_M, ROUND_OFF_TOLERANCE, sumBy } from '../../utils/numbers.js';
+import { selectMessages } from '../messages.js';
 import { designFooting } from './design.js';
 import { formatPointId, getGridLines } from './grid.js';
 import { ASSUMED_SOIL_CAPACITY } from './inputs.js';
@@ -31,13 +31,12 @@ function findOverlaps(footings, designs) {
       return { index, x, y, halfX: sizeX / 2 / MM_PER_M, halfY: sizeY / 2 / MM_PER_M };
     })
     .sort((first, second) => first.x - first.halfX - (second.x - second.halfX));
-  const roundOffTolerance = 1e-9;
   const overlaps = new Map();
   boxes.forEach((box, position) => {
     for (let next = position + 1; next < boxes.length; next += 1) {
       const other = boxes[next];
-      if (other.x - other.halfX >= box.x + box.halfX - roundOffTolerance) break;
-      if (Math.abs(other.y - box.y) >= box.halfY + other.halfY - roundOffTolerance) continue;
+      if (other.x - other.halfX >= box.x + box.halfX - ROUND_OFF_TOLERANCE) break;
+      if (Math.abs(other.y - box.y) >= box.halfY + other.halfY - ROUND_OFF_TOLERANCE) continue;
       const alongX = { demand: box.halfX + other.halfX, capacity: Math.abs(other.x - box.x) };
       const alongY = { demand: box.halfY + other.halfY, capacity: Math.abs(other.y - box.y) };
       const overlap = alongX.capacity / alongX.demand >= alongY.capacity / alongY.demand ? alongX : alongY;

@@ -8,8 +8,8 @@ import { checkLimit, findGoverningOutcome } from './outcomes.js';
 import { analyzePunching } from './punching.js';
 import {
   getAvailableLength,
+  getGoverningSteelArea,
   getHookedLength,
-  getLeastSteelArea,
   getMeanDepth,
   getStraightLength,
 } from './reinforcement.js';
@@ -44,7 +44,7 @@ function checkFlexure({ b, d, As, moment }, { slab }, steps) {
 
 function checkSteelArea(layer, { slab, bottomMat }, steps) {
   const punching = layer.face === 'bottom' ? bottomMat.punching : null;
-  return { demand: getLeastSteelArea(slab, layer, punching, steps), capacity: layer.As };
+  return { demand: getGoverningSteelArea(slab, layer, punching, steps), capacity: layer.As };
 }
 
 function checkSpacing({ b, count, diameter, spacing }, { slab }, steps) {

@@ -1,6 +1,6 @@
 // Designs one footing: the thinnest section, in steps of 50 mm, whose plan and bars pass.
 import { getCompressionLength } from '../../standards/aci-318-19/development.js';
-import { MM_PER_M } from '../../utils/numbers.js';
+import { MM_PER_M, roundUp } from '../../utils/numbers.js';
 import { CAP_CHECKS } from './capChecks.js';
 import { CONCRETE_CHECKS, getMinimumEffectiveDepth } from './concreteChecks.js';
 import { COLUMN_CHECKS, designDowels } from './dowels.js';
@@ -11,12 +11,12 @@ import { createEnvelope, evaluateChecks, getLargestRatio } from './outcomes.js';
 import { getTieBeamMoments } from './pileChecks.js';
 import { POSITION_ERROR } from './pileGroup.js';
 import { createPileStatics } from './pileStatics.js';
-import { roundUp, sizePilePlan, sizeSpreadPlan, toMetres } from './planSizing.js';
+import { sizePilePlan, sizeSpreadPlan, toMetres } from './planSizing.js';
 import { designMat, getMatLocks } from './reinforcement.js';
 import { createSpreadStatics } from './spreadStatics.js';
 
 const THICKNESS_STEP = 50;
-const LARGEST_THICKNESS = 2000;
+const MAXIMUM_THICKNESS = 2000;
 // A cap that passes at no thickness is tried again with these additions to its edge distance, in mm.
 const EXTRA_EDGES = [100, 200, 400];
 const BAR_CLEARANCE_ABOVE_PILE = 25;
@@ -143,7 +143,7 @@ function searchThickness(basis) {
   let best = trial;
   while (!lockedThickness && trial.ratio > 1 && trial.concrete.slab.hasEquilibrium) {
     const thickness = getNextThickness(trial);
-    if (thickness > LARGEST_THICKNESS) break;
+    if (thickness > MAXIMUM_THICKNESS) break;
     trial = designAtThickness(basis, thickness, trial.plan);
     if (trial.ratio < best.ratio) best = trial;
   }

@@ -11,7 +11,7 @@ import { BAR_DIAMETERS, getBarArea } from './materials.js';
 
 /** The distance from the column face to the centre of a dowel. */
 export const DOWEL_INSET = 60;
-const CLOSEST_SPACING = 75;
+const MINIMUM_DOWEL_SPACING = 75;
 
 /** Returns the force that all dowels must resist for those on one face to take the column's moment and uplift. */
 function getTensionForce({ column }, load, steps) {
@@ -48,7 +48,7 @@ function getDowelPerimeter(column) {
 
 /** Returns the largest multiple of four dowels that fits around `column`. */
 export function getMaximumDowelCount(column) {
-  return 4 * Math.floor(getDowelPerimeter(column) / CLOSEST_SPACING / 4);
+  return 4 * Math.floor(getDowelPerimeter(column) / MINIMUM_DOWEL_SPACING / 4);
 }
 
 /** Returns the smallest bars that fit and give the required area. `locks` may fix `dowelDiameter` and `dowelCount`. */

@@ -1,15 +1,15 @@
 // Lays out a foundation under a source project, which is `{ id, tool, result }`.
+import { roundTo, roundUp } from '../../utils/numbers.js';
 import { InvalidInputsError } from '../../validation.js';
 import { calculateFoundation } from './calculate.js';
 import { designDowels } from './dowels.js';
 import { createFooting, MAXIMUM_BAY_COUNT, MAXIMUM_FOOTING_COUNT, SPACING_LIMITS } from './inputs.js';
 import { createLoadCombiner, getProfile, transferLoad } from './loads.js';
 import { getMaterials } from './materials.js';
-import { roundUp } from './planSizing.js';
-import { listSourceSupports, roundTo } from './sourceLoads.js';
+import { listSourceSupports } from './sourceLoads.js';
 
-const SMALLEST_PEDESTAL = 250;
-const LARGEST_PEDESTAL = 2000;
+const MINIMUM_PEDESTAL_SIZE = 250;
+const MAXIMUM_PEDESTAL_SIZE = 2000;
 const PEDESTAL_STEP = 50;
 const BASE_PLATE_MARGIN = 100;
 
@@ -17,7 +17,7 @@ const BASE_PLATE_MARGIN = 100;
 const PREFERRED_DOWEL_DIAMETER = 16;
 
 // A spread footing with a longer side than this, in mm, is replaced by piles.
-const LARGEST_PRACTICAL_SIZE = 2500;
+const MAXIMUM_PRACTICAL_SIZE = 2500;
 
 /** Returns a short text that changes whenever the source's inputs or the engine's version do. */
 export function getSourceFingerprint({ engineVersion, inputs }) {
@@ -47,19 +47,20 @@ function assertImportable(supports, spacingsX, spacingsY) {
 }
 
 /** Returns the pedestal side, in mm, that the column itself needs. */
-function getLeastPedestalSize({ tool, result }, columns) {
+function getMinimumPedestalSize({ tool, result }, columns) {
   if (tool === 'truss') return columns.size;
-  if (tool !== 'peb') return SMALLEST_PEDESTAL;
+  if (tool !== 'peb') return MINIMUM_PEDESTAL_SIZE;
   const { startWebDepth, segments } = result.inputs.column;
   const columnSize = Math.max(startWebDepth + 2 * segments[0].flangeThickness, segments[0].flangeWidth);
-  return Math.min(LARGEST_PEDESTAL, roundUp(columnSize + BASE_PLATE_MARGIN, PEDESTAL_STEP));
+  return Math.min(MAXIMUM_PEDESTAL_SIZE, roundUp(columnSize + BASE_PLATE_MARGIN, PEDESTAL_STEP));
 }
 
-/** Returns the smallest square pedestal from `leastSize` that transfers the loads of `footing` with ordinary dowels. */
-function selectPedestalSize(inputs, footing, leastSize) {
+/** Returns the smallest square pedestal from `minimumSize` that transfers the loads of `footing` with ordinary dowels. */
+function selectPedestalSize(inputs, footing, minimumSize) {
   const loads = createLoadCombiner(inputs)(footing);
-  let size = leastSize;
-  while (size + PEDESTAL_STEP <= LARGEST_PEDESTAL && !doesPedestalSuffice(inputs, size, loads)) size += PEDESTAL_STEP;
+  let size = minimumSize;
+  while (size + PEDESTAL_STEP <= MAXIMUM_PEDESTAL_SIZE && !doesPedestalSuffice(inputs, size, loads))
+    size += PEDESTAL_STEP;
   return size;
 }
 
@@ -94,9 +95,9 @@ export function importLoads(inputs, source, columns = null) {
     loadSets: distinctKeys.map((key) => JSON.parse(key)),
   };
   const loads = { dead: {}, live: {}, wind: {} };
-  const leastSize = getLeastPedestalSize(source, columns);
+  const minimumSize = getMinimumPedestalSize(source, columns);
   const pedestalSizes = distinctKeys.map((_, loadSetIndex) =>
-    selectPedestalSize({ ...inputs, link }, { loads, loadSetIndex }, leastSize),
+    selectPedestalSize({ ...inputs, link }, { loads, loadSetIndex }, minimumSize),
   );
 
   const previousFootings = inputs.link?.projectId === source.id ? inputs.footings : [];
@@ -126,6 +127,6 @@ export function selectFootingType(inputs) {
   const doesPass = ({ checks }) => checks.every((check) => check.pass);
   const spread = calculateFoundation(withType('square'));
   if (!doesPass(spread)) return withType('pile');
-  const isPractical = spread.types.every(({ sizeX }) => sizeX <= LARGEST_PRACTICAL_SIZE);
+  const isPractical = spread.types.every(({ sizeX }) => sizeX <= MAXIMUM_PRACTICAL_SIZE);
   return withType(isPractical || !doesPass(calculateFoundation(withType('pile'))) ? 'square' : 'pile');
 }

@@ -12,8 +12,8 @@ const EDITOR_PADDING = { ...PADDING, top: 42, bottom: 60 };
 const BUBBLE_RADIUS = 9;
 const BUBBLE_OFFSET = 20;
 const EMPTY_POINT_RADIUS = 7;
-const SMALLEST_SIDE = 5;
-const SMALLEST_PILE_RADIUS = 1;
+const MINIMUM_SIDE = 5;
+const MINIMUM_PILE_RADIUS = 1;
 const TYPE_LABEL_WIDTH = 18;
 
 // A plan larger than this is zoomed in and may have its grid labels out of view, so each footing names its point.
@@ -126,11 +126,11 @@ function drawFooting(
 ) {
   const id = formatPointId(footing);
   const scale = canvas.scale / MM_PER_M;
-  const [width, height] = [type.sizeX, type.sizeY].map((size) => Math.max(SMALLEST_SIDE, scale * size));
+  const [width, height] = [type.sizeX, type.sizeY].map((size) => Math.max(MINIMUM_SIDE, scale * size));
   const outline = traceRectangle(centre, width, height);
   canvas.addPolygon(outline, isSelected ? 'selectedFooting' : `${status ?? 'unchecked'}Footing`, id);
   const pileRadius = (scale * pileSize) / 2;
-  for (const { x, y } of pileRadius >= SMALLEST_PILE_RADIUS ? listTypePiles(type) : []) {
+  for (const { x, y } of pileRadius >= MINIMUM_PILE_RADIUS ? listTypePiles(type) : []) {
     canvas.addCircle({ x: centre.x + scale * x, y: centre.y + scale * y }, pileRadius, 'pile');
   }
   const columnSides = [footing.columnSizeX, footing.columnSizeY].map((side) => Math.max(2, scale * side));

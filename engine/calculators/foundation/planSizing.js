@@ -1,6 +1,6 @@
 // Chooses the plan of a footing at a given thickness. A `trial` is `{ inputs, footing, column, longAxis, profile,
 // loads, extraEdge }`. A plan has its `size` in mm, its `pileLayout` if any, and the `checks` and `subject` that justify it.
-import { clamp, createRange, findMaximumBy, MM_PER_M } from '../../utils/numbers.js';
+import { clamp, createRange, findMaximumBy, MM_PER_M, roundUp } from '../../utils/numbers.js';
 import { OTHER_AXIS } from './grid.js';
 import { MAXIMUM_PILE_COUNT } from './inputs.js';
 import { doChecksPass, evaluateChecks, getLargestRatio } from './outcomes.js';
@@ -10,18 +10,13 @@ import { getGrossCapacity, getRequiredArea, SOIL_CHECKS } from './soilChecks.js'
 
 const SIZE_STEP = 100;
 const CAP_SIZE_STEP = 50;
-const LARGEST_SIZE = 8000;
+const MAXIMUM_SIZE = 8000;
 const RECTANGLE_RATIO = 1.5;
 const SPACING_RATIOS = [MINIMUM_SPACING_RATIO, 4, 5];
 
 // The projection beyond the column, in mm, that holds a hooked DB12 of any grade and its cover.
 const HOOK_PROJECTION = 270;
 const UNSTRESSED_PROJECTION = 100;
-
-export function roundUp(value, step) {
-  const roundOffTolerance = 1e-9;
-  return Math.ceil(value / step - roundOffTolerance) * step;
-}
 
 export function toMetres({ x, y }) {
   return { x: x / MM_PER_M, y: y / MM_PER_M };
@@ -32,9 +27,9 @@ function findSmallestSide(start, doesPass) {
   let failing = start - SIZE_STEP;
   let passing = start;
   for (let stride = SIZE_STEP; !doesPass(passing); stride *= 2) {
-    if (passing >= LARGEST_SIZE) return null;
+    if (passing >= MAXIMUM_SIZE) return null;
     failing = passing;
-    passing = Math.min(LARGEST_SIZE, passing + stride);
+    passing = Math.min(MAXIMUM_SIZE, passing + stride);
   }
   while (passing - failing > SIZE_STEP) {
     const middle = roundUp((passing + failing) / 2, SIZE_STEP);
@@ -65,13 +60,13 @@ export function sizeSpreadPlan({ inputs, footing, column, longAxis, profile, loa
     if (!isSquare) return SIZE_STEP;
     const { columnLoad, overburden } = findMaximumBy(loads.service, (load) => load.columnLoad);
     const { area } = getRequiredArea(Math.max(0, columnLoad), getGrossCapacity(inputs, profile.baseDepth), overburden);
-    return Math.min(LARGEST_SIZE, roundUp(Math.sqrt(area) * MM_PER_M, SIZE_STEP));
+    return Math.min(MAXIMUM_SIZE, roundUp(Math.sqrt(area) * MM_PER_M, SIZE_STEP));
   }
 
   if (lockedSize.x && lockedSize.y) return createPlan(0);
   const start = previousPlan?.side ?? estimateSide();
   return createPlan(
-    findSmallestSide(start, (side) => doChecksPass(SOIL_CHECKS, createPlan(side).subject)) ?? LARGEST_SIZE,
+    findSmallestSide(start, (side) => doChecksPass(SOIL_CHECKS, createPlan(side).subject)) ?? MAXIMUM_SIZE,
   );
 }
 

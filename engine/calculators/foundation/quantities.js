@@ -1,4 +1,5 @@
 // Net quantities of the footings and of their pedestals up to ground level. Waste and working space are the BOQ's.
+import { STEEL_DENSITY } from '../../sections/library.js';
 import { MM_PER_M, sumBy } from '../../utils/numbers.js';
 import { DOWEL_INSET } from './dowels.js';
 import { getBarArea } from './materials.js';
@@ -11,7 +12,7 @@ export const HOOK_LENGTH = 14;
 const LAP_LENGTH = 40;
 
 const TIE = { name: 'RB9', diameter: 9, spacing: 200 };
-const STEEL_DENSITY = 7850e-9;
+const STEEL_KG_PER_MM3 = STEEL_DENSITY / MM_PER_M ** 3;
 
 function listMatBars({ sizeX, sizeY }, mat, cover) {
   if (!mat) return [];
@@ -51,7 +52,7 @@ function listRebarQuantities({ cover, rebarGrade }, types) {
         unit: 'kg',
       };
       row.length += (type.count * length) / MM_PER_M;
-      row.quantity += type.count * length * getBarArea(diameter) * STEEL_DENSITY;
+      row.quantity += type.count * length * getBarArea(diameter) * STEEL_KG_PER_MM3;
       rowsByName.set(name, row);
     }
   }

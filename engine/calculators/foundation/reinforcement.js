@@ -19,13 +19,13 @@ import { BAR_DIAMETERS, getBarArea } from './materials.js';
 import { analyzePunching } from './punching.js';
 
 // The spacings in mm between which bars are chosen. A larger bar is preferred below the middle one.
-const WIDEST_SPACING = 250;
+const MAXIMUM_DESIGN_SPACING = 250;
 const PREFERRED_SPACING = 150;
-const CLOSEST_SPACING = 100;
+const MINIMUM_DESIGN_SPACING = 100;
 
 // Steel that flexure or a minimum requires may be placed closer, down to this gap.
-const CLOSEST_CLEAR_SPACING = 50;
-const LEAST_BAR_COUNT = 3;
+const MINIMUM_DESIGN_CLEAR_SPACING = 50;
+const MINIMUM_BAR_COUNT = 3;
 
 // Beyond this multiple of the steel that flexure needs, a thicker footing is a cheaper source of shear strength.
 const SHEAR_STEEL_LIMIT = 1.5;
@@ -41,7 +41,7 @@ export function getMeanDepth({ thickness, bottomCover }, diameter) {
 }
 
 /** Returns the steel area that a layer needs for flexure, the minimums and, in short bars, the central band. */
-export function getLeastSteelArea(slab, { axis, b, d, moment }, punching, steps) {
+export function getGoverningSteelArea(slab, { axis, b, d, moment }, punching, steps) {
   const { fc, fy, minimumSteelRatio } = slab.materials;
   const minimumArea = getMinimumSteelArea({ b, h: slab.thickness, ratio: minimumSteelRatio }, steps);
   // The strip of 8.6.1.2 sets the density of the whole layer, because the bars are evenly spaced.
@@ -92,11 +92,11 @@ function selectDiameter(slab, face) {
   const availableLength = Math.min(...stressedAxes.map((axis) => getAvailableLength(slab, axis)));
   let selected = BAR_DIAMETERS[0];
   for (const diameter of BAR_DIAMETERS) {
-    if (getHookedLength(slab, { diameter, spacing: CLOSEST_SPACING }) > availableLength) break;
+    if (getHookedLength(slab, { diameter, spacing: MINIMUM_DESIGN_SPACING }) > availableLength) break;
     selected = diameter;
     const isUncrowded = AXES.every((axis) => {
       const section = describeSection(slab, face, axis, diameter);
-      return getLeastSteelArea(slab, section) <= getBarArea(diameter) * (section.spread / PREFERRED_SPACING + 1);
+      return getGoverningSteelArea(slab, section) <= getBarArea(diameter) * (section.spread / PREFERRED_SPACING + 1);
     });
     if (isUncrowded) break;
   }
@@ -105,17 +105,17 @@ function selectDiameter(slab, face) {
 
 function selectBarCount(slab, section, diameter, shear, punching) {
   const { b, d, spread } = section;
-  const leastArea = getLeastSteelArea(slab, section, punching);
+  const requiredArea = getGoverningSteelArea(slab, section, punching);
   const λs = getSizeEffectFactor(d, !slab.cap);
   const shearArea = getSteelAreaForShear({ b, d, Vu: shear.value * N_PER_KN, fc: slab.materials.fc, λs });
-  const affordableArea = slab.isThicknessLocked ? shearArea : Math.min(shearArea, SHEAR_STEEL_LIMIT * leastArea);
+  const affordableArea = slab.isThicknessLocked ? shearArea : Math.min(shearArea, SHEAR_STEEL_LIMIT * requiredArea);
   const countBars = (area, spacing) =>
     Math.min(Math.ceil(area / getBarArea(diameter)), Math.floor(spread / spacing) + 1);
   return Math.max(
-    countBars(leastArea, diameter + CLOSEST_CLEAR_SPACING),
-    countBars(affordableArea, CLOSEST_SPACING),
-    Math.ceil(spread / WIDEST_SPACING) + 1,
-    LEAST_BAR_COUNT,
+    countBars(requiredArea, diameter + MINIMUM_DESIGN_CLEAR_SPACING),
+    countBars(affordableArea, MINIMUM_DESIGN_SPACING),
+    Math.ceil(spread / MAXIMUM_DESIGN_SPACING) + 1,
+    MINIMUM_BAR_COUNT,
   );
 }
 

@@ -1,17 +1,27 @@
 // Converts the reactions of a truss, PEB or Simple Structure result to unfactored loads on footings.
+import { MEMBER_DRAG_COEFFICIENT } from '../../loads/buildingWind.js';
 import { createWindCases } from '../../loads/windCases.js';
-import { clamp, countIntervals, createRange, findMaximumBy, MM_PER_M, toRadians } from '../../utils/numbers.js';
+import { GUST_FACTOR } from '../../loads/windSite.js';
+import {
+  clamp,
+  countIntervals,
+  createRange,
+  findMaximumBy,
+  MM_PER_M,
+  roundTo,
+  roundUp,
+  toRadians,
+} from '../../utils/numbers.js';
 import { createTrussGeometry } from '../truss/geometry.js';
 import { CONCRETE_UNIT_WEIGHT } from './materials.js';
-import { roundUp } from './planSizing.js';
 
 export const SOURCE_TOOLS = ['truss', 'peb', 'simple'];
 
 // The input that holds the frame spacing of a tool whose result covers one frame.
 const FRAME_SPACING_INPUTS = { truss: 'trussSpacing', peb: 'baySpacing' };
 
-// CpCg of a column that stands in the open: a drag coefficient of 2 and a gust factor of 2.
-const OPEN_COLUMN_COEFFICIENT = 4;
+// CpCg of a column that stands in the open.
+const OPEN_COLUMN_COEFFICIENT = MEMBER_DRAG_COEFFICIENT * GUST_FACTOR;
 
 /** Returns the weight in kN/m of a square concrete column whose side is `size` mm. */
 export function getConcreteColumnWeight(size) {
@@ -81,11 +91,6 @@ function createColumnTransfer(inputs, { size, weight, hasWalls }) {
     const linkForces = supportSlope === 0 ? [0] : [0, getLinkForce(column, other, topShear)];
     return findMaximumBy(linkForces.map(getBaseLoad), ([, , , moment]) => Math.abs(moment));
   };
-}
-
-/** Adding zero turns −0 into 0, which JSON would do on saving. */
-export function roundTo(value, decimalCount) {
-  return Number(value.toFixed(decimalCount)) + 0;
 }
 
 /**

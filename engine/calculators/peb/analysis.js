@@ -67,13 +67,13 @@ export function analyzeFirstOrder(inputs, geometry, selectedWindCaseIds) {
 }
 
 /**
- * Solves each of `combinations` to second order at reduced stiffness. Returns `{ combinations }`, each bound to its own
+ * Solves each strength combination to second order at reduced stiffness. Returns `{ combinations }`, each bound to its own
  * solution, or `{ unstableCombination }` with the id of the first one under which the frame buckles.
  */
-export function analyzeSecondOrder({ frame, strengthCombinations }, combinations = strengthCombinations) {
+export function analyzeSecondOrder({ frame, strengthCombinations }) {
   const solveSecondOrder = createSecondOrderSolver(frame, STIFFNESS_FACTOR);
   const solved = [];
-  for (const combination of combinations) {
+  for (const combination of strengthCombinations) {
     try {
       solved.push({ id: combination.id, solutions: [solveSecondOrder(combination)], factors: [1] });
     } catch (error) {

@@ -4,9 +4,10 @@ import { checkWindMethodRange } from '../../loads/windSite.js';
 import { checkTaperedMember } from '../../standards/aisc-dg25/memberChecks.js';
 import { checkProportions } from '../../standards/aisc-dg25/proportions.js';
 import { countIntervals, MM_PER_M } from '../../utils/numbers.js';
+import { selectMessages } from '../messages.js';
 import { PURLIN_EXCLUDED_CHECKS } from '../purlins/basis.js';
 import { designFramePurlins } from '../purlins/framePurlins.js';
-import { listRoofNotices, listWindAssumptions, selectMessages } from '../roofBasis.js';
+import { listRoofNotices, listWindAssumptions } from '../roofBasis.js';
 import { analyzeFirstOrder, analyzeSecondOrder, listPebReactions } from './analysis.js';
 import { checkColumnSlenderness, createDesignMember, listDemands, toMillimetreSegment } from './designMembers.js';
 import { createPebGeometry } from './geometry.js';
@@ -44,11 +45,8 @@ function reportInstability({ segments }, combination) {
   );
 }
 
-/**
- * Returns the strength and proportion checks of one geometry member. `secondOrder` is from `analyzeSecondOrder`. The
- * member may have other plates than the analysed one, if its segments start and end at the same positions.
- */
-export function checkPebMember(member, analysis, { combinations, unstableCombination }) {
+/** Returns the strength and proportion checks of one geometry member, from the result of `analyzeSecondOrder`. */
+function checkPebMember(member, analysis, { combinations, unstableCombination }) {
   const limits = member.segments.map(toMillimetreSegment).flatMap(checkProportions);
   if (member.rafterPosition) limits.push(checkColumnSlenderness(member));
   if (unstableCombination) return [...reportInstability(member, unstableCombination), ...limits];

@@ -1,12 +1,11 @@
 import { getForcesAt } from '../../analysis/memberForces.js';
 import { locateDistance } from '../../analysis/subdivision.js';
 import { createCheck } from '../../checks.js';
+import { SLENDERNESS_LIMITS } from '../../standards/aisc-360-16/memberChecks.js';
 import { getSectionAt } from '../../standards/aisc-dg25/segments.js';
 import { prepareTaperedMember } from '../../standards/aisc-dg25/stations.js';
 import { MM_PER_M, N_PER_KN, NMM_PER_KNM } from '../../utils/numbers.js';
 import { listSegmentElements } from './mesh.js';
-
-const SLENDERNESS_LIMIT = 200;
 
 // A station at an interior column reads the forces this far to each side of it, in m.
 const SIDE_DISTANCE = 1e-7;
@@ -71,14 +70,21 @@ export function checkColumnSlenderness({ length, segments: [segment] }, steps) {
   const values = { L: length * MM_PER_M, r: Math.min(rx, ry) };
   const λ = values.L / values.r;
   steps?.add('slenderness', 'λ = L / r', values, λ, '', 'AISC E2');
-  steps?.add('ratio', 'u = λ / λ_max', { λ, λ_max: SLENDERNESS_LIMIT }, λ / SLENDERNESS_LIMIT, '', 'AISC E2');
+  steps?.add(
+    'ratio',
+    'u = λ / λ_max',
+    { λ, λ_max: SLENDERNESS_LIMITS.compression },
+    λ / SLENDERNESS_LIMITS.compression,
+    '',
+    'AISC E2',
+  );
   return createCheck({
     memberId: segment.id,
     groupId: segment.groupId,
     checkName: 'slenderness',
     clause: 'AISC E2',
     demand: λ,
-    capacity: SLENDERNESS_LIMIT,
+    capacity: SLENDERNESS_LIMITS.compression,
     unit: '',
   });
 }

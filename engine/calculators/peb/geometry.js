@@ -1,11 +1,10 @@
 // The frame is symmetric, so the geometry describes its left half. Lengths are in m and plates in mm.
 import { getMaterial } from '../../sections/grades.js';
 import { sliceSegments, sortDistinctPositions } from '../../standards/aisc-dg25/segments.js';
-import { countIntervals, createRange, toRadians } from '../../utils/numbers.js';
+import { countIntervals, createRange, ROUND_OFF_TOLERANCE, toRadians } from '../../utils/numbers.js';
 
 // A splice within this fraction of the member from an interior column is placed at that column.
 const SNAP_FRACTION = 0.009;
-const ROUND_OFF = 1e-9;
 
 function createSegments({ startWebDepth, segments }, { idPrefix, groupPrefix, length, supports, steelGrade }) {
   const starts = segments.map(({ startPercent }) => {
@@ -35,7 +34,7 @@ function createSegments({ startWebDepth, segments }, { idPrefix, groupPrefix, le
 function layOutBraces(length, maximumSpacing, maximumBraceSpacing) {
   const bayCount = countIntervals(length, maximumSpacing);
   const spacing = length / bayCount;
-  const baysPerBrace = Math.max(1, Math.floor(maximumBraceSpacing / spacing + ROUND_OFF));
+  const baysPerBrace = Math.max(1, Math.floor(maximumBraceSpacing / spacing + ROUND_OFF_TOLERANCE));
   const outer = createRange(bayCount + 1).map((index) => (length * index) / bayCount);
   const inner = outer.filter((_, index) => index % baysPerBrace === 0 || index === bayCount);
   return { outer, inner, spacing, braceSpacing: Math.min(length, baysPerBrace * spacing) };

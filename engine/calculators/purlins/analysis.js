@@ -3,6 +3,7 @@
 // `layout` is `{ building, span, spacing, endOverhang, hangingLoad, ceiling }`: the `building` of loads/windCases.js,
 // the largest purlin span and spacing and the cantilever beyond a gable in m, the superimposed dead load in kPa that
 // hangs from the purlins, and the ceiling type that limits their deflection.
+import { createUniformLoad, getFrameProperties } from '../../analysis/frameModel.js';
 import { listMemberDemands } from '../../analysis/superposition.js';
 import { getCladdingPressures, getEdgeZoneWidth } from '../../loads/claddingWind.js';
 import { createStrengthCombinations } from '../../loads/combinations.js';
@@ -11,8 +12,7 @@ import { getWindSite } from '../../loads/windSite.js';
 import { selectSection } from '../../sections/selection.js';
 import { BEARING_LENGTH } from '../../standards/memberChecks.js';
 import { MM_PER_M, NMM_PER_KNM, sumBy, toRadians, toWeight } from '../../utils/numbers.js';
-import { CANTILEVER_LENGTH_FACTOR, getFrameProperties, listRoofDeflections, solvePlane } from '../analyzedMember.js';
-import { createUniformLoad } from './purlinLoads.js';
+import { CANTILEVER_LENGTH_FACTOR, listRoofDeflections, solvePlane } from '../analyzedMember.js';
 
 const WIND_CASES = [{ id: 'W(down)' }, { id: 'W(up)' }];
 

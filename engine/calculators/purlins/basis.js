@@ -4,7 +4,7 @@ import { PAIR_CONNECTOR_SPACING } from '../../standards/as-nzs-4600/globalBuckli
 import { BEARING_LENGTH } from '../../standards/memberChecks.js';
 import { getSection } from '../../sections/library.js';
 import { recordSteps } from '../../steps.js';
-import { selectMessages } from '../roofBasis.js';
+import { selectMessages } from '../messages.js';
 import { getPurlinLoads } from './analysis.js';
 
 export const PURLIN_EXCLUDED_CHECKS = ['sheetingAndSagRods'];

@@ -1,11 +1,9 @@
 // The loads that purlins deliver to the frame or rafter below them, in kN and m.
 //
 // `roof` is `{ nodes, members, purlinBays }`, whose first members are the roof line in order from the left.
+import { NODE_TOLERANCE } from '../../analysis/frameModel.js';
 import { getNetRoofPressure } from '../../loads/windCases.js';
 import { countIntervals, createRange, interpolate, sumBy, toRadians, toWeight } from '../../utils/numbers.js';
-
-// A purlin closer than this to a node, in m, loads the node.
-const NODE_TOLERANCE = 1e-6;
 
 /** Divides the straight runs between `corners` into equal bays. A purlin sits at each end of every bay. */
 export function createPurlinBays(corners, purlinSpacing) {
@@ -38,18 +36,6 @@ function isRidge(purlinBays, purlinIndex) {
 
 export function countPurlins(purlinBays) {
   return purlinBays.length + (purlinBays.some((_, index) => isRidge(purlinBays, index)) ? 2 : 1);
-}
-
-export function createUniformLoad(member, direction, intensity, startFraction = 0, endFraction = 1) {
-  return {
-    member,
-    type: 'distributed',
-    direction,
-    startIntensity: intensity,
-    endIntensity: intensity,
-    startFraction,
-    endFraction,
-  };
 }
 
 /** Returns where each purlin sits: `{ node }`, or `{ member, positionFraction }`. */

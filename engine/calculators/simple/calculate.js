@@ -1,15 +1,16 @@
 import { partitionReactions } from '../../loads/combinations.js';
 import { FREE_ROOF_HEIGHT_RATIOS } from '../../loads/freeRoofWind.js';
 import { checkWindMethodRange } from '../../loads/windSite.js';
-import { getSection } from '../../sections/library.js';
+import { getSection, STOCK_LENGTH } from '../../sections/library.js';
 import { selectSection } from '../../sections/selection.js';
-import { sumBy } from '../../utils/numbers.js';
+import { ROUND_OFF_TOLERANCE, sumBy } from '../../utils/numbers.js';
+import { selectMessages } from '../messages.js';
 import { listPurlinAssumptions, listSagRodQuantities, PURLIN_EXCLUDED_CHECKS } from '../purlins/basis.js';
-import { listRoofNotices, listWindAssumptions, selectMessages } from '../roofBasis.js';
+import { listRoofNotices, listWindAssumptions } from '../roofBasis.js';
 import { listSteelQuantities } from '../steelQuantities.js';
 import { analyzeSimple, checkSimpleGroup } from './analysis.js';
 import { DRIFT_DIVISOR } from './columnMembers.js';
-import { createCuttingList, listGroupPieces, STOCK_LENGTH } from './pieces.js';
+import { createCuttingList, listGroupPieces } from './pieces.js';
 
 const EXCLUDED_CHECKS = [
   'seismic',
@@ -85,7 +86,9 @@ export function calculateSimple(inputs, windCaseIds) {
   const analysis = analyzeSimple(inputs, windCaseIds);
   const groupPieces = listGroupPieces(inputs, analysis.geometry);
   const groups = listGroups(inputs, groupPieces);
-  const hasSplices = groupPieces.some(({ pieces }) => pieces.some((piece) => piece > STOCK_LENGTH + 1e-9));
+  const hasSplices = groupPieces.some(({ pieces }) =>
+    pieces.some((piece) => piece > STOCK_LENGTH + ROUND_OFF_TOLERANCE),
+  );
   return {
     checks: [
       ...groups.flatMap(({ groupId }) => checkSimpleGroup(analysis, groupId)),

@@ -1,12 +1,9 @@
 // The plane frames below the rafters, in kN and m. Beams are pin-ended, and columns are cantilevers from their bases.
 // Each frame takes the reactions of those above it, load case by load case.
-import { toWeight } from '../../utils/numbers.js';
-import { getFrameProperties, solvePlane } from '../analyzedMember.js';
-import { createUniformLoad } from '../purlins/purlinLoads.js';
+import { createUniformLoad, getFrameProperties, NODE_TOLERANCE } from '../../analysis/frameModel.js';
+import { MM_PER_M, toWeight } from '../../utils/numbers.js';
+import { solvePlane } from '../analyzedMember.js';
 import { MEMBER_IDS } from './geometry.js';
-
-// A load closer than this to a grid line, in m, acts on the node there.
-const NODE_TOLERANCE = 1e-6;
 
 const DRAG_SIGNS = {
   x: { left: 1, right: -1, front: 0, back: 0 },
@@ -76,10 +73,10 @@ function solveCases({ caseIds, windCasesById, combinations }, model, addLoads) {
  */
 function getDrag({ geometry, wind, sections: { columns, eavesBeams, rafters, purlins } }, windCase, axis) {
   const sign = DRAG_SIGNS[axis][windCase.source];
-  const edgeDepth = (eavesBeams.depth + rafters.depth + purlins.depth) / 1000;
+  const edgeDepth = (eavesBeams.depth + rafters.depth + purlins.depth) / MM_PER_M;
   const edgeLength = axis === 'x' ? geometry.length : geometry.width;
   return {
-    column: (sign * wind.dragPressure * Math.max(columns.depth, columns.width)) / 1000,
+    column: (sign * wind.dragPressure * Math.max(columns.depth, columns.width)) / MM_PER_M,
     roofEdge: sign * (wind.dragPressure * edgeDepth + (wind.frictionPressure * geometry.roofArea) / edgeLength),
   };
 }

@@ -1,10 +1,8 @@
 // X runs across the ridge from the left (or low) eave, Y up from the column bases and Z along the ridge, in m. Grid
 // lines are lettered along X and numbered along Z.
+import { MINIMUM_OVERHANG } from '../../analysis/frameModel.js';
 import { countIntervals, createRange, interpolate, sumBy, toRadians } from '../../utils/numbers.js';
 import { createPurlinBays } from '../purlins/purlinLoads.js';
-
-// An overhang below this length, in m, is omitted: its stiffness would make the equations ill-conditioned.
-const MINIMUM_OVERHANG = 0.01;
 
 export function getGridLetter(xIndex) {
   return String.fromCharCode('A'.charCodeAt(0) + xIndex);

@@ -5,7 +5,7 @@ import { DEFLECTION_LIMITS, ROOFING_TYPES } from '../../loads/roofing.js';
 import { refineWindInputs, windFields } from '../../loads/windSite.js';
 import { STEEL_GRADES } from '../../sections/grades.js';
 import { COLD_FORMED_FAMILIES, listSectionIds } from '../../sections/library.js';
-import { countIntervals, sumBy } from '../../utils/numbers.js';
+import { countIntervals, ROUND_OFF_TOLERANCE, sumBy } from '../../utils/numbers.js';
 import { addIssue, defineNumber } from '../../validation.js';
 import { purlinFields, purlinSectionId } from '../purlins/inputs.js';
 
@@ -40,13 +40,14 @@ function refineGeometry(inputs, context) {
   const { lengthBays, rafterSpacing, endOverhang, enclosure, pitch } = inputs;
   for (const path of Object.keys(BAY_COUNT_LIMITS)) {
     const total = sumBy(inputs[path], (bay) => bay);
-    if (total < MINIMUM_PLAN_SIZE - 1e-9) addIssue(context, path, 'minimumPlanSize', { minimum: MINIMUM_PLAN_SIZE });
+    if (total < MINIMUM_PLAN_SIZE - ROUND_OFF_TOLERANCE)
+      addIssue(context, path, 'minimumPlanSize', { minimum: MINIMUM_PLAN_SIZE });
   }
   if (enclosure === 'open' && pitch > MAXIMUM_FREE_ROOF_PITCH) {
     addIssue(context, 'pitch', 'openRoofPitch', { maximum: MAXIMUM_FREE_ROOF_PITCH });
   }
   const endSpans = [lengthBays[0], lengthBays.at(-1)].map((bay) => bay / countIntervals(bay, rafterSpacing));
-  const maximum = Math.floor(100 * Math.min(...endSpans) + 1e-9) / 100;
+  const maximum = Math.floor(100 * Math.min(...endSpans) + ROUND_OFF_TOLERANCE) / 100;
   if (endOverhang > maximum) addIssue(context, 'endOverhang', 'endOverhangTooLong', { maximum });
 }
 

@@ -1,20 +1,17 @@
 // The pieces of steel that make up the building, and how to cut them from stock lengths.
-import { getSection } from '../../sections/library.js';
+import { getSection, STOCK_LENGTH } from '../../sections/library.js';
 import { formatFixed } from '../../utils/format.js';
-import { createRange, sumBy } from '../../utils/numbers.js';
+import { createRange, MM_PER_M, ROUND_OFF_TOLERANCE, sumBy } from '../../utils/numbers.js';
 import { countPurlins } from '../purlins/purlinLoads.js';
 import { listSimpleGroups } from './inputs.js';
 
-/** In m. */
-export const STOCK_LENGTH = 6;
-
-const STOCK_LENGTH_MM = STOCK_LENGTH * 1000;
+const STOCK_LENGTH_MM = STOCK_LENGTH * MM_PER_M;
 
 /** Joins consecutive `spans` into the longest pieces that fit a stock length, so that joints fall on supports. */
 function joinSpans(spans) {
   const pieces = [];
   for (const span of spans) {
-    if (pieces.at(-1) + span <= STOCK_LENGTH + 1e-9) pieces[pieces.length - 1] += span;
+    if (pieces.at(-1) + span <= STOCK_LENGTH + ROUND_OFF_TOLERANCE) pieces[pieces.length - 1] += span;
     else pieces.push(span);
   }
   return pieces;
@@ -49,7 +46,7 @@ export function listGroupPieces(inputs, geometry) {
 
 /** Returns the cuts in mm of a piece: whole stock lengths, then the remainder. */
 function splitPiece(length) {
-  const millimetres = Math.ceil(length * 1000 - 1e-6);
+  const millimetres = Math.ceil(length * MM_PER_M - 1e-6);
   const wholeCount = Math.ceil(millimetres / STOCK_LENGTH_MM) - 1;
   return [...repeatPieces([STOCK_LENGTH_MM], wholeCount), millimetres - wholeCount * STOCK_LENGTH_MM];
 }
@@ -71,7 +68,7 @@ function packCuts(cuts) {
   const patterns = new Map();
   for (const bar of bars) {
     const key = bar.cuts.join();
-    if (!patterns.has(key)) patterns.set(key, { cuts: bar.cuts.map((cut) => cut / 1000), barCount: 0 });
+    if (!patterns.has(key)) patterns.set(key, { cuts: bar.cuts.map((cut) => cut / MM_PER_M), barCount: 0 });
     patterns.get(key).barCount += 1;
   }
   return [...patterns.values()];

@@ -1,9 +1,10 @@
+import { createUniformLoad, getFrameProperties } from '../../analysis/frameModel.js';
 import { getCladdingPressures } from '../../loads/claddingWind.js';
 import { createStrengthCombinations } from '../../loads/combinations.js';
 import { createServiceCombinations } from '../../loads/serviceCombinations.js';
 import { toWeight } from '../../utils/numbers.js';
-import { getFrameProperties, solvePlane } from '../analyzedMember.js';
-import { createRoofLoader, createUniformLoad } from '../purlins/purlinLoads.js';
+import { solvePlane } from '../analyzedMember.js';
+import { createRoofLoader } from '../purlins/purlinLoads.js';
 
 function getDesignWidth({ rafters }) {
   return Math.max(...rafters.map((rafter) => rafter.width));

@@ -1,9 +1,9 @@
+import { getFrameProperties } from '../../analysis/frameModel.js';
 import { solveFrame } from '../../analysis/frameSolver.js';
 import { bindCombinations } from '../../analysis/superposition.js';
 import { createStrengthCombinations, HALF_SPAN_LIVE_CASES, isLivePattern } from '../../loads/combinations.js';
 import { createServiceCombinations } from '../../loads/serviceCombinations.js';
 import { getSection } from '../../sections/library.js';
-import { getFrameProperties } from '../analyzedMember.js';
 import { createTrussLoadCases } from './loadCases.js';
 
 /** The chords are continuous and the web members are pin-ended. Units are kN and m. */

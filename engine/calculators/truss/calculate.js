@@ -5,9 +5,10 @@ import { getSection, GUSSET_THICKNESS } from '../../sections/library.js';
 import { isHollowSection, selectSection } from '../../sections/selection.js';
 import { checkMember } from '../../standards/memberChecks.js';
 import { countIntervals, MM_PER_M, sumBy } from '../../utils/numbers.js';
+import { selectMessages } from '../messages.js';
 import { PURLIN_EXCLUDED_CHECKS } from '../purlins/basis.js';
 import { designFramePurlins } from '../purlins/framePurlins.js';
-import { listRoofNotices, listWindAssumptions, selectMessages } from '../roofBasis.js';
+import { listRoofNotices, listWindAssumptions } from '../roofBasis.js';
 import { listSteelQuantities } from '../steelQuantities.js';
 import { analyzeTruss, listTrussReactions } from './analysis.js';
 import { checkTrussDeflection } from './deflection.js';
@@ -56,7 +57,7 @@ function listGroups(inputs, { members }) {
 
 function listAssumptions(inputs, purlinLayout, groups, trussCount) {
   const families = groups.map((group) => getSection(group.sectionId).family);
-  const uses = (...names) => names.some((name) => families.includes(name));
+  const hasFamily = (...names) => names.some((name) => families.includes(name));
   const gussetValues = { weldLength: inputs.weldLength, gussetThickness: GUSSET_THICKNESS };
   return [
     ...selectMessages([
@@ -66,11 +67,11 @@ function listAssumptions(inputs, purlinLayout, groups, trussCount) {
       [true, 'bottomBracing', { spacing: inputs.bottomBracingSpacing }],
       [true, 'memberAmplification'],
       [true, 'patternedLiveLoad'],
-      [uses('tube', 'pipe'), 'designWallThickness'],
+      [hasFamily('tube', 'pipe'), 'designWallThickness'],
       [inputs.webConnection === 'direct', 'directWebConnection'],
-      [inputs.webConnection === 'gusset' || uses('angle', 'doubleAngle'), 'gussetConnection', gussetValues],
-      [uses('angle'), 'singleAngles'],
-      [uses('doubleAngle'), 'doubleAngles'],
+      [inputs.webConnection === 'gusset' || hasFamily('angle', 'doubleAngle'), 'gussetConnection', gussetValues],
+      [hasFamily('angle'), 'singleAngles'],
+      [hasFamily('doubleAngle'), 'doubleAngles'],
     ]),
     ...listWindAssumptions(inputs, purlinLayout.building),
     { key: 'trussCount', values: { trussCount } },

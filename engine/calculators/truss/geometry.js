@@ -1,11 +1,9 @@
+import { MINIMUM_OVERHANG } from '../../analysis/frameModel.js';
 import { createRange, toRadians } from '../../utils/numbers.js';
 import { createPurlinBays } from '../purlins/purlinLoads.js';
 import { WEB_PATTERNS } from './webPatterns.js';
 
 const ID_PREFIXES = { topChord: 'T', bottomChord: 'B', diagonals: 'D', verticals: 'V' };
-
-// An overhang below this length, in m, is omitted: its stiffness would make the equations ill-conditioned.
-const MINIMUM_OVERHANG = 0.01;
 
 function getDistance(start, end) {
   return Math.hypot(end.x - start.x, end.y - start.y);

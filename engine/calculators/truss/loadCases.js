@@ -1,7 +1,8 @@
+import { createUniformLoad } from '../../analysis/frameModel.js';
 import { createWindCases, selectWindCases } from '../../loads/windCases.js';
 import { getSection } from '../../sections/library.js';
 import { toWeight } from '../../utils/numbers.js';
-import { createRoofLoader, createUniformLoad } from '../purlins/purlinLoads.js';
+import { createRoofLoader } from '../purlins/purlinLoads.js';
 
 function createDeadCase(inputs, geometry, loader) {
   const loadCase = loader.createDeadCase(inputs.deadLoad, getSection(inputs.sections.purlins).mass);

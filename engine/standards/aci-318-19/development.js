@@ -1,6 +1,6 @@
 // ACI 318-19 development lengths of uncoated deformed bars in normalweight concrete, in mm and MPa.
 
-const LARGEST_SMALL_BAR = 19;
+const MAXIMUM_SMALL_BAR_DIAMETER = 19;
 
 /** Returns ψg. Thai SD50 (490 MPa) takes the factor of Grade 550. */
 function getGradeFactor(fy) {
@@ -10,7 +10,7 @@ function getGradeFactor(fy) {
 
 /** Returns ld of Table 25.4.2.3, which needs a clear spacing of 2db and a cover of db. */
 export function getSimplifiedTensionLength({ db, fc, fy, ψt = 1 }, steps) {
-  const k = db <= LARGEST_SMALL_BAR ? 2.1 : 1.7;
+  const k = db <= MAXIMUM_SMALL_BAR_DIAMETER ? 2.1 : 1.7;
   const ψg = getGradeFactor(fy);
   const length = Math.max(300, (fy * ψt * ψg * db) / (k * Math.sqrt(fc)));
   if (steps) {
@@ -23,7 +23,7 @@ export function getSimplifiedTensionLength({ db, fc, fy, ψt = 1 }, steps) {
 
 /** Returns ld of 25.4.2.4 without transverse bars. `cb` is the lesser of the centre cover and half the spacing. */
 export function getGeneralTensionLength({ db, fc, fy, cb, ψt = 1 }, steps) {
-  const ψs = db <= LARGEST_SMALL_BAR ? 0.8 : 1;
+  const ψs = db <= MAXIMUM_SMALL_BAR_DIAMETER ? 0.8 : 1;
   const ψg = getGradeFactor(fy);
   const length = Math.max(300, (fy * ψt * ψs * ψg * db) / (1.1 * Math.sqrt(fc) * Math.min(2.5, cb / db)));
   if (steps) {

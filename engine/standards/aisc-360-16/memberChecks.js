@@ -23,7 +23,7 @@ import {
 import { getShearStrength } from './shear.js';
 import { getTensileStrength } from './tension.js';
 
-const SLENDERNESS_LIMITS = { compression: 200, tension: 300 };
+export const SLENDERNESS_LIMITS = { compression: 200, tension: 300 };
 
 // Cm = 1 is conservative for a member with transverse load.
 const EQUIVALENT_MOMENT_FACTOR = 1;

@@ -1,7 +1,7 @@
 // AISC 360-16 chapter G: shear along the section depth, without stiffeners.
 
 /** Returns Cv1 of G2.1(b), which includes post-buckling strength. */
-export function getWebShearCoefficient(λ, kv, { E, Fy }, steps) {
+function getWebShearCoefficient(λ, kv, { E, Fy }, steps) {
   const Cv = Math.min(1, (1.1 * Math.sqrt((kv * E) / Fy)) / λ);
   const formula = 'C_v = min(1, 1.1 * sqrt(k_v * E / F_y) / λ)';
   steps?.add('shearCoefficient', formula, { k_v: kv, E, F_y: Fy, λ }, Cv, '', 'AISC G2');

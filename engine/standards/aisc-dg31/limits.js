@@ -1,6 +1,5 @@
 // The range of the AISC Design Guide 31 web-post equations. A limit is `{ name, value, minimum, maximum, isSatisfied }`.
-
-const ROUND_OFF_TOLERANCE = 1e-9;
+import { ROUND_OFF_TOLERANCE } from '../../utils/numbers.js';
 
 /** The web-post curves of each cut angle hold within this many degrees of it. */
 const ANGLE_TOLERANCE = 2;

@@ -1,8 +1,7 @@
 // SCI P355 Table 2.1 for unstiffened circular openings, in mm and MPa. A limit is
 // `{ name, value, minimum or maximum, isSatisfied }`.
+import { ROUND_OFF_TOLERANCE } from '../../utils/numbers.js';
 import { FLANGE_CLASS_LIMITS, getFlangeSlenderness } from './classification.js';
-
-const ROUND_OFF_TOLERANCE = 1e-9;
 
 function defineMinimum(name, value, minimum) {
   return { name, value, minimum, isSatisfied: value >= minimum - ROUND_OFF_TOLERANCE };

@@ -1,4 +1,5 @@
 import { calculateProject, getDefaultInputs } from '@saoek/engine';
+import { createUniformLoad } from '@saoek/engine/analysis/frameModel.js';
 import { solveFrame } from '@saoek/engine/analysis/frameSolver.js';
 import {
   getSourceFingerprint,
@@ -6,7 +7,6 @@ import {
   selectFootingType,
 } from '@saoek/engine/calculators/foundation/importLoads.js';
 import { getDefaultTrussColumns } from '@saoek/engine/calculators/foundation/sourceLoads.js';
-import { createUniformLoad } from '@saoek/engine/calculators/purlins/purlinLoads.js';
 import { createTemplateInputs, getTemplateAnswers } from '@saoek/engine/calculators/simple/templates.js';
 import { createTrussGeometry } from '@saoek/engine/calculators/truss/geometry.js';
 import { createWindCases } from '@saoek/engine/loads/windCases.js';
