@@ -3,7 +3,7 @@ import { BRACING_TYPES, END_SUPPORTS, PARENT_SECTION_FAMILIES } from '@saoek/eng
 import { STEEL_GRADES } from '@saoek/engine/sections/grades.js';
 import { getSection, listSectionIds } from '@saoek/engine/sections/library.js';
 import fc from 'fast-check';
-import { generateDecimal } from './trussArbitraries';
+import { generateDecimal } from './arbitraries';
 
 const variant = fc.oneof(
   fc.record({

@@ -3,11 +3,11 @@ import { CONCRETE_GRADES, REBAR_GRADES } from '@saoek/engine/calculators/foundat
 import fc from 'fast-check';
 import { createSingleFootingInputs } from './foundationInputs';
 
-const between = (min, max) => fc.integer({ min, max });
-const optionalLoad = (limit) => fc.oneof(fc.constant(0), between(-limit, limit));
+const generateInteger = (min, max) => fc.integer({ min, max });
+const generateOptionalLoad = (limit) => fc.oneof(fc.constant(0), generateInteger(-limit, limit));
 
 function createLoadArbitrary(axial, limit) {
-  const lateral = optionalLoad(limit);
+  const lateral = generateOptionalLoad(limit);
   return fc.record({ axial, shearX: lateral, shearY: lateral, momentX: lateral, momentY: lateral });
 }
 
@@ -17,9 +17,9 @@ const footingArbitrary = fc.record({
   columnSizeX: fc.constantFrom(400, 500, 600),
   columnSizeY: fc.constantFrom(450, 550),
   loads: fc.record({
-    dead: createLoadArbitrary(between(5, 1200), 10),
-    live: createLoadArbitrary(between(0, 500), 5),
-    wind: createLoadArbitrary(optionalLoad(80), 25),
+    dead: createLoadArbitrary(generateInteger(5, 1200), 10),
+    live: createLoadArbitrary(generateInteger(0, 500), 5),
+    wind: createLoadArbitrary(generateOptionalLoad(80), 25),
   }),
 });
 
@@ -27,11 +27,11 @@ export const foundationInputs = fc
   .tuple(
     footingArbitrary,
     fc.record({
-      soilCapacity: between(80, 400),
+      soilCapacity: generateInteger(80, 400),
       depth: fc.constantFrom(0.6, 1, 1.5),
       pileType: fc.constantFrom(...PILE_TYPES),
       pileSize: fc.constantFrom(220, 300, 400),
-      pileCompression: between(350, 800),
+      pileCompression: generateInteger(350, 800),
       pileTension: fc.constant(100),
       pileLateral: fc.constant(20),
       concreteGrade: fc.constantFrom(...Object.keys(CONCRETE_GRADES)),
@@ -59,7 +59,7 @@ export const extremeFoundationInputs = fc
           sizeX: fc.constantFrom(400, 10000),
           sizeY: fc.constantFrom(400, 10000),
           thickness: fc.constantFrom(200, 2500),
-          pileCount: between(1, 9),
+          pileCount: generateInteger(1, 9),
           pileSpacing: fc.constantFrom(300, 5000),
           barDiameter: fc.constantFrom(12, 32),
           barCountX: fc.constantFrom(2, 150),

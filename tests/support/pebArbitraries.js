@@ -1,7 +1,7 @@
 import { getDefaultInputs } from '@saoek/engine';
 import { BASE_TYPES, FLANGE_THICKNESSES, PLATE_GRADES, WEB_THICKNESSES } from '@saoek/engine/calculators/peb/inputs.js';
 import fc from 'fast-check';
-import { generateDecimal } from './trussArbitraries';
+import { generateDecimal } from './arbitraries';
 
 const webDepth = fc.integer({ min: 150, max: 2500 });
 const plateFields = {

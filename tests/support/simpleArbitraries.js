@@ -3,7 +3,7 @@ import { PURLIN_SECTION_FAMILIES } from '@saoek/engine/calculators/purlins/input
 import { SIMPLE_GROUPS, SIMPLE_SECTION_FAMILIES } from '@saoek/engine/calculators/simple/inputs.js';
 import { COLD_FORMED_GRADES } from '@saoek/engine/sections/grades.js';
 import fc from 'fast-check';
-import { generateDecimal, generateSectionId } from './trussArbitraries';
+import { generateDecimal, generateSectionId } from './arbitraries';
 
 const bays = fc.array(generateDecimal(1, 12), { minLength: 1, maxLength: 3 });
 

@@ -3,16 +3,13 @@ import { OPENING_SHAPES, PARENT_SECTION_FAMILIES } from '@saoek/engine/calculato
 import { getTypicalOpenings } from '@saoek/engine/calculators/cellular/typicalOpenings.js';
 import { listSectionIds } from '@saoek/engine/sections/library.js';
 import { expectRelativelyClose } from '../../support/assertions';
+import { findMemberCheck } from '../../support/results';
 
 const defaults = getDefaultInputs('cellular');
 const pointLoad = { position: 4, deadLoad: 10, liveLoad: 20 };
 
 function calculateBeam(changes = {}) {
   return calculateProject('cellular', { ...defaults, ...changes });
-}
-
-function findCheck({ checks }, memberId, checkName) {
-  return checks.find((check) => check.memberId === memberId && check.checkName === checkName);
 }
 
 function listCheckNames({ checks }, memberId) {
@@ -59,29 +56,33 @@ describe('checks', () => {
   });
 
   test('the midspan moment is that of 1.4D + 1.7L with self-weight', () => {
-    const check = findCheck(result, 'span', 'flexure');
+    const check = findMemberCheck(result, 'span', 'flexure');
     expect(check.combination).toBe('1.4D + 1.7L');
     expectRelativelyClose(check.demand, ((1.4 * (4.5 + 0.635) + 1.7 * 5) * 12 ** 2) / 8, 1e-3);
   });
 
   test('live load on half of the span shears the middle opening', () => {
-    expectRelativelyClose(findCheck(result, 'O10', 'netShear').demand, (1.7 * 5 * 12) / 8, 1e-6);
+    expectRelativelyClose(findMemberCheck(result, 'O10', 'netShear').demand, (1.7 * 5 * 12) / 8, 1e-6);
   });
 
   test.each([
     ['dg31', '1.2D + 1.6L'],
     ['p355', '1.35D + 1.5L'],
   ])('%s alone is governed by %s', (method, combination) => {
-    const check = findCheck(calculateBeam({ method, includeRegulationFactors: false }), 'span', 'flexure');
+    const check = findMemberCheck(calculateBeam({ method, includeRegulationFactors: false }), 'span', 'flexure');
     expect(check.combination).toBe(combination);
   });
 
   test('the P355 deflection adds the effect of the openings to that of the solid beam', () => {
-    expectRelativelyClose(findCheck(calculateBeam({ method: 'p355' }), 'span', 'liveDeflection').demand, 14.668, 1e-3);
+    expectRelativelyClose(
+      findMemberCheck(calculateBeam({ method: 'p355' }), 'span', 'liveDeflection').demand,
+      14.668,
+      1e-3,
+    );
   });
 
   test.each(['dg31', 'p355'])('a beam that is braced only at its ends buckles laterally under %s', (method) => {
-    expect(findCheck(calculateBeam({ method, bracingSpacing: 12 }), 'span', 'lateralBuckling').pass).toBe(false);
+    expect(findMemberCheck(calculateBeam({ method, bracingSpacing: 12 }), 'span', 'lateralBuckling').pass).toBe(false);
   });
 
   test('a continuously braced beam has no lateral buckling check', () => {
@@ -107,12 +108,12 @@ describe('point loads', () => {
 
   test('loads less than a beam depth apart bear on the web together', () => {
     const paired = calculateBeam({ pointLoads: [pointLoad, { ...pointLoad, position: 4.3 }] });
-    expectRelativelyClose(findCheck(paired, 'P1', 'webYielding').demand, 2 * (1.4 * 10 + 1.7 * 20), 1e-9);
+    expectRelativelyClose(findMemberCheck(paired, 'P1', 'webYielding').demand, 2 * (1.4 * 10 + 1.7 * 20), 1e-9);
   });
 
   test('a point load at midspan deflects the beam 1.6 times as much as the same load spread evenly', () => {
     const centered = calculateBeam({ liveLoad: 0, pointLoads: [{ position: 6, deadLoad: 0, liveLoad: 60 }] });
-    const getDeflection = (beam) => findCheck(beam, 'span', 'liveDeflection').demand;
+    const getDeflection = (beam) => findMemberCheck(beam, 'span', 'liveDeflection').demand;
     expectRelativelyClose(getDeflection(centered), 1.6 * getDeflection(calculateBeam()), 1e-9);
   });
 });

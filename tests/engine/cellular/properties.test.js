@@ -1,34 +1,16 @@
-import { calculateProject, explainResult, findClause, getCalculator, validateInputs } from '@saoek/engine';
+import { calculateProject, validateInputs } from '@saoek/engine';
 import { findGoverningChecks } from '@saoek/engine/checks.js';
 import { sumBy, toWeight } from '@saoek/engine/utils/numbers.js';
 import fc from 'fast-check';
-import {
-  expectRelativelyClose,
-  findInconsistentSteps,
-  findNonFinitePaths,
-  findOverlappingLabels,
-} from '../../support/assertions';
+import { expectRelativelyClose, findNonFinitePaths } from '../../support/assertions';
+import { testDiagrams, testSteps } from '../../support/calculatorProperties';
 import { cellularCandidates } from '../../support/cellularArbitraries';
+import { listReactions } from '../../support/results';
 
-const VIEWPORT = { width: 328, height: 200 };
 const results = fc
   .sample(cellularCandidates, { seed: 355, numRuns: 500 })
   .filter((candidate) => validateInputs('cellular', candidate).inputs)
   .map((inputs) => calculateProject('cellular', inputs));
-
-function listReactions(result, loadCase) {
-  return result.reactions.filter((reaction) => reaction.loadCase === loadCase);
-}
-
-function listDiagrams(result) {
-  const { drawPreview, drawRatios } = getCalculator('cellular');
-  const views = explainResult('cellular', result).getViews({});
-  return [
-    drawPreview(result.inputs, VIEWPORT),
-    drawRatios(result, VIEWPORT),
-    ...views.map((view) => view.draw(VIEWPORT)),
-  ];
-}
 
 test.each([
   ['dg31', 'circular'],
@@ -92,38 +74,5 @@ test('more load never lowers the governing ratio', () => {
   }
 });
 
-describe('steps', () => {
-  const explanations = results.slice(0, 60).map((result) => ({ result, ...explainResult('cellular', result) }));
-  const explainedChecks = explanations.flatMap(({ result, getSteps }) =>
-    [...findGoverningChecks(result.checks, 'checkName').values()].map((check) => ({ check, steps: getSteps(check) })),
-  );
-  const derivations = explanations.flatMap(({ getDerivations }) => getDerivations());
-  const allSteps = [...explainedChecks, ...derivations].flatMap(({ steps = [] }) => steps);
-
-  test('each printed formula evaluates to its value', () => {
-    expect(findInconsistentSteps(allSteps)).toEqual([]);
-  });
-
-  test('the last step of a check is its ratio', () => {
-    for (const { check, steps } of explainedChecks.filter(({ check: candidate }) => !candidate.cause)) {
-      expectRelativelyClose(steps.at(-1).value, check.ratio, 1e-9);
-    }
-  });
-
-  test('each cited clause is in the registry', () => {
-    const clauses = [...explainedChecks.map(({ check }) => check), ...allSteps].map(({ clause }) => clause);
-    expect(clauses.filter((clause) => !findClause(clause))).toEqual([]);
-  });
-});
-
-describe('diagrams', () => {
-  const diagrams = results.slice(0, 30).flatMap(listDiagrams);
-
-  test('every coordinate is finite', () => {
-    expect(findNonFinitePaths(diagrams)).toEqual([]);
-  });
-
-  test('no two labels overlap', () => {
-    expect(diagrams.flatMap(findOverlappingLabels)).toEqual([]);
-  });
-});
+testSteps('cellular', results.slice(0, 60));
+testDiagrams('cellular', results.slice(0, 30));

@@ -5,7 +5,7 @@ import { applyCandidates } from '@saoek/engine/optimization/evaluation.js';
 import { getSection, listSectionIds } from '@saoek/engine/sections/library.js';
 import { sumBy } from '@saoek/engine/utils/numbers.js';
 import fc from 'fast-check';
-import { generateDecimal } from '../../support/trussArbitraries';
+import { generateDecimal } from '../../support/arbitraries';
 
 const MASS_TOLERANCE = 1e-6;
 

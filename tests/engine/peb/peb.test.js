@@ -7,20 +7,13 @@ import { getSection } from '@saoek/engine/sections/library.js';
 import { sumBy } from '@saoek/engine/utils/numbers.js';
 import frameCases from '../../fixtures/frame-cases.json';
 import { expectRelativelyClose } from '../../support/assertions';
+import { findMemberCheck, listReactions } from '../../support/results';
 
 const defaults = getDefaultInputs('peb');
 const defaultResult = calculateProject('peb', defaults);
 
 function calculate(changes) {
   return calculateProject('peb', { ...defaults, ...changes });
-}
-
-function findCheck({ checks }, memberId, checkName) {
-  return checks.find((check) => check.memberId === memberId && check.checkName === checkName);
-}
-
-function listReactions({ reactions }, loadCase) {
-  return reactions.filter((reaction) => reaction.loadCase === loadCase);
 }
 
 function createTaper(startWebDepth, endWebDepth, flangeWidth, flangeThickness) {
@@ -72,7 +65,7 @@ describe('the tapered portal of the frame cases', () => {
 
   test('deflects at nominal stiffness', () => {
     const ridgeDeflection = -1000 * frameCase.expected.displacements[2].displacementY;
-    expectRelativelyClose(findCheck(result, 'span', 'liveDeflection').demand, ridgeDeflection, 1e-3);
+    expectRelativelyClose(findMemberCheck(result, 'span', 'liveDeflection').demand, ridgeDeflection, 1e-3);
   });
 
   test('has the knee moment of a finely divided model with 0.8 E and the notional load', () => {
@@ -122,7 +115,7 @@ test('pinned bases have no moment reaction', () => {
 });
 
 test('fixed bases reduce the drift', () => {
-  const getDrift = (result) => findCheck(result, 'eaves', 'windDrift').demand;
+  const getDrift = (result) => findMemberCheck(result, 'eaves', 'windDrift').demand;
   expect(getDrift(calculate({ baseType: 'fixed' }))).toBeLessThan(getDrift(defaultResult));
 });
 
@@ -151,11 +144,11 @@ test('a rafter over an interior column deflects most with one span loaded', () =
   // loaded it is 0.00260.
   const momentOfInertia = (100 * 162 ** 3 - 94 * 150 ** 3) / 12;
   const expected = ((5 / 384 - (5 / 48 + 1 / 24) / 16) * 0.5 * 6 * 10000 ** 4) / (2e5 * momentOfInertia);
-  expectRelativelyClose(findCheck(result, 'span', 'liveDeflection').demand, expected, 0.01);
+  expectRelativelyClose(findMemberCheck(result, 'span', 'liveDeflection').demand, expected, 0.01);
 });
 
 test('a rafter without flange braces fails on its inner flange', () => {
-  expect(findCheck(calculate({ rafterBraceSpacing: 80 }), 'R2', 'innerFlangeBending').pass).toBe(false);
+  expect(findMemberCheck(calculate({ rafterBraceSpacing: 80 }), 'R2', 'innerFlangeBending').pass).toBe(false);
 });
 
 test('a flange brace spacing is rounded down to whole purlin bays', () => {
@@ -167,7 +160,7 @@ test('the peak of the ratio plot is the governing ratio of its segment', () => {
   const { series } = explainResult('peb', defaultResult)
     .getViews({ memberId: 'C1' })
     .find((view) => view.name === 'ratio');
-  expect(Math.max(...series.upper)).toBeCloseTo(findCheck(defaultResult, 'C1', 'tensionWithBending').ratio, 9);
+  expect(Math.max(...series.upper)).toBeCloseTo(findMemberCheck(defaultResult, 'C1', 'tensionWithBending').ratio, 9);
 });
 
 describe('a frame that buckles', () => {
@@ -190,7 +183,7 @@ describe('a frame that buckles', () => {
 });
 
 test('members too deep for the frame fail the scope check', () => {
-  expect(findCheck(calculate({ span: 3 }), 'structure', 'memberFit').pass).toBe(false);
+  expect(findMemberCheck(calculate({ span: 3 }), 'structure', 'memberFit').pass).toBe(false);
 });
 
 test.each([

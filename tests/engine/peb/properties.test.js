@@ -1,24 +1,15 @@
-import { calculateProject, explainResult, findClause, getCalculator } from '@saoek/engine';
-import { findGoverningChecks } from '@saoek/engine/checks.js';
+import { calculateProject } from '@saoek/engine';
 import { sumBy } from '@saoek/engine/utils/numbers.js';
 import fc from 'fast-check';
-import {
-  expectRelativelyClose,
-  findInconsistentSteps,
-  findNonFinitePaths,
-  findOverlappingLabels,
-} from '../../support/assertions';
+import { expectRelativelyClose, findNonFinitePaths } from '../../support/assertions';
+import { testDiagrams, testSteps } from '../../support/calculatorProperties';
 import { pebInputs } from '../../support/pebArbitraries';
+import { listReactions } from '../../support/results';
 
-const VIEWPORT = { width: 328, height: 200 };
 const results = fc.sample(pebInputs, { seed: 25, numRuns: 50 }).map((inputs) => calculateProject('peb', inputs));
-const explained = results.slice(0, 14).map((result) => ({ result, explanation: explainResult('peb', result) }));
 
 function sumReactions(result, loadCase, getValue) {
-  return sumBy(
-    result.reactions.filter((reaction) => reaction.loadCase === loadCase),
-    getValue,
-  );
+  return sumBy(listReactions(result, loadCase), getValue);
 }
 
 test('no result holds NaN or Infinity', () => {
@@ -58,41 +49,5 @@ test('the plate list weighs as much as all of the frames', () => {
   }
 });
 
-describe('steps', () => {
-  const explainedChecks = explained.flatMap(({ result, explanation }) =>
-    [...findGoverningChecks(result.checks, 'checkName').values()]
-      .filter((check) => !check.cause && check.groupId !== 'scope')
-      .map((check) => ({ check, steps: explanation.getSteps(check) })),
-  );
-
-  test('each printed formula evaluates to its value', () => {
-    const derivations = explained.slice(0, 3).flatMap(({ explanation }) => explanation.getDerivations());
-    expect(findInconsistentSteps([...explainedChecks, ...derivations].flatMap(({ steps = [] }) => steps))).toEqual([]);
-  });
-
-  test('the last step of a check is its ratio', () => {
-    for (const { check, steps } of explainedChecks) expectRelativelyClose(steps.at(-1).value, check.ratio, 1e-9);
-  });
-
-  test('each cited clause is in the registry', () => {
-    const clauses = explainedChecks.flatMap(({ check, steps }) => [check, ...steps].map(({ clause }) => clause));
-    expect(clauses.filter((clause) => !findClause(clause))).toEqual([]);
-  });
-});
-
-describe('diagrams', () => {
-  const { drawPreview, drawRatios } = getCalculator('peb');
-  const diagrams = explained.flatMap(({ result, explanation }) => [
-    drawPreview(result.inputs, VIEWPORT),
-    drawRatios(result, VIEWPORT),
-    ...[null, 'R1'].flatMap((memberId) => explanation.getViews({ memberId })).map((view) => view.draw(VIEWPORT)),
-  ]);
-
-  test('every coordinate is finite', () => {
-    expect(findNonFinitePaths(diagrams)).toEqual([]);
-  });
-
-  test('no two labels overlap', () => {
-    expect(diagrams.flatMap(findOverlappingLabels)).toEqual([]);
-  });
-});
+testSteps('peb', results.slice(0, 14));
+testDiagrams('peb', results.slice(0, 14), () => ['R1']);

@@ -6,6 +6,7 @@ import { WIND_GROUPS } from '@saoek/engine/loads/windSite.js';
 import { getSection } from '@saoek/engine/sections/library.js';
 import { sumBy, toRadians, toWeight } from '@saoek/engine/utils/numbers.js';
 import { expectRelativelyClose } from '../../support/assertions';
+import { findMemberCheck } from '../../support/results';
 
 const carport = getDefaultInputs('simple');
 
@@ -23,10 +24,6 @@ const gable = {
   deadLoad: 0,
   enclosure: 'enclosed',
 };
-
-function findCheck({ checks }, memberId, checkName) {
-  return checks.find((check) => check.memberId === memberId && check.checkName === checkName);
-}
 
 function getWeight(inputs, groupId) {
   return toWeight(getSection(inputs.sections[groupId]).mass);
@@ -48,29 +45,29 @@ describe('a gable under a heavy live load matches hand statics', () => {
   const rafterWeight = (1.4 * getWeight(inputs, 'rafters') * 3) / cos;
 
   test('a purlin bends about its major axis over the rafter spacing', () => {
-    expectRelativelyClose(findCheck(result, 'P1', 'sagging').demand, (purlinLoad * cos * 2 ** 2) / 8, 1e-9);
+    expectRelativelyClose(findMemberCheck(result, 'P1', 'sagging').demand, (purlinLoad * cos * 2 ** 2) / 8, 1e-9);
   });
 
   test('a purlin bends about its minor axis between sag rods', () => {
     const expected = (purlinLoad * Math.sin(toRadians(20)) * 1 ** 2) / 8;
-    expectRelativelyClose(findCheck(result, 'P1', 'minorMoment').demand, expected, 1e-9);
+    expectRelativelyClose(findMemberCheck(result, 'P1', 'minorMoment').demand, expected, 1e-9);
   });
 
   test('a rafter carries its middle purlin as a point load', () => {
     const expected = (purlinLoad * 2 * 3) / 4 + (rafterWeight * 3) / 8;
-    expectRelativelyClose(findCheck(result, 'R1', 'sagging').demand, expected, 1e-9);
+    expectRelativelyClose(findMemberCheck(result, 'R1', 'sagging').demand, expected, 1e-9);
   });
 
   test('the ridge beam carries its middle rafters as a point load', () => {
     const pointLoad = 1.7 * 10 * 3 * 2 + 1.4 * getWeight(inputs, 'purlins') * 2 * 3 + rafterWeight;
     const expected = (pointLoad * 4) / 4 + (1.4 * getWeight(inputs, 'ridgeBeam') * 4 ** 2) / 8;
-    expectRelativelyClose(findCheck(result, 'K1-2', 'sagging').demand, expected, 1e-9);
+    expectRelativelyClose(findMemberCheck(result, 'K1-2', 'sagging').demand, expected, 1e-9);
   });
 
   test('a tie beam carries the king post at midspan', () => {
-    const postLoad = findCheck(result, 'K1', 'compression').demand;
+    const postLoad = findMemberCheck(result, 'K1', 'compression').demand;
     const expected = (postLoad * 6) / 4 + (1.4 * getWeight(inputs, 'tieBeams') * 6 ** 2) / 8;
-    expectRelativelyClose(findCheck(result, 'AB-1', 'sagging').demand, expected, 1e-9);
+    expectRelativelyClose(findMemberCheck(result, 'AB-1', 'sagging').demand, expected, 1e-9);
   });
 
   test.each([
@@ -87,8 +84,8 @@ describe('a gable under a heavy live load matches hand statics', () => {
 
   test('sway is checked against the buckling load of cantilevers with K = 2.1', () => {
     const bucklingLoad = (Math.PI ** 2 * 2e5 * getSection(inputs.sections.columns).Iy) / (2.1 * 2500) ** 2 / 1000;
-    const expected = findCheck(result, 'A1', 'compression').demand / bucklingLoad;
-    expectRelativelyClose(findCheck(result, 'A1', 'swayStability').demand, expected, 1e-3);
+    const expected = findMemberCheck(result, 'A1', 'compression').demand / bucklingLoad;
+    expectRelativelyClose(findMemberCheck(result, 'A1', 'swayStability').demand, expected, 1e-3);
   });
 });
 
@@ -103,20 +100,20 @@ describe('a rafter takes the cladding pressure on its own small area', () => {
 
   test('downwards', () => {
     const expected = 1.6 * getWindMoment(0.6 + 2 * 0.45) + 1.2 * deadMoment;
-    expectRelativelyClose(findCheck(result, 'R1', 'sagging').demand, expected, 1e-9);
+    expectRelativelyClose(findMemberCheck(result, 'R1', 'sagging').demand, expected, 1e-9);
   });
 
   test('upwards, in an edge strip', () => {
     const expected = 1.6 * getWindMoment(3.1 + 2 * 0.3) - 0.9 * deadMoment;
-    expectRelativelyClose(findCheck(result, 'R1', 'hogging').demand, expected, 1e-9);
+    expectRelativelyClose(findMemberCheck(result, 'R1', 'hogging').demand, expected, 1e-9);
   });
 });
 
 test('uplift reverses the moment in the carport purlins, rafters and beams, and pulls on its columns', () => {
   const result = calculateProject('simple', carport);
   const checks = [
-    ...['P1', 'R2', 'A1-2'].map((id) => findCheck(result, id, 'hogging')),
-    findCheck(result, 'A2', 'tension'),
+    ...['P1', 'R2', 'A1-2'].map((id) => findMemberCheck(result, id, 'hogging')),
+    findMemberCheck(result, 'A2', 'tension'),
   ];
   expect(checks.map((check) => check.combination.slice(0, 10))).toEqual(Array(4).fill('0.9D + 1.6'));
 });
@@ -125,12 +122,17 @@ test('a rafter over two spans deflects most with one of them loaded', () => {
   const inputs = { ...carport, widthBays: [4, 4], pitch: 1, overhang: 0, endOverhang: 0, purlinSpacing: 0.25 };
   // 0.00915 w L⁴ / EI, against 0.0054 with both spans loaded. The rafters are 1.5 m apart.
   const expected = (0.00915 * 0.5 * 1.5 * 4000 ** 4) / (2e5 * getSection(inputs.sections.rafters).Ix);
-  expectRelativelyClose(findCheck(calculateProject('simple', inputs), 'R1', 'liveDeflection').demand, expected, 0.015);
+  expectRelativelyClose(
+    findMemberCheck(calculateProject('simple', inputs), 'R1', 'liveDeflection').demand,
+    expected,
+    0.015,
+  );
 });
 
 test('sag rods raise the uplift strength of a long purlin', () => {
   const getCapacity = (sagRodCount) =>
-    findCheck(calculateProject('simple', { ...carport, rafterSpacing: 3, sagRodCount }), 'P1', 'hogging').capacity;
+    findMemberCheck(calculateProject('simple', { ...carport, rafterSpacing: 3, sagRodCount }), 'P1', 'hogging')
+      .capacity;
   expect(getCapacity(1)).toBeGreaterThan(1.2 * getCapacity(0));
 });
 
@@ -141,7 +143,7 @@ test('a rafter that is too small fails the project', () => {
 
 test('columns that buckle sideways fail with that cause', () => {
   const result = calculateProject('simple', { ...carport, sections: { ...carport.sections, columns: 'SHS-25x25x2' } });
-  expect(findCheck(result, 'A1', 'swayStability')).toMatchObject({ pass: false, cause: 'buckling' });
+  expect(findMemberCheck(result, 'A1', 'swayStability')).toMatchObject({ pass: false, cause: 'buckling' });
 });
 
 test('a trial section is checked against the analysed forces within 3 % of a new analysis', () => {

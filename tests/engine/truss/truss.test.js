@@ -1,5 +1,6 @@
 import { calculateProject, explainResult, getDefaultInputs, validateInputs } from '@saoek/engine';
 import { expectRelativelyClose } from '../../support/assertions';
+import { findMemberCheck } from '../../support/results';
 
 function createInputs(overrides = {}) {
   const defaults = getDefaultInputs('truss');
@@ -8,10 +9,6 @@ function createInputs(overrides = {}) {
 
 function calculateTruss(overrides) {
   return calculateProject('truss', createInputs(overrides));
-}
-
-function findCheck(result, memberId, checkName) {
-  return result.checks.find((check) => check.memberId === memberId && check.checkName === checkName);
 }
 
 function getSeries(result, memberId, combinationId, name) {
@@ -59,13 +56,13 @@ test('a purlin between joints makes the shear jump by its load', () => {
 });
 
 test('uplift puts the bottom chord in compression', () => {
-  expect(findCheck(calculateTruss(), 'B3', 'compression').combination).toMatch(/^0\.9D \+ 1\.6W/);
+  expect(findMemberCheck(calculateTruss(), 'B3', 'compression').combination).toMatch(/^0\.9D \+ 1\.6W/);
 });
 
 test('the bottom chord buckles over its bracing spacing', () => {
   // SHS 75×75×4 at t = 3.72 mm has r = 28.8 mm.
   expectRelativelyClose(
-    findCheck(calculateTruss({ bottomBracingSpacing: 6 }), 'B3', 'slenderness').demand,
+    findMemberCheck(calculateTruss({ bottomBracingSpacing: 6 }), 'B3', 'slenderness').demand,
     6000 / 28.8,
     0.005,
   );
@@ -79,11 +76,11 @@ test('the wind reaction balances the pressures of the worked example', () => {
 });
 
 test('a building outside the wind method fails', () => {
-  expect(findCheck(calculateTruss({ span: 3, eaveHeight: 12 }), 'structure', 'windMethodRange').pass).toBe(false);
+  expect(findMemberCheck(calculateTruss({ span: 3, eaveHeight: 12 }), 'structure', 'windMethodRange').pass).toBe(false);
 });
 
 test('chords deeper than the truss fail', () => {
-  expect(findCheck(calculateTruss({ span: 3, pitch: 1, heelDepth: 0 }), 'structure', 'chordClearance').pass).toBe(
+  expect(findMemberCheck(calculateTruss({ span: 3, pitch: 1, heelDepth: 0 }), 'structure', 'chordClearance').pass).toBe(
     false,
   );
 });
