@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../constants/theme';
+import { colors, MAXIMUM_FONT_SCALE, spacing } from '../../constants/theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -27,7 +27,12 @@ export function ScreenHeader({ title, subtitle, onBack, hasBorder = true, childr
     <View style={[styles.header, hasBorder && styles.headerBorder, { paddingTop: insets.top + spacing.sm }]}>
       {onBack && <IconButton icon="chevron-back" label={t('back')} onPress={onBack} />}
       <View style={[styles.titles, !onBack && styles.titlesWithoutBack]}>
-        <Text variant={onBack ? 'title' : 'display'} role="heading" numberOfLines={1}>
+        <Text
+          variant={onBack ? 'title' : 'display'}
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={onBack ? MAXIMUM_FONT_SCALE : 1}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (

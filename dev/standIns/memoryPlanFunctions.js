@@ -20,7 +20,12 @@ function createPlan(tier, period = 'month') {
  * charges for a handler's reply. `plan` overrides fields of the entitlement.
  */
 export function createMemoryPlanFunctions(plan = {}) {
-  const entitlement = { trialEndsAt: null, hasAiConsent: false, ...createPlan(plan.tier ?? 'none', plan.period), ...plan };
+  const entitlement = {
+    trialEndsAt: null,
+    hasAiConsent: false,
+    ...createPlan(plan.tier ?? 'none', plan.period),
+    ...plan,
+  };
   const updateEntitlement = (changes) => ({ ...Object.assign(entitlement, changes), serverTime: Date.now() });
 
   function defineMetered(name, handler) {

@@ -63,13 +63,18 @@ export function isBetter(design, incumbent) {
   return isCloser || design.mass < incumbent.mass - ROUND_OFF_TOLERANCE;
 }
 
+function getWindCaseId({ combination }) {
+  return combination?.match(/W\d+/)?.[0];
+}
+
 /** Returns the wind cases that govern the critical checks of each group. */
 export function findCriticalWindCases({ result: { checks } }) {
   const critical = [...findGoverningChecks(checks, 'groupId').values()].flatMap(({ groupId, ratio }) => {
     const groupChecks = checks.filter((check) => check.groupId === groupId && check.ratio >= CRITICAL_FRACTION * ratio);
     return [...findGoverningChecks(groupChecks, 'checkName').values()];
   });
-  // The first wind case is always kept, so that the wind deflection check has a load.
-  const windCaseIds = new Set(['W1', ...critical.flatMap((check) => check.combination?.match(/W\d+/) ?? [])]);
-  return [...windCaseIds].sort();
+  // The deflection and drift checks need a wind case too, however small their ratios are.
+  const serviceCheck = checks.find((check) => check.unit === 'mm' && getWindCaseId(check));
+  const windCaseIds = [...critical.map(getWindCaseId), serviceCheck ? getWindCaseId(serviceCheck) : 'W1'];
+  return [...new Set(windCaseIds.filter(Boolean))].sort();
 }

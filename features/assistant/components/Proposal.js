@@ -96,7 +96,12 @@ export function Proposal({ projectId, startsAtOnce }) {
   }
   if (!isRequested) {
     return (
-      <Button variant="secondary" icon="flash-outline" label={t('proposal.find')} onPress={() => setIsRequested(true)} />
+      <Button
+        variant="secondary"
+        icon="flash-outline"
+        label={t('proposal.find')}
+        onPress={() => setIsRequested(true)}
+      />
     );
   }
   return <ProposalSearch key={project.inputs} project={project} onApply={applyResult} />;

@@ -56,6 +56,8 @@ export function PictureChoice({ title, options, value, columnCount, aspectRatio,
                 weight={isSelected ? 600 : 400}
                 color={isSelected ? colors.primary : colors.textSecondary}
                 align="center"
+                numberOfLines={2}
+                adjustsFontSizeToFit
               >
                 {option.label}
               </Text>

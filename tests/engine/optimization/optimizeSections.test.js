@@ -91,6 +91,17 @@ test('a tool without sections is refused by name', () => {
 
 test('the mass difference of a candidate is its group length times the change in mass', () => {
   // TIS 107 lists SHS 75×75×3.2 at 7.01 kg/m and SHS 75×75×4 at 8.59 kg/m; the bottom chord is 12 m long.
-  const { massChange } = createSectionRater('truss', getDefaultInputs('truss'), 'bottomChord')('SHS-75x75x3.2');
+  const { massChange } = createSectionRater('truss', getDefaultInputs('truss'), 'bottomChord').rateSection(
+    'SHS-75x75x3.2',
+  );
   expect(massChange).toBeCloseTo(12 * (7.01 - 8.59), 0);
+});
+
+test('the picker ranks passing sections by mass, ahead of failing ones', () => {
+  const { rankSections } = createSectionRater('truss', getDefaultInputs('truss'), 'bottomChord');
+  expect(rankSections(['SHS-25x25x2', 'SHS-150x150x6', 'SHS-100x100x4'])).toEqual([
+    'SHS-100x100x4',
+    'SHS-150x150x6',
+    'SHS-25x25x2',
+  ]);
 });

@@ -33,7 +33,7 @@ function describeSection(sectionId) {
   ].join('\n');
 }
 
-const SectionRow = memo(function SectionRow({ tool, sectionId, isSelected, rateSection, onSelect }) {
+const SectionRow = memo(function SectionRow({ tool, sectionId, isSelected, rater, onSelect }) {
   const { t } = useTranslation(tool);
   const option = {
     value: sectionId,
@@ -41,7 +41,7 @@ const SectionRow = memo(function SectionRow({ tool, sectionId, isSelected, rateS
     description: describeSection(sectionId),
     leading: <SectionDrawing sectionId={sectionId} size={40} />,
   };
-  const rating = useMemo(() => rateSection?.(sectionId), [rateSection, sectionId]);
+  const rating = useMemo(() => rater?.rateSection(sectionId), [rater, sectionId]);
   const ratingView = rating && (
     <View style={styles.rating}>
       <RatioBar check={{ ratio: rating.ratio }} />
@@ -53,15 +53,19 @@ const SectionRow = memo(function SectionRow({ tool, sectionId, isSelected, rateS
   return <OptionRow option={option} isSelected={isSelected} trailing={ratingView} onSelect={onSelect} />;
 });
 
-/** Lists one family at a time. A search covers every family. */
-function SectionList({ tool, families, value, rateSection, onSelect }) {
+/** Lists one family at a time, lightest passing section first. A search covers every family. */
+function SectionList({ tool, families, value, rater, onSelect }) {
   const { t } = useTranslation(tool);
   const [query, setQuery] = useState('');
   const [family, setFamily] = useState(getSection(value).family);
   const isSearching = query.trim() !== '';
-  const sectionIds = (isSearching ? families : [family]).flatMap((candidate) =>
-    filterByQuery(listSectionIds([candidate]), query, (sectionId) => `${sectionId} ${t(`family.${candidate}`)}`),
-  );
+  const familyIds = useMemo(() => {
+    const catalogIds = listSectionIds([family]);
+    return rater ? rater.rankSections(catalogIds) : catalogIds;
+  }, [family, rater]);
+  const searchFamily = (candidate) =>
+    filterByQuery(listSectionIds([candidate]), query, (sectionId) => `${sectionId} ${t(`family.${candidate}`)}`);
+  const sectionIds = isSearching ? families.flatMap(searchFamily) : familyIds;
   return (
     <>
       <SearchField value={query} onChangeText={setQuery} placeholder={t('searchSections')} style={styles.search} />
@@ -75,7 +79,7 @@ function SectionList({ tool, families, value, rateSection, onSelect }) {
       <BottomSheetFlatList
         key={family}
         ListHeaderComponent={
-          rateSection && (
+          rater && (
             <Text variant="caption" color={colors.textMuted} style={styles.note}>
               {t('ratingNote')}
             </Text>
@@ -84,13 +88,7 @@ function SectionList({ tool, families, value, rateSection, onSelect }) {
         data={sectionIds}
         keyExtractor={(sectionId) => sectionId}
         renderItem={({ item }) => (
-          <SectionRow
-            tool={tool}
-            rateSection={rateSection}
-            sectionId={item}
-            isSelected={item === value}
-            onSelect={onSelect}
-          />
+          <SectionRow tool={tool} rater={rater} sectionId={item} isSelected={item === value} onSelect={onSelect} />
         )}
         ListEmptyComponent={
           <EmptyState icon="search-outline" title={t('noMatches.title')} message={t('noMatches.message')} />
@@ -105,13 +103,13 @@ function SectionList({ tool, families, value, rateSection, onSelect }) {
 /** While the draft is valid, each candidate shows its ratio and mass difference in the group `groupId`. */
 function SectionSheet({ tool, groupId, title, onClose, ...listProps }) {
   const { values } = useFormikContext();
-  const rateSection = useMemo(() => {
+  const rater = useMemo(() => {
     const { inputs } = validateInputs(tool, values);
     return inputs && createSectionRater(tool, inputs, groupId);
   }, [tool, values, groupId]);
   return (
     <Sheet isTall title={title} subtitle={formatSectionName(listProps.value)} onClose={onClose}>
-      <SectionList tool={tool} rateSection={rateSection} {...listProps} />
+      <SectionList tool={tool} rater={rater} {...listProps} />
     </Sheet>
   );
 }
