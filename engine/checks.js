@@ -31,6 +31,12 @@ export function createCheck({ memberId, groupId, checkName, clause, demand, capa
   return check;
 }
 
+/** Checks a limit of the model or method on the whole structure. Returns the row if it fails, else an empty list. */
+export function checkScopeLimit({ checkName, clause, demand, capacity, unit }) {
+  const check = createCheck({ memberId: 'structure', groupId: 'scope', checkName, clause, demand, capacity, unit });
+  return check.pass ? [] : [check];
+}
+
 /** Returns `pass`, `warning` (above 0.90) or `fail` for an unrounded ratio. */
 export function getRatioStatus(ratio) {
   if (ratio <= WARNING_RATIO) return 'pass';

@@ -97,3 +97,9 @@ export function combineDisplacement(frame, { solutions, factors }, memberIndex, 
   }
   return total;
 }
+
+/** Binds each list of service combinations in `{ live, total, wind }` as `bindCombinations` does. */
+export function bindServiceCombinations({ live, total, wind }, loadCases, solutions) {
+  const bindList = (combinations) => bindCombinations(combinations, loadCases, solutions);
+  return { live: bindList(live), total: bindList(total), wind: bindList(wind) };
+}

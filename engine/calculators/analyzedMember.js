@@ -2,7 +2,12 @@
 // `{ member, demands, deflections, plane, memberIndex }`. `member` and `demands` are those of standards/memberChecks.js.
 import { solveFrame } from '../analysis/frameSolver.js';
 import { findForceExtremes } from '../analysis/memberForces.js';
-import { bindCombinations, combineDisplacement, combineMemberForces } from '../analysis/superposition.js';
+import {
+  bindCombinations,
+  bindServiceCombinations,
+  combineDisplacement,
+  combineMemberForces,
+} from '../analysis/superposition.js';
 import { createCheck } from '../checks.js';
 import { createForceViews } from '../diagrams/forceViews.js';
 import { DEFLECTION_LIMITS } from '../loads/roofing.js';
@@ -20,12 +25,11 @@ const SPAN_FRACTIONS = [0.42, 0.5, 0.58];
 /** Solves a plane frame and binds `combinations`, which is `{ strength, service: { live, total, wind } }`. */
 export function solvePlane(model, loadCases, { strength, service }) {
   const frame = solveFrame(model, loadCases);
-  const bind = (combinations) => bindCombinations(combinations, loadCases, frame.solutions);
   return {
     model,
     frame,
-    strength: bind(strength),
-    service: { live: bind(service.live), total: bind(service.total), wind: bind(service.wind) },
+    strength: bindCombinations(strength, loadCases, frame.solutions),
+    service: bindServiceCombinations(service, loadCases, frame.solutions),
   };
 }
 

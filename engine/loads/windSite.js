@@ -1,6 +1,6 @@
 // DPT 1311-50, simplified method: the site's velocity pressure. Pressures are in kPa at the 50-year level (W50).
 import { z } from 'zod';
-import { createCheck } from '../checks.js';
+import { checkScopeLimit } from '../checks.js';
 import { addIssue } from '../validation.js';
 import { PROVINCES } from './provinces.js';
 
@@ -92,16 +92,11 @@ export function getRegulationPressure({ exposure, importance }, height, steps) {
 
 /** Returns a failed check when the building is outside the range of the simplified method, else an empty list. */
 export function checkWindMethodRange({ span, buildingLength, meanRoofHeight }) {
-  const heightLimit = Math.min(80, 3 * Math.min(span, buildingLength));
-  if (meanRoofHeight <= heightLimit) return [];
-  const check = createCheck({
-    memberId: 'structure',
-    groupId: 'scope',
+  return checkScopeLimit({
     checkName: 'windMethodRange',
     clause: 'DPT 2.1',
     demand: meanRoofHeight,
-    capacity: heightLimit,
+    capacity: Math.min(80, 3 * Math.min(span, buildingLength)),
     unit: 'm',
   });
-  return [check];
 }

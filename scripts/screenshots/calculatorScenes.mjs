@@ -1,16 +1,24 @@
 import { tapTestId, tapText } from './actions.mjs';
 
-/** Returns a function that defines a scene which opens one project of `tool`. `projectNames` is keyed by language. */
-export function createSceneFactory(tool, projectNames) {
-  return (name, inputs, run) => ({
+/** Defines a scene that seeds `project` and opens it before `run`. `projectNames` is keyed by language. */
+export function defineProjectScene(name, projectNames, project, run) {
+  return {
     name,
-    setup: (language) => ({ projects: [{ tool, name: projectNames[language], inputs }] }),
+    setup: (language) => ({ projects: [{ name: projectNames[language], ...project }] }),
     async run(context) {
       await tapText(context.page, projectNames[context.language]);
-      await context.capture('inputs');
       await run(context);
     },
-  });
+  };
+}
+
+/** Returns a function that defines a scene which opens one project of `tool` and captures its inputs. */
+export function createSceneFactory(tool, projectNames) {
+  return (name, inputs, run) =>
+    defineProjectScene(name, projectNames, { tool, inputs }, async (context) => {
+      await context.capture('inputs');
+      await run(context);
+    });
 }
 
 export async function captureResults({ page, capture }) {

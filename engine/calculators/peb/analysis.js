@@ -1,7 +1,7 @@
 // The direct analysis method of AISC 360-16 C2, in kN and m.
 import { solveFrame, UnstableFrameError } from '../../analysis/frameSolver.js';
 import { createSecondOrderSolver } from '../../analysis/secondOrder.js';
-import { bindCombinations } from '../../analysis/superposition.js';
+import { bindCombinations, bindServiceCombinations } from '../../analysis/superposition.js';
 import { createStrengthCombinations } from '../../loads/combinations.js';
 import { createServiceCombinations } from '../../loads/serviceCombinations.js';
 import { sumBy } from '../../utils/numbers.js';
@@ -51,9 +51,9 @@ export function analyzeFirstOrder(inputs, geometry, selectedWindCaseIds) {
   const { loadCases, liveCases, wind } = createPebLoadCases(inputs, geometry, mesh, selectedWindCaseIds);
   const frame = solveFrame(mesh.model, loadCases);
   const solutionsById = new Map(loadCases.map(({ id }, index) => [id, frame.solutions[index]]));
-  const bind = (combinations) => bindCombinations(combinations, loadCases, frame.solutions);
   const windCaseIds = wind.cases.map((windCase) => windCase.id);
-  const strength = bind(createStrengthCombinations(inputs.combinationSet, windCaseIds, liveCases));
+  const combinations = createStrengthCombinations(inputs.combinationSet, windCaseIds, liveCases);
+  const strength = bindCombinations(combinations, loadCases, frame.solutions);
   const service = createServiceCombinations(wind, inputs.interiorColumnCount > 0 ? liveCases : ['live']);
   return {
     mesh,
@@ -62,7 +62,7 @@ export function analyzeFirstOrder(inputs, geometry, selectedWindCaseIds) {
     liveCases,
     windCaseIds,
     strengthCombinations: addNotionalLoads(strength, mesh, solutionsById, windCaseIds),
-    serviceCombinations: { live: bind(service.live), total: bind(service.total), wind: bind(service.wind) },
+    serviceCombinations: bindServiceCombinations(service, loadCases, frame.solutions),
   };
 }
 

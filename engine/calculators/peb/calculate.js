@@ -1,4 +1,4 @@
-import { createCheck } from '../../checks.js';
+import { checkScopeLimit, createCheck } from '../../checks.js';
 import { partitionReactions } from '../../loads/combinations.js';
 import { checkWindMethodRange } from '../../loads/windSite.js';
 import { checkTaperedMember } from '../../standards/aisc-dg25/memberChecks.js';
@@ -59,16 +59,13 @@ function checkMemberFit({ span, eaveHeight }, { members }) {
   const ends = members.flatMap(({ segments }) =>
     segments.flatMap(({ taperedSection }) => Object.values(taperedSection)),
   );
-  const check = createCheck({
-    memberId: 'structure',
-    groupId: 'scope',
+  return checkScopeLimit({
     checkName: 'memberFit',
     clause: 'Model 1',
     demand: Math.max(...ends.map((plates) => plates.webHeight)),
     capacity: Math.min(span / 4, eaveHeight / 2) * MM_PER_M,
     unit: 'mm',
   });
-  return check.pass ? [] : [check];
 }
 
 function listAssumptions(inputs, { column, rafter, building }, frameCount) {

@@ -70,21 +70,15 @@ export function checkColumnSlenderness({ length, segments: [segment] }, steps) {
   const values = { L: length * MM_PER_M, r: Math.min(rx, ry) };
   const λ = values.L / values.r;
   steps?.add('slenderness', 'λ = L / r', values, λ, '', 'AISC E2');
-  steps?.add(
-    'ratio',
-    'u = λ / λ_max',
-    { λ, λ_max: SLENDERNESS_LIMITS.compression },
-    λ / SLENDERNESS_LIMITS.compression,
-    '',
-    'AISC E2',
-  );
+  const limit = SLENDERNESS_LIMITS.compression;
+  steps?.add('ratio', 'u = λ / λ_max', { λ, λ_max: limit }, λ / limit, '', 'AISC E2');
   return createCheck({
     memberId: segment.id,
     groupId: segment.groupId,
     checkName: 'slenderness',
     clause: 'AISC E2',
     demand: λ,
-    capacity: SLENDERNESS_LIMITS.compression,
+    capacity: limit,
     unit: '',
   });
 }

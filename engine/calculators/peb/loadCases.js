@@ -1,7 +1,8 @@
 // The load cases of one frame, in kN and m. Purlins and girts are close enough to act as distributed loads.
+import { createUniformLoad } from '../../analysis/frameModel.js';
 import { getPlateProperties, interpolatePlates } from '../../analysis/taperedSection.js';
-import { getSection, STEEL_DENSITY } from '../../sections/library.js';
 import { createWindCases, getNetRoofPressure, selectWindCases } from '../../loads/windCases.js';
+import { getSection, STEEL_DENSITY } from '../../sections/library.js';
 import { toWeight } from '../../utils/numbers.js';
 
 /** Returns the dead load of the roofing and purlins in kN per m of rafter. */
@@ -15,16 +16,7 @@ function createLoadCase(id, { nodes, members }, direction, getIntensity) {
   const memberLoads = [];
   members.forEach((member, index) => {
     const intensity = getIntensity(member, nodes[member.startNode].x, nodes[member.endNode].x);
-    if (intensity === 0) return;
-    memberLoads.push({
-      member: index,
-      type: 'distributed',
-      direction,
-      startIntensity: intensity,
-      endIntensity: intensity,
-      startFraction: 0,
-      endFraction: 1,
-    });
+    if (intensity !== 0) memberLoads.push(createUniformLoad(index, direction, intensity));
   });
   return { id, nodalLoads: [], memberLoads };
 }

@@ -1,6 +1,6 @@
 import { getFrameProperties } from '../../analysis/frameModel.js';
 import { solveFrame } from '../../analysis/frameSolver.js';
-import { bindCombinations } from '../../analysis/superposition.js';
+import { bindCombinations, bindServiceCombinations } from '../../analysis/superposition.js';
 import { createStrengthCombinations, HALF_SPAN_LIVE_CASES, isLivePattern } from '../../loads/combinations.js';
 import { createServiceCombinations } from '../../loads/serviceCombinations.js';
 import { getSection } from '../../sections/library.js';
@@ -32,14 +32,14 @@ function createFrameModel(inputs, { nodes, members, supportNodes }) {
 export function analyzeTruss(inputs, geometry, selectedWindCaseIds) {
   const { loadCases, wind } = createTrussLoadCases(inputs, geometry, selectedWindCaseIds);
   const frame = solveFrame(createFrameModel(inputs, geometry), loadCases);
-  const bind = (combinations) => bindCombinations(combinations, loadCases, frame.solutions);
   const windCaseIds = wind.cases.map((windCase) => windCase.id);
+  const strength = createStrengthCombinations(inputs.combinationSet, windCaseIds, HALF_SPAN_LIVE_CASES);
   const service = createServiceCombinations(wind);
   return {
     frame,
     loadCases,
-    strengthCombinations: bind(createStrengthCombinations(inputs.combinationSet, windCaseIds, HALF_SPAN_LIVE_CASES)),
-    serviceCombinations: { live: bind(service.live), total: bind(service.total), wind: bind(service.wind) },
+    strengthCombinations: bindCombinations(strength, loadCases, frame.solutions),
+    serviceCombinations: bindServiceCombinations(service, loadCases, frame.solutions),
   };
 }
 

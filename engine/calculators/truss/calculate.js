@@ -1,5 +1,5 @@
 import { listMemberDemands } from '../../analysis/superposition.js';
-import { createCheck } from '../../checks.js';
+import { checkScopeLimit } from '../../checks.js';
 import { checkWindMethodRange } from '../../loads/windSite.js';
 import { getSection, GUSSET_THICKNESS } from '../../sections/library.js';
 import { isHollowSection, selectSection } from '../../sections/selection.js';
@@ -31,18 +31,7 @@ const EXCLUDED_CHECKS = [
 function checkChordClearance({ sections }, geometry) {
   const demand = getSection(sections.topChord).depth + getSection(sections.bottomChord).depth;
   const capacity = geometry.depth * MM_PER_M;
-  if (demand <= capacity) return [];
-  return [
-    createCheck({
-      memberId: 'structure',
-      groupId: 'scope',
-      checkName: 'chordClearance',
-      clause: 'Model 1',
-      demand,
-      capacity,
-      unit: 'mm',
-    }),
-  ];
+  return checkScopeLimit({ checkName: 'chordClearance', clause: 'Model 1', demand, capacity, unit: 'mm' });
 }
 
 /** Lists the groups that have members, each with its total `length` in one truss. */

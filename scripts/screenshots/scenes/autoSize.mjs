@@ -1,16 +1,10 @@
-import { readText, tapTestId, tapText } from '../actions.mjs';
+import { readText, tapTestId } from '../actions.mjs';
+import { defineProjectScene } from '../calculatorScenes.mjs';
 
 const NAMES = { en: 'Warehouse', th: 'โกดัง' };
 
 function defineScene(name, project, run) {
-  return {
-    name: `auto-size-${name}`,
-    setup: (language) => ({ projects: [{ name: NAMES[language], ...project }] }),
-    async run(context) {
-      await tapText(context.page, NAMES[context.language]);
-      await run(context);
-    },
-  };
+  return defineProjectScene(`auto-size-${name}`, NAMES, project, run);
 }
 
 async function captureOutcome({ page, capture, language }, headingKey = 'lightestDesign') {

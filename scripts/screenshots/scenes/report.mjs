@@ -1,17 +1,11 @@
 import { readText, tapTestId, tapText } from '../actions.mjs';
+import { defineProjectScene } from '../calculatorScenes.mjs';
 
 const NAMES = { en: 'Warehouse', th: 'โกดังสินค้า' };
 const SITES = { en: '99/1 Moo 4, Bo Win, Si Racha, Chon Buri', th: '99/1 หมู่ 4 ต.บ่อวิน อ.ศรีราชา จ.ชลบุรี' };
 
 function defineScene(name, project, run) {
-  return {
-    name,
-    setup: (language) => ({ projects: [{ name: NAMES[language], status: 'calculated', ...project }] }),
-    async run(context) {
-      await tapText(context.page, NAMES[context.language]);
-      await run(context);
-    },
-  };
+  return defineProjectScene(name, NAMES, { status: 'calculated', ...project }, run);
 }
 
 function waitForPreview(page) {
