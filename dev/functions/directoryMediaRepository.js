@@ -1,36 +1,21 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { createRefusal } from '../../functions/common/callable.js';
 
 const MANIFEST_EXTENSION = '.json';
 const CONTENT_EXTENSION = '.bin';
-const FAULT_DELAY_MS = 60000;
 
 function listNames(directory) {
   return existsSync(directory) ? readdir(directory) : [];
 }
 
-/**
- * Creates the stand-in `MediaRepository`, which keeps files under `getRootDirectory()`. While a file named `fault` there
- * holds `refuse` or `timeout`, every write, read and removal fails in that way.
- */
+/** Creates the stand-in `MediaRepository`, which keeps files under `getRootDirectory()`. */
 export function createDirectoryMediaRepository(getRootDirectory) {
   const getPath = (uid, id, extension) => join(getRootDirectory(), uid, `${id}${extension}`);
   const readManifest = async (path) => JSON.parse(await readFile(path, 'utf8'));
 
-  async function applyFault() {
-    const faultPath = join(getRootDirectory(), 'fault');
-    if (!existsSync(faultPath)) return;
-    const isTimeout = (await readFile(faultPath, 'utf8')).trim() === 'timeout';
-    if (isTimeout) await sleep(FAULT_DELAY_MS);
-    throw createRefusal('unavailable', isTimeout ? 'timeout' : 'refused', 'The media stand-in is set to fail.');
-  }
-
   return {
     async write(uid, manifest, bytes) {
-      await applyFault();
       await mkdir(join(getRootDirectory(), uid), { recursive: true });
       await writeFile(getPath(uid, manifest.id, CONTENT_EXTENSION), bytes);
       const temporaryPath = getPath(uid, manifest.id, '.tmp');
@@ -39,7 +24,6 @@ export function createDirectoryMediaRepository(getRootDirectory) {
     },
 
     async read(uid, id) {
-      await applyFault();
       const manifestPath = getPath(uid, id, MANIFEST_EXTENSION);
       if (!existsSync(manifestPath)) return null;
       return { ...(await readManifest(manifestPath)), bytes: await readFile(getPath(uid, id, CONTENT_EXTENSION)) };
@@ -53,7 +37,6 @@ export function createDirectoryMediaRepository(getRootDirectory) {
     },
 
     async remove(uid, id) {
-      await applyFault();
       await rm(getPath(uid, id, MANIFEST_EXTENSION), { force: true });
       await rm(getPath(uid, id, CONTENT_EXTENSION), { force: true });
     },
