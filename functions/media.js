@@ -4,6 +4,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { z } from 'zod';
 import { createRefusal, defineUserCallable } from './common/callable.js';
 import { DAY_MS, HOUR_MS } from './common/time.js';
+import { getPendingDrawing, removeAbandonedDrawings } from './drawing/pendingDrawings.js';
 import { eraseProjectRenderings } from './house/renderings.js';
 import { loadMedia, mediaUrlSchema, storeMedia } from './media/storeMedia.js';
 import { describeEntitlement, updatePlanState } from './plans/entitlement.js';
@@ -36,7 +37,10 @@ export function createMediaFunctions(dependencies) {
   }
 
   async function uploadMedia({ uid, data: { content, ...fields } }) {
-    if (fields.kind === 'drawing') await assertDrawingTier(uid);
+    if (fields.kind === 'drawing') {
+      await assertDrawingTier(uid);
+      await getPendingDrawing(firestore, uid, fields.id).set({ uploadedAt: getTime() });
+    }
     return { url: await storeMedia(dependencies, uid, { ...fields, bytes: Buffer.from(content, 'base64') }) };
   }
 
@@ -61,6 +65,7 @@ export function createMediaFunctions(dependencies) {
 
   async function deleteOrphanedMedia() {
     await mediaRepository.removeOrphans(getTime() - HOUR_MS);
+    await removeAbandonedDrawings(dependencies);
     const tombstones = await firestore
       .collectionGroup('projects')
       .where('deleted', '==', true)

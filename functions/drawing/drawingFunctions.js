@@ -1,5 +1,6 @@
 import { MAX_QUESTION_LENGTH } from '@saoek/engine/chat.js';
 import { findDrawingRefusal, MAX_FILE_NAME_LENGTH } from '@saoek/engine/drawing.js';
+import { parseMediaUrl } from '@saoek/engine/media.js';
 import { z } from 'zod';
 import { createExchange, readThread } from '../chat/threads.js';
 import { createRefusal } from '../common/callable.js';
@@ -7,6 +8,7 @@ import { loadMedia, mediaUrlSchema } from '../media/storeMedia.js';
 import { defineMeteredCallable } from '../plans/quota.js';
 import { modelDraftSchema, resolveDraft } from './draft.js';
 import { describeDraftExchange } from './exchange.js';
+import { getPendingDrawing } from './pendingDrawings.js';
 import { createDrawingMessage, createInstructions } from './prompt.js';
 
 const PROVIDER_TIMEOUT_MS = 240000;
@@ -45,12 +47,19 @@ export function createDrawingFunctions(dependencies) {
       timeoutMs: PROVIDER_TIMEOUT_MS,
     });
     const draft = resolveDraft(output);
-    return createExchange(dependencies, {
+    const exchange = createExchange(dependencies, {
       uid,
       // The thread is read again, because it can be deleted while the model runs.
       thread: await readThread(firestore, uid, threadId),
       ...describeDraftExchange(data, draft, tokenCount),
     });
+    return {
+      reply: exchange.reply,
+      commit(transaction) {
+        exchange.commit(transaction);
+        transaction.delete(getPendingDrawing(firestore, uid, parseMediaUrl(drawingUrl)));
+      },
+    };
   }
 
   return {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { detectMime, MAX_MEDIA_BYTES } from '@saoek/engine/media.js';
+import { DAY_MS } from '../../functions/common/time';
 import { createFirestoreMediaRepository } from '../../functions/media/firestoreRepository';
 import { storeMedia } from '../../functions/media/storeMedia';
 import { createDrawingPdf, createEncryptedPdf, JPEG_BYTES } from '../support/drawings';
@@ -148,4 +149,37 @@ test('deleting the account removes its drawings', async () => {
   await draftBoq();
   await server.call('deleteAccount', { confirmation: 'DELETE' }, account);
   expect(await listFiles()).toEqual([]);
+});
+
+describe('the scheduled function', () => {
+  // Test files share the emulator, so the upload expires only on this server's clock, and no other file's upload does.
+  const MARGIN_MS = 10 * 60000;
+
+  async function runSweepAfter(milliseconds) {
+    server.advanceTime(milliseconds);
+    await server.functions.deleteOrphanedMedia.run({});
+  }
+
+  beforeEach(async () => {
+    server.advanceTime(MARGIN_MS - DAY_MS);
+    account = await createSubscriber(server, { tier: 'engineer' });
+  });
+
+  test('keeps an unused drawing for a day', async () => {
+    await server.call('uploadMedia', createUpload(JPEG_BYTES), account);
+    await runSweepAfter(DAY_MS);
+    expect(await listFiles()).toHaveLength(1);
+  });
+
+  test('removes an unused drawing after a day', async () => {
+    await server.call('uploadMedia', createUpload(JPEG_BYTES), account);
+    await runSweepAfter(DAY_MS + 1);
+    expect(await listFiles()).toEqual([]);
+  });
+
+  test('keeps the drawing of a draft', async () => {
+    await draftBoq();
+    await runSweepAfter(DAY_MS + 1);
+    expect(await listFiles()).toHaveLength(1);
+  });
 });

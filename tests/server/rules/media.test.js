@@ -3,7 +3,7 @@ import { createSyncedDocument, setUpRules, testAccess } from '../../support/rule
 
 const rules = setUpRules();
 
-describe.each(['media/file', 'media/file/chunks/0', 'incompleteMedia/file'])('%s', (path) => {
+describe.each(['media/file', 'media/file/chunks/0', 'incompleteMedia/file', 'pendingDrawings/file'])('%s', (path) => {
   testAccess(rules, { getPath: (uid) => `users/${uid}/${path}`, data: { size: 1 }, ownerAccess: 'none' });
 });
 
