@@ -13,7 +13,16 @@ export function createMemoryHouseFunctions({ defineMetered, uploadMedia, images 
     const { url: imageUrl } = await uploadMedia({ id, content: images[renderings.size % images.length] });
     const params = JSON.stringify(houseSchema.parse(house));
     const createdAt = Date.now();
-    renderings.set(id, { id, projectId, params, imageUrl, savedAt: null, createdAt, updatedAt: createdAt });
+    renderings.set(id, {
+      id,
+      projectId,
+      params,
+      imageUrl,
+      savedAt: null,
+      reportedAt: null,
+      createdAt,
+      updatedAt: createdAt,
+    });
     return { rendering: renderings.get(id) };
   }
 
@@ -25,6 +34,7 @@ export function createMemoryHouseFunctions({ defineMetered, uploadMedia, images 
   return {
     renderHouse: defineMetered('renderHouse', renderHouse),
     saveRendering: ({ renderingId }) => updateRendering(renderingId, { savedAt: Date.now() }),
+    reportRendering: ({ requestId }) => updateRendering(requestId, { reportedAt: Date.now() }),
     deleteRendering: ({ renderingId }) => updateRendering(renderingId, { deleted: true }),
   };
 }

@@ -1,6 +1,7 @@
 import { findClause } from '@saoek/engine';
 import { z } from 'zod';
 import { InvalidReplyError } from '../ai/invalidReplyError.js';
+import { findUnverifiedValues } from './unverifiedValues.js';
 
 export const modelAnswerSchema = z.object({
   blocks: z.array(
@@ -37,7 +38,12 @@ export function resolveAnswer(output, { intent, calculation }) {
   if (intent === 'explain' && steps.length > 0 && stepBlocks.length === 0) throw new InvalidReplyError('noSteps');
 
   return {
-    content: { blocks, projectName: calculation?.projectName ?? null, hasProposal: output.proposesResize && calculation?.canResize === true },
+    content: {
+      blocks,
+      projectName: calculation?.projectName ?? null,
+      hasProposal: output.proposesResize && calculation?.canResize === true,
+      unverifiedValues: findUnverifiedValues(blocks.map(({ text }) => text).join('\n'), calculation),
+    },
     citations: resolveCitations([...output.citations, ...stepBlocks.map(({ clause }) => clause ?? '')]),
   };
 }

@@ -1,10 +1,10 @@
-import { chatRequestSchema, REPORT_REASONS } from '@saoek/engine/chat.js';
+import { chatRequestSchema } from '@saoek/engine/chat.js';
 import { parseMediaUrl } from '@saoek/engine/media.js';
 import { METERED_FUNCTIONS } from '@saoek/engine/plans.js';
 import { z } from 'zod';
-import { createRefusal, defineUserCallable } from '../common/callable.js';
-import { getUserDocument } from '../common/documents.js';
-import { createServerRecord, createTombstone, getNextUpdatedAt } from '../common/serverRecord.js';
+import { reportRecord, reportSchema } from '../ai/reportRecord.js';
+import { defineUserCallable } from '../common/callable.js';
+import { createTombstone } from '../common/serverRecord.js';
 import { defineMeteredCallable, getStoredReplyDocument } from '../plans/quota.js';
 import { modelAnswerSchema, resolveAnswer } from './answer.js';
 import { createInstructions, createQuestionMessage } from './prompt.js';
@@ -15,7 +15,6 @@ const FUNCTION_TIMEOUT_SECONDS = 90;
 const MAX_OUTPUT_TOKENS = 8000;
 
 const deleteThreadSchema = z.object({ threadId: z.uuid() });
-const reportSchema = z.object({ requestId: z.uuid(), reason: z.enum(REPORT_REASONS) });
 
 export function createChatFunctions(dependencies) {
   const { aiProvider, firestore, getTime, mediaRepository } = dependencies;
@@ -65,21 +64,13 @@ export function createChatFunctions(dependencies) {
     return { thread: threadTombstone, messages: messageTombstones };
   }
 
-  /** Keeps a copy of the reply for the operator, and returns the message with its `reportedAt`. */
-  function reportReply({ uid, data: { requestId, reason } }) {
-    return firestore.runTransaction(async (transaction) => {
-      const stored = await transaction.get(getMessages(firestore, uid).doc(`${requestId}-assistant`));
-      if (!stored.exists || stored.get('deleted')) {
-        throw createRefusal('not-found', 'messageMissing', `Request ${requestId} has no reply.`);
-      }
-      const reportedAt = getTime();
-      const { serverUpdatedAt: _serverUpdatedAt, ...fields } = stored.data();
-      const message = { ...fields, reportedAt, updatedAt: getNextUpdatedAt(stored, reportedAt) };
-      const report = getUserDocument(firestore, uid).collection('replyReports').doc(requestId);
-      transaction.set(report, { reason, text: message.text, reportedAt });
-      transaction.set(stored.ref, createServerRecord(message));
-      return { message };
+  async function reportReply(request) {
+    const message = await reportRecord(dependencies, request, {
+      reference: getMessages(firestore, request.uid).doc(`${request.data.requestId}-assistant`),
+      getText: ({ text }) => text,
+      missingReason: 'messageMissing',
     });
+    return { message };
   }
 
   return {

@@ -2,6 +2,7 @@ import { houseSchema } from '@saoek/engine/house/parameters.js';
 import { detectMime, findMediaRefusal } from '@saoek/engine/media.js';
 import { z } from 'zod';
 import { InvalidReplyError } from '../ai/invalidReplyError.js';
+import { reportRecord, reportSchema } from '../ai/reportRecord.js';
 import { createRefusal, defineUserCallable } from '../common/callable.js';
 import { createServerRecord, getNextUpdatedAt } from '../common/serverRecord.js';
 import { storeMedia } from '../media/storeMedia.js';
@@ -34,7 +35,16 @@ export function createHouseFunctions(dependencies) {
     const imageUrl = await storeMedia(dependencies, uid, { id: requestId, kind: 'rendering', mime, bytes, projectId });
     const createdAt = getTime();
     const params = JSON.stringify(house);
-    const rendering = { id: requestId, projectId, params, imageUrl, savedAt: null, createdAt, updatedAt: createdAt };
+    const rendering = {
+      id: requestId,
+      projectId,
+      params,
+      imageUrl,
+      savedAt: null,
+      reportedAt: null,
+      createdAt,
+      updatedAt: createdAt,
+    };
     return { reply: { rendering }, commit: (transaction) => transaction.set(reference, createServerRecord(rendering)) };
   }
 
@@ -49,6 +59,15 @@ export function createHouseFunctions(dependencies) {
       transaction.set(stored.ref, createServerRecord(rendering));
       return { rendering };
     });
+  }
+
+  async function reportRendering(request) {
+    const rendering = await reportRecord(dependencies, request, {
+      reference: getRenderings(firestore, request.uid).doc(request.data.requestId),
+      getText: ({ imageUrl, params }) => `${imageUrl} ${params}`,
+      missingReason: 'renderingMissing',
+    });
+    return { rendering };
   }
 
   /** Returns the tombstone as `rendering`. */
@@ -68,6 +87,7 @@ export function createHouseFunctions(dependencies) {
       renderHouse,
     ),
     saveRendering: defineUserCallable(dependencies, { schema: renderingIdSchema }, saveRendering),
+    reportRendering: defineUserCallable(dependencies, { schema: reportSchema }, reportRendering),
     deleteRendering: defineUserCallable(dependencies, { schema: renderingIdSchema }, deleteRendering),
   };
 }

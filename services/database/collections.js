@@ -70,7 +70,7 @@ export const COLLECTIONS = [
   },
   {
     name: 'renderings',
-    columns: ['projectId', 'params', 'imageUrl', 'savedAt', 'createdAt'],
+    columns: ['projectId', 'params', 'imageUrl', 'savedAt', 'reportedAt', 'createdAt'],
     clearedOnDelete: { params: '{}' },
   },
 ];

@@ -101,6 +101,7 @@ const MIGRATIONS = [
     params TEXT NOT NULL,
     imageUrl TEXT NOT NULL,
     savedAt INTEGER,
+    reportedAt INTEGER,
     createdAt INTEGER NOT NULL
   );`,
 ];

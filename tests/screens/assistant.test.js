@@ -4,6 +4,7 @@ import { ServiceError } from '../../services/serviceError';
 import { connectFunctions, createAccount } from '../support/emulators';
 import { openProject, pressTestId, pressText, renderApp } from '../support/renderApp';
 import { renderOnEmulators } from '../support/renderOnEmulators';
+import { interceptCalls } from '../support/serverCalls';
 
 const PLUS = { tier: 'plus', hasAiConsent: true };
 const QUESTION = 'How is wind pressure found?';
@@ -242,4 +243,16 @@ describe('the proposal for a failing truss', () => {
     await screen.findByTestId('apply-proposal');
     expect((await readProject()).maxRatio).toBeGreaterThan(1);
   });
+});
+
+test("warns of a reply's unverified values", async () => {
+  const { services } = await openNewChat();
+  interceptCalls(services, 'chat', async (callServer) => {
+    const response = await callServer();
+    const answer = response.reply.messages[1];
+    answer.content = JSON.stringify({ ...JSON.parse(answer.content), unverifiedValues: ['Z9', '263.7'] });
+    return response;
+  });
+  await sendQuestion();
+  expect((await findReply()).getByText(/Check before use: Z9 · 263.7$/)).toBeOnTheScreen();
 });

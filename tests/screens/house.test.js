@@ -137,6 +137,14 @@ test("reuses a picture's parameters", async () => {
   expect(await screen.findByLabelText('Loft')).toBeChecked();
 });
 
+test('reports a picture', async () => {
+  await openHouse();
+  await openSavedPicture();
+  await pressLabel('Report this picture');
+  await pressText('It is offensive');
+  expect(await screen.findByText('Reported')).toBeOnTheScreen();
+});
+
 test('deletes a picture after asking', async () => {
   await openHouse();
   await openSavedPicture();

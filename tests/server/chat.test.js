@@ -57,6 +57,12 @@ test('keeps only citations of the registry, as whole clauses', async () => {
   expect((await requestAnswer()).citations).toEqual(['AISC E3', 'MR 7']);
 });
 
+test("lists the unknown numbers and clauses of the model's sentences", async () => {
+  const text = 'By AISC Z9, 212 MPa gives 263.7 kN.';
+  modelServer.respond = respondWithAnswer({ blocks: [{ type: 'paragraph', text, stepId: null }] });
+  expect((await requestAnswer({ calculation })).unverifiedValues).toEqual(['Z9', '263.7']);
+});
+
 test("takes a step's equation and clause from the engine", async () => {
   modelServer.respond = respondWithAnswer({ blocks: [{ type: 'step', text: 'It buckles here.', stepId: '1.1' }] });
   expect(await requestAnswer({ intent: 'explain', calculation })).toMatchObject({

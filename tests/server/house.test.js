@@ -155,3 +155,17 @@ test('the Functions emulator renders a PNG with the stand-in', async () => {
   const { reply } = await functions.call('renderHouse', createRequest(), { timeout: 55000 });
   expect((await functions.call('downloadMedia', { url: reply.rendering.imageUrl })).mime).toBe('image/png');
 });
+
+test("a report keeps the rendering's URL for the operator", async () => {
+  const { rendering } = await renderHouse();
+  await server.call('reportRendering', { requestId: rendering.id, reason: 'offensive' }, account);
+  expect(await listServerDocuments(`users/${account.uid}/replyReports`)).toMatchObject([
+    { reason: 'offensive', text: expect.stringContaining(rendering.imageUrl) },
+  ]);
+});
+
+test("a user cannot report another user's rendering", async () => {
+  const { rendering } = await renderHouse();
+  const report = { requestId: rendering.id, reason: 'other' };
+  await expectRefusal(server.call('reportRendering', report, await createSubscriber(server)), 'renderingMissing');
+});

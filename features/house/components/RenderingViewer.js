@@ -9,6 +9,7 @@ import { Overlay } from '../../../components/common/Overlay';
 import { Text } from '../../../components/common/Text';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { formatRecentDate } from '../../../utils/dates';
+import { ReportContentButton } from '../../assistant/components/ReportContentButton';
 import { useRenderingActions } from '../hooks/useRenderingActions';
 import { formatHouseDetails, formatHouseTitle } from '../services/houseText';
 import { RenderingButtons } from './RenderingButtons';
@@ -52,9 +53,16 @@ export function RenderingViewer({ rendering, projectName, onReuse, onClose, ...b
             </Text>
             {house.note !== '' && <Text variant="small">{`“${house.note}”`}</Text>}
           </ScrollView>
-          <Text variant="caption" color={colors.textMuted} style={styles.caption}>
-            {t('illustrationNote')}
-          </Text>
+          <View style={styles.captionRow}>
+            <Text variant="caption" color={colors.textMuted} style={styles.caption}>
+              {t('illustrationNote')}
+            </Text>
+            <ReportContentButton
+              namespace="house"
+              isReported={rendering.reportedAt !== null}
+              onReport={actions.sendReport}
+            />
+          </View>
           <RenderingButtons rendering={rendering} actions={actions} {...buttonProps} />
           <Button variant="link" icon="options-outline" label={t('reuse')} onPress={() => onReuse(house)} />
         </View>
@@ -88,5 +96,6 @@ const styles = StyleSheet.create({
   },
   details: { flexGrow: 0 },
   detailsContent: { gap: spacing.xs },
-  caption: { marginVertical: spacing.sm },
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  caption: { flex: 1, marginVertical: spacing.sm },
 });

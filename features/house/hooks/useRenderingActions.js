@@ -10,15 +10,18 @@ import { storeRendering } from '../services/renderingRepository';
 
 const EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png', 'image/webp': 'webp' };
 
-/** Returns the mutations `saving`, `sharing` and `deletion` of `rendering`. A shared file is named `projectName`. */
+/**
+ * Returns the mutations `saving`, `sharing` and `deletion` of `rendering`, and `sendReport(reason)`.
+ * A shared file is named `projectName`.
+ */
 export function useRenderingActions(rendering, projectName) {
   const { t } = useTranslation('house');
   const services = useServices();
   const database = useDatabase();
   const mediaStore = useMediaStore();
 
-  async function changeRendering(functionName) {
-    const response = await services.functions.call(functionName, { renderingId: rendering.id });
+  async function changeRendering(functionName, data = { renderingId: rendering.id }) {
+    const response = await services.functions.call(functionName, data);
     await storeRendering(database, response.rendering);
   }
 
@@ -35,6 +38,7 @@ export function useRenderingActions(rendering, projectName) {
       onError: () => showToast({ message: t('gallerySaveFailed') }),
     }),
     sharing: useMutation({ mutationFn: shareImage, onError: () => showToast({ message: t('shareFailed') }) }),
+    sendReport: (reason) => changeRendering('reportRendering', { requestId: rendering.id, reason }),
     deletion: useMutation({
       mutationFn: async () => {
         await changeRendering('deleteRendering');

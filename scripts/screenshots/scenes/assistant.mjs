@@ -6,9 +6,9 @@ const QUESTIONS = {
   th: 'ทำไมคอร์ดบนไม่ผ่าน และแก้อย่างไรให้เบาที่สุด',
 };
 
-function createSetup(options) {
+function createSetup(options, inputs = { span: 15 }) {
   return (language) => ({
-    projects: [{ tool: 'truss', name: NAMES[language], status: 'calculated', inputs: { span: 15 } }],
+    projects: [{ tool: 'truss', name: NAMES[language], status: 'calculated', inputs }],
     ...options,
   });
 }
@@ -70,7 +70,57 @@ async function captureLocked({ page, capture, language }) {
   await capture('offer');
 }
 
+async function captureInputLimits({ page, capture, language }) {
+  await typeQuestion(page, language);
+  await page.getByTestId('question').fill(`${QUESTIONS[language]} `.repeat(50));
+  await capture('too-long');
+  await tapTestId(page, 'attach-calculation');
+  await capture('nothing-to-attach');
+}
+
+async function scrollToReplyEnd(page) {
+  await page.getByTestId('reply').waitFor();
+  // The list first scrolls to the question.
+  await page.waitForTimeout(2000);
+  await page.getByTestId('reply').evaluate((reply) => reply.scrollIntoView({ block: 'end' }));
+}
+
+async function captureImpasse({ page, capture, language }) {
+  await tapText(page, NAMES[language]);
+  // Without throttling, the search ends before it is captured.
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 20 });
+  await tapTestId(page, 'ai-explain');
+  await scrollToReplyEnd(page);
+  await capture('searching');
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 1 });
+  await page.getByText(readText(language, 'autoSize:searching')).waitFor({ state: 'hidden' });
+  await scrollToReplyEnd(page);
+  await capture('end');
+}
+
+async function captureStaleProposal({ page, capture, language }) {
+  await tapText(page, NAMES[language]);
+  await tapTestId(page, 'ai-explain');
+  await page.getByTestId('proposal').waitFor();
+  await tapLabel(page, language, 'common:back');
+  await tapTestId(page, 'tab-inputs');
+  await page.getByRole('textbox').first().fill('16');
+  await tapLabel(page, language, 'common:back');
+  await tapTestId(page, 'navigation-Assistant');
+  await tapTestId(page, 'thread');
+  await scrollToReplyEnd(page);
+  await capture('end');
+}
+
 export const scenes = [
+  { name: 'assistant-input', setup: {}, run: captureInputLimits },
+  { name: 'assistant-proposal-stale', setup: createSetup(), run: captureStaleProposal },
+  {
+    name: 'assistant-proposal-impasse',
+    setup: createSetup({}, { span: 80, panelCount: 60, pitch: 2 }),
+    run: captureImpasse,
+  },
   { name: 'assistant-chat', setup: createSetup({ plan: { tier: 'plus', usedUnits: 36 } }), run: captureChat },
   { name: 'assistant-explain', setup: createSetup(), run: captureExplanation },
   { name: 'assistant-waiting', setup: { faults: { chat: 'delay' } }, run: captureSent },

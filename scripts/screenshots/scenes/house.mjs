@@ -51,6 +51,9 @@ async function captureGallery({ page, capture, language }) {
   await capture('2-viewer');
   await tapLabel(page, language, 'common:zoomIn');
   await capture('3-zoomed');
+  await tapLabel(page, language, 'house:report.title');
+  await capture('3-report');
+  await tapText(page, readText(language, 'assistant:report.reason.other'));
   await tapLabel(page, language, 'house:deletion.action');
   await capture('4-delete');
   await closeSheet(page, language);

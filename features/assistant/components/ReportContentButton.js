@@ -6,10 +6,7 @@ import { ActionSheet } from '../../../components/common/ActionSheet';
 import { Badge } from '../../../components/common/Badge';
 import { IconButton } from '../../../components/common/Button';
 import { colors } from '../../../constants/theme';
-import { useDatabase } from '../../../hooks/useRecords';
-import { useServices } from '../../../hooks/useServices';
 import { showToast } from '../../../hooks/useToast';
-import { saveMessages } from '../services/chatRepository';
 
 const REASON_ICONS = {
   incorrect: 'close-circle-outline',
@@ -18,21 +15,18 @@ const REASON_ICONS = {
   other: 'ellipsis-horizontal-circle-outline',
 };
 
-export function ReportReplyButton({ message, style }) {
+/** Reports a model's output. `onReport(reason)` sends the report, and `namespace` holds its title and subtitle. */
+export function ReportContentButton({ namespace, isReported, onReport, style }) {
   const { t } = useTranslation('assistant');
-  const { functions } = useServices();
-  const database = useDatabase();
+  const title = t('report.title', { ns: namespace });
   const [isOpen, setIsOpen] = useState(false);
   const report = useMutation({
-    async mutationFn(reason) {
-      setIsOpen(false);
-      const response = await functions.call('reportReply', { requestId: message.requestId, reason });
-      await saveMessages(database, [response.message]);
-    },
+    mutationFn: onReport,
+    onMutate: () => setIsOpen(false),
     onError: () => showToast({ message: t('report.failed') }),
   });
 
-  if (message.reportedAt !== null) return <Badge label={t('report.done')} />;
+  if (isReported) return <Badge label={t('report.done')} />;
   const actions = REPORT_REASONS.map((reason) => ({
     icon: REASON_ICONS[reason],
     label: t(`report.reason.${reason}`),
@@ -44,15 +38,15 @@ export function ReportReplyButton({ message, style }) {
         icon="flag-outline"
         size={17}
         color={colors.textMuted}
-        label={t('report.title')}
+        label={title}
         disabled={report.isPending}
         onPress={() => setIsOpen(true)}
         style={style}
       />
       {isOpen && (
         <ActionSheet
-          title={t('report.title')}
-          subtitle={t('report.subtitle')}
+          title={title}
+          subtitle={t('report.subtitle', { ns: namespace })}
           actions={actions}
           onClose={() => setIsOpen(false)}
         />
