@@ -1,4 +1,3 @@
-import { METERED_FUNCTIONS } from '@saoek/engine/plans.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -18,6 +17,7 @@ import { DrawingChip } from '../features/drawing/components/DrawingChip';
 import { PendingDraft } from '../features/drawing/components/PendingDraft';
 import { useDrawingDraft } from '../features/drawing/hooks/useDrawingDraft';
 import { useAiGate } from '../features/plan/hooks/useAiGate';
+import { formatCost } from '../features/plan/services/planText';
 import { listCalculatedProjects } from '../features/projects/services/projectRepository';
 import { useListQuery, useRecord } from '../hooks/useRecords';
 import { useServices } from '../hooks/useServices';
@@ -58,7 +58,7 @@ export function ChatScreen({ route: { params } }) {
 
   function getPlaceholder() {
     if (!drawing) return t(project ? 'placeholder.project' : 'placeholder.general');
-    return t('drawing:placeholder', { cost: t('plan:cost', { count: METERED_FUNCTIONS.boqFromDrawing.units }) });
+    return t('drawing:placeholder', { cost: formatCost(t, 'boqFromDrawing') });
   }
 
   const pendingExchange = (asking.isPending || asking.isError) && (

@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { METERED_FUNCTIONS } from '@saoek/engine/plans.js';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../components/common/Banner';
 import { Card } from '../components/common/Card';
 import { Screen, screenContentStyle, ScreenHeader } from '../components/common/Screen';
+import { Spinner } from '../components/common/Spinner';
 import { Text } from '../components/common/Text';
 import { colors, spacing } from '../constants/theme';
 import { CurrentPlanCard } from '../features/plan/components/CurrentPlanCard';
@@ -14,6 +14,7 @@ import { FunctionRows } from '../features/plan/components/FunctionRows';
 import { ManageCard } from '../features/plan/components/ManageCard';
 import { OfferList } from '../features/plan/components/OfferList';
 import { useEntitlement } from '../features/plan/hooks/useEntitlement';
+import { formatCost } from '../features/plan/services/planText';
 import { useServices } from '../hooks/useServices';
 
 function Heading({ children }) {
@@ -36,9 +37,7 @@ export function PlanScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title={t('title')} onBack={isPushed ? navigation.goBack : undefined}>
-        {status === 'refreshing' && (
-          <ActivityIndicator aria-label={t('loading')} color={colors.primary} style={{ marginRight: spacing.md }} />
-        )}
+        {status === 'refreshing' && <Spinner aria-label={t('loading')} style={{ marginRight: spacing.md }} />}
         {PlanAccessory && <PlanAccessory />}
       </ScreenHeader>
       <ScrollView
@@ -57,7 +56,7 @@ export function PlanScreen({ navigation, route }) {
         <OfferList entitlement={entitlement} />
         <Heading>{t('unitCosts')}</Heading>
         <Card isFlush>
-          <FunctionRows getValue={(name) => t('cost', { count: METERED_FUNCTIONS[name].units })} />
+          <FunctionRows getValue={(name) => formatCost(t, name)} />
         </Card>
         <Text variant="small" color={colors.textMuted}>
           {t('costNote')}

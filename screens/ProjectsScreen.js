@@ -4,7 +4,7 @@ import { Button } from '../components/common/Button';
 import { QueryState } from '../components/common/QueryState';
 import { Screen, ScreenHeader } from '../components/common/Screen';
 import { UnderlineTabs } from '../components/common/UnderlineTabs';
-import { spacing } from '../constants/theme';
+import { spacing, TOUCH_TARGET } from '../constants/theme';
 import { TEMPLATE_TOOL, TOOLS } from '../constants/tools';
 import { NewProjectSheet } from '../features/projects/components/NewProjectSheet';
 import { ProjectList } from '../features/projects/components/ProjectList';
@@ -45,7 +45,7 @@ export function ProjectsScreen({ navigation, route }) {
           icon="add"
           label={t('newProject')}
           onPress={startProject}
-          style={{ minHeight: 44, marginRight: spacing.md }}
+          style={{ minHeight: TOUCH_TARGET, marginRight: spacing.md }}
         />
       </ScreenHeader>
       <UnderlineTabs

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { Icon } from './Icon';
@@ -19,6 +20,12 @@ export function EmptyState({ icon, illustration, title, message, children }) {
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
+}
+
+/** The state of a list in which a search finds nothing. */
+export function NoMatchesState() {
+  const { t } = useTranslation();
+  return <EmptyState icon="search-outline" title={t('noMatches.title')} message={t('noMatches.message')} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, MAXIMUM_FONT_SCALE, spacing } from '../../constants/theme';
+import { colors, MAXIMUM_FONT_SCALE, spacing, TOUCH_TARGET } from '../../constants/theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   headerBorder: { borderBottomWidth: 1, borderBottomColor: colors.border, paddingBottom: spacing.sm },
-  titles: { flex: 1, minHeight: 44, justifyContent: 'center' },
+  titles: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   titlesWithoutBack: { paddingLeft: spacing.md },
   footer: {
     flexDirection: 'row',

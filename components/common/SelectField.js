@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { filterByQuery } from '../../utils/search';
-import { EmptyState } from './EmptyState';
+import { NoMatchesState } from './EmptyState';
 import { Field, getControlStyle } from './Field';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -67,9 +67,7 @@ function SearchableOptions({ options, value, onSelect }) {
         data={matches}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => <OptionRow option={item} isSelected={item.value === value} onSelect={onSelect} />}
-        ListEmptyComponent={
-          <EmptyState icon="search-outline" title={t('noMatches.title')} message={t('noMatches.message')} />
-        }
+        ListEmptyComponent={<NoMatchesState />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />

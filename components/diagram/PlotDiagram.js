@@ -1,7 +1,8 @@
 import { readPlot } from '@saoek/engine/diagrams/plot.js';
-import { useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useWindowDimensions } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { DiagramFrame } from './DiagramFrame';
 import { DiagramSvg } from './DiagramSvg';
 
 // A drag that moves this many pixels sideways reads the plot; a vertical drag scrolls the screen.
@@ -9,8 +10,7 @@ const DRAG_THRESHOLD = 6;
 
 /** Draws a plot view with a `cursor`. Tapping or dragging along it calls `onRead` with the values there. */
 export function PlotDiagram({ draw, series, height, label, cursor, onRead, testID }) {
-  const window = useWindowDimensions();
-  const [{ width }, onLayout] = useLayoutSize({ width: window.width });
+  const [{ width }, onLayout] = useLayoutSize(useWindowDimensions());
   const readAt = ({ x }) => onRead(readPlot(series, x, width));
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -19,18 +19,14 @@ export function PlotDiagram({ draw, series, height, label, cursor, onRead, testI
     .withTestId(`${testID}-drag`);
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, Gesture.Tap().runOnJS(true).onStart(readAt))} touchAction="pan-y">
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        testID={testID}
-        collapsable={false}
-        onLayout={onLayout}
-        style={{ height, overflow: 'hidden' }}
-      >
-        <DiagramSvg diagram={draw({ width, height }, cursor)} />
-      </View>
-    </GestureDetector>
+    <DiagramFrame
+      gesture={Gesture.Race(drag, Gesture.Tap().runOnJS(true).onStart(readAt))}
+      height={height}
+      label={label}
+      testID={testID}
+      onLayout={onLayout}
+    >
+      <DiagramSvg diagram={draw({ width, height }, cursor)} />
+    </DiagramFrame>
   );
 }

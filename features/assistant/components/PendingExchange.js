@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
 import { Card } from '../../../components/common/Card';
+import { Spinner } from '../../../components/common/Spinner';
 import { Text } from '../../../components/common/Text';
 import { colors, spacing } from '../../../constants/theme';
 import { describeAiError } from '../../plan/services/planText';
@@ -17,7 +18,7 @@ export function PendingExchange({ question, error, onRetry }) {
         <Banner tone="error" message={describeAiError(t, error)} actionLabel={t('resend')} onAction={onRetry} />
       ) : (
         <Card aria-live="polite" style={styles.waiting}>
-          <ActivityIndicator color={colors.primary} />
+          <Spinner />
           <Text color={colors.textSecondary}>{t('waiting')}</Text>
         </Card>
       )}

@@ -13,9 +13,10 @@ import { colors, spacing } from '../../../constants/theme';
 import { useDatabase, useRecord } from '../../../hooks/useRecords';
 import { showToast } from '../../../hooks/useToast';
 import { SearchStatus } from '../../autoSize/components/SearchStatus';
-import { describeImpasse } from '../../autoSize/components/SizingOutcome';
 import { useSearchTask } from '../../autoSize/hooks/useSearchTask';
-import { compareGroups, getTotalMass, hasChanges } from '../../autoSize/services/sizingChanges';
+import { compareGroups, hasChanges } from '../../autoSize/services/sizingChanges';
+import { describeSizingFailure } from '../../autoSize/services/sizingText';
+import { getTotalMass } from '../../calculation/services/totalMass';
 import { getProjectStatus, saveProjectResult } from '../../projects/services/projectRepository';
 
 function ProposalCard({ tool, before, after, onApply }) {
@@ -51,7 +52,7 @@ function ProposalSearch({ project, onApply }) {
   const task = useSearchTask((search) => search(tool, before.inputs));
 
   function renderOutcome({ result, meetsLimits }) {
-    if (!meetsLimits) return <Banner tone="warning" message={describeImpasse(t, tool, result)} />;
+    if (!meetsLimits) return <Banner tone="warning" message={describeSizingFailure(t, tool, result)} />;
     if (!hasChanges(before, result)) {
       return <Banner icon="checkmark-circle-outline" message={t('autoSize:alreadyLightest')} />;
     }
@@ -59,7 +60,7 @@ function ProposalSearch({ project, onApply }) {
   }
 
   return (
-    <SearchStatus task={task} title={t('autoSize:searching')} onRestart={() => task.start()}>
+    <SearchStatus task={task} title={t('autoSize:searching')}>
       {renderOutcome}
     </SearchStatus>
   );

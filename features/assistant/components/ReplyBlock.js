@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Bullet } from '../../../components/common/Bullet';
 import { Text } from '../../../components/common/Text';
 import { colors, spacing } from '../../../constants/theme';
 import { Formula } from '../../calculation/components/results/StepList';
@@ -25,10 +26,9 @@ export function ReplyBlock({ block: { type, text, name, equation } }) {
   if (type === 'heading') return <RichText text={text} weight={600} role="heading" />;
   if (type === 'bullet') {
     return (
-      <View style={styles.bullet}>
-        <Text color={colors.textMuted}>•</Text>
-        <RichText text={text} style={styles.bulletText} />
-      </View>
+      <Bullet>
+        <RichText text={text} />
+      </Bullet>
     );
   }
   if (type === 'step') {
@@ -49,7 +49,5 @@ export function ReplyBlock({ block: { type, text, name, equation } }) {
 
 const styles = StyleSheet.create({
   inherited: { lineHeight: undefined },
-  bullet: { flexDirection: 'row', gap: spacing.sm },
-  bulletText: { flex: 1 },
   step: { marginVertical: 2, paddingLeft: spacing.md, borderLeftWidth: 2, borderLeftColor: colors.border },
 });

@@ -41,7 +41,7 @@ function SectionsPane({ tool, beforeResult, options, priceList, onApply }) {
         />
       }
     >
-      <SearchStatus task={task} title={t('searching')} onRestart={() => task.start()}>
+      <SearchStatus task={task} title={t('searching')}>
         {(outcome) => <SizingOutcome tool={tool} beforeResult={beforeResult} outcome={outcome} priceList={priceList} />}
       </SearchStatus>
     </Pane>

@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
-import { colors } from '../../../constants/theme';
+import { Spinner } from '../../../components/common/Spinner';
 
 /** Shows the progress, failure or cancellation of a `useSearchTask` task, or else `children(data)`. */
-export function SearchStatus({ task, title, onRestart, children }) {
+export function SearchStatus({ task, title, children }) {
   const { t } = useTranslation('autoSize');
   if (task.isSearching) {
     const { roundCount = 0, isPassing } = task.progress ?? {};
     return (
       <Card isFlush>
         <ListRow
-          leading={<ActivityIndicator color={colors.primary} />}
+          leading={<Spinner />}
           title={title}
           subtitle={t(isPassing ? 'progressPassing' : 'progressFailing', { round: roundCount + 1 })}
           trailing={<Button variant="link" label={t('cancel')} onPress={task.cancel} />}
@@ -29,7 +28,7 @@ export function SearchStatus({ task, title, onRestart, children }) {
       tone={task.isError ? 'error' : 'info'}
       message={t(task.isError ? 'searchFailed' : 'cancelled')}
       actionLabel={t('retry')}
-      onAction={onRestart}
+      onAction={task.restart}
     />
   );
 }

@@ -1,24 +1,25 @@
 import { formatChange } from '@saoek/engine/utils/format.js';
-import { findMaximumBy } from '@saoek/engine/utils/numbers.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
-import { Card } from '../../../components/common/Card';
 import { getTableRowStyle, TableHeader } from '../../../components/common/DataTable';
+import { StatCard } from '../../../components/common/StatCard';
 import { Text } from '../../../components/common/Text';
 import { colors, spacing } from '../../../constants/theme';
 import { RatioBar } from '../../calculation/components/results/RatioBar';
-import { formatCheckRatio, formatCheckTitle } from '../../calculation/services/resultText';
-import { compareGroups, getDirectCost, getTotalMass, hasChanges } from '../services/sizingChanges';
+import { formatCheckRatio } from '../../calculation/services/resultText';
+import { getTotalMass } from '../../calculation/services/totalMass';
+import { compareGroups, getDirectCost, hasChanges } from '../services/sizingChanges';
+import { describeSizingFailure } from '../services/sizingText';
 
 function ChangeCard({ label, change, unit }) {
   return (
-    <Card style={styles.changeCard}>
-      <Text variant="small" color={colors.textSecondary}>
-        {label}
-      </Text>
-      <Text variant="title" color={change < 0 ? colors.pass : colors.text}>{`${formatChange(change)} ${unit}`}</Text>
-    </Card>
+    <StatCard
+      label={label}
+      value={`${formatChange(change)} ${unit}`}
+      variant="title"
+      color={change < 0 ? colors.pass : colors.text}
+    />
   );
 }
 
@@ -42,20 +43,6 @@ function GroupChange({ tool, change: { groupId, before, after, isChanged }, inde
   );
 }
 
-/** Names the check that no section satisfies, and the input that would relieve it. */
-export function describeImpasse(t, tool, result) {
-  if (result.pass) return t('autoSize:limitsTooTight');
-  const check = findMaximumBy(result.checks, (candidate) => candidate.ratio);
-  const adviceKeys = [check.checkName, `${tool}.${check.groupId}`, `${tool}.default`].map(
-    (key) => `autoSize:advice.${key}`,
-  );
-  return t('autoSize:nothingPasses', {
-    check: formatCheckTitle(t, check),
-    ratio: formatCheckRatio(check),
-    advice: t(adviceKeys),
-  });
-}
-
 /** Compares the design before a search with its `outcome`. */
 export function SizingOutcome({ tool, beforeResult, outcome: { result, meetsLimits }, priceList }) {
   const { t } = useTranslation(tool);
@@ -63,7 +50,7 @@ export function SizingOutcome({ tool, beforeResult, outcome: { result, meetsLimi
   const costChange = priceList && getDirectCost(tool, result, priceList) - getDirectCost(tool, beforeResult, priceList);
   return (
     <>
-      {!meetsLimits && <Banner tone="error" message={describeImpasse(t, tool, result)} />}
+      {!meetsLimits && <Banner tone="error" message={describeSizingFailure(t, tool, result)} />}
       {meetsLimits && !isChanged && <Banner icon="checkmark-circle-outline" message={t('autoSize:alreadyLightest')} />}
       {meetsLimits && isChanged && (
         <View style={styles.changes}>
@@ -90,7 +77,6 @@ export function SizingOutcome({ tool, beforeResult, outcome: { result, meetsLimi
 
 const styles = StyleSheet.create({
   changes: { flexDirection: 'row', gap: spacing.sm },
-  changeCard: { flex: 1, gap: 0 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,11 +8,12 @@ import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
 import { colors } from '../../../constants/theme';
 import { useEditor } from '../../calculation/hooks/useEditor';
+import { getTotalMass } from '../../calculation/services/totalMass';
 import { useApplySections } from '../hooks/useApplySections';
 import { useSearchTask } from '../hooks/useSearchTask';
-import { compareGroups, getTotalMass } from '../services/sizingChanges';
+import { compareGroups } from '../services/sizingChanges';
+import { describeSizingFailure } from '../services/sizingText';
 import { SearchStatus } from './SearchStatus';
-import { describeImpasse } from './SizingOutcome';
 
 /** Changes only the groups that fail if that is enough, and otherwise any group. */
 async function findLightestFix(search, tool, { inputs, groups, checks }) {
@@ -32,7 +33,7 @@ function FixRow({ tool, result }) {
   const task = useSearchTask((search) => findLightestFix(search, tool, result));
 
   function renderFix(outcome) {
-    if (!outcome.meetsLimits) return <Banner tone="warning" message={describeImpasse(t, tool, outcome.result)} />;
+    if (!outcome.meetsLimits) return <Banner tone="warning" message={describeSizingFailure(t, tool, outcome.result)} />;
     const changes = compareGroups(result, outcome.result).filter((change) => change.isChanged);
     const massChange = formatChange(getTotalMass(outcome.result) - getTotalMass(result));
     return (
@@ -55,7 +56,7 @@ function FixRow({ tool, result }) {
   }
 
   return (
-    <SearchStatus task={task} title={t('autoSize:searchingFix')} onRestart={() => task.start()}>
+    <SearchStatus task={task} title={t('autoSize:searchingFix')}>
       {renderFix}
     </SearchStatus>
   );

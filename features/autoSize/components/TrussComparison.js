@@ -54,11 +54,7 @@ export function TrussComparison({ inputs, options, onApply }) {
     );
   });
   return (
-    <SearchStatus
-      task={task}
-      title={t('autoSize:sizingType', { type: t(`option.trussType.${trussType}`) })}
-      onRestart={() => task.start()}
-    >
+    <SearchStatus task={task} title={t('autoSize:sizingType', { type: t(`option.trussType.${trussType}`) })}>
       {(outcomes) =>
         outcomes.map((outcome, index) => (
           <TrussTypeCard key={outcome.inputs.trussType} outcome={outcome} rank={index + 1} onApply={onApply} />

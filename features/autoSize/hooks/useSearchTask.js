@@ -2,19 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSectionSearch } from './useSectionSearch';
 
-/**
- * Starts `runTask(search, undefined)` on mount, and again for each `start(parameters)`. `data` is its value, or null
- * after `cancel`.
- */
+/** Starts `runTask(search)` on mount, and again for each `restart()`. `data` is its value, or null after `cancel`. */
 export function useSearchTask(runTask) {
   const { search, cancel, progress } = useSectionSearch();
-  const {
-    mutate: start,
-    data,
-    isError,
-    isPending,
-    isIdle,
-  } = useMutation({ mutationFn: (parameters) => runTask(search, parameters) });
-  useEffect(() => start(), [start]);
-  return { start, cancel, progress, data, isError, isSearching: isIdle || isPending };
+  const { mutate, data, isError, isPending, isIdle } = useMutation({ mutationFn: () => runTask(search) });
+  useEffect(() => mutate(), [mutate]);
+  return { restart: () => mutate(), cancel, progress, data, isError, isSearching: isIdle || isPending };
 }

@@ -5,11 +5,6 @@ import { findGoverningChecks } from '@saoek/engine/checks.js';
 import { findMaximumBy, sumBy } from '@saoek/engine/utils/numbers.js';
 import { formatGroupSection } from '../../calculation/services/resultText';
 
-/** Returns the steel of the whole building in kg. */
-export function getTotalMass(result) {
-  return sumBy(result.quantities, (item) => (item.unit === 'kg' ? item.quantity : 0));
-}
-
 /** Returns the material and labour cost in baht of the lines that the price list covers. */
 export function getDirectCost(tool, result, priceList) {
   return sumBy(

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
 import { ListRow } from '../../../components/common/ListRow';
 import { Sheet } from '../../../components/common/Sheet';
-import { colors, spacing } from '../../../constants/theme';
+import { Spinner } from '../../../components/common/Spinner';
+import { spacing } from '../../../constants/theme';
 import { useServices } from '../../../hooks/useServices';
 import { createFileName } from '../../../utils/fileName';
 import { yieldToUi } from '../../../utils/scheduling';
@@ -52,7 +53,7 @@ export function ExportSheet({ estimate: { project, bill, sources, isOutdated }, 
         icon="grid-outline"
         title={t('export.xlsx')}
         subtitle={t('export.xlsxHint')}
-        trailing={spreadsheet.isPending && <ActivityIndicator color={colors.primary} />}
+        trailing={spreadsheet.isPending && <Spinner />}
         disabled={isOutdated || spreadsheet.isPending}
         hasDivider
         onPress={() => spreadsheet.mutate()}

@@ -1,12 +1,13 @@
-import { METERED_FUNCTIONS } from '@saoek/engine/plans.js';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
 import { ListRow } from '../../../components/common/ListRow';
 import { Sheet } from '../../../components/common/Sheet';
-import { colors, spacing } from '../../../constants/theme';
+import { Spinner } from '../../../components/common/Spinner';
+import { spacing } from '../../../constants/theme';
 import { useServices } from '../../../hooks/useServices';
+import { formatCost } from '../../plan/services/planText';
 import { pickDrawing } from '../services/pickDrawing';
 
 const SOURCE_ICONS = { files: 'document-outline', photos: 'images-outline', camera: 'camera-outline' };
@@ -17,7 +18,7 @@ export function DrawingSourceSheet({ onPicked, onClose }) {
   const services = useServices();
   const picking = useMutation({ mutationFn: (source) => pickDrawing(services, source, t('photoName')) });
   const reason = picking.error?.reason;
-  const cost = t('plan:cost', { count: METERED_FUNCTIONS.boqFromDrawing.units });
+  const cost = formatCost(t, 'boqFromDrawing');
 
   return (
     <Sheet title={t('title')} subtitle={t('limits', { cost })} onClose={onClose}>
@@ -36,7 +37,7 @@ export function DrawingSourceSheet({ onPicked, onClose }) {
           icon={icon}
           title={t(`source.${source}.title`)}
           subtitle={t(`source.${source}.hint`)}
-          trailing={picking.isPending && picking.variables === source && <ActivityIndicator color={colors.primary} />}
+          trailing={picking.isPending && picking.variables === source && <Spinner />}
           hasDivider={index > 0}
           disabled={picking.isPending}
           onPress={() => picking.mutate(source, { onSuccess: (drawing) => drawing && onPicked(drawing) })}

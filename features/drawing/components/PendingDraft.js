@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { ProgressBar } from '../../../components/common/ProgressBar';
+import { Spinner } from '../../../components/common/Spinner';
 import { Text } from '../../../components/common/Text';
 import { colors, spacing } from '../../../constants/theme';
 import { QuestionBubble } from '../../assistant/components/QuestionBubble';
@@ -40,7 +41,7 @@ function ReadingProgress() {
   const { t } = useTranslation('drawing');
   return (
     <Card aria-live="polite" style={styles.row}>
-      <ActivityIndicator color={colors.primary} />
+      <Spinner />
       <View style={styles.status}>
         <Text>{t('reading')}</Text>
         <Text variant="small" color={colors.textMuted}>

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { SOURCE_TOOLS } from '@saoek/engine/calculators/foundation/sourceLoads.js';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
+import { Spinner } from '../../../components/common/Spinner';
 import { ToolIcon } from '../../../components/common/ToolIcon';
 import { colors } from '../../../constants/theme';
 import { useDatabase, useListQuery } from '../../../hooks/useRecords';
@@ -42,7 +42,7 @@ function FootingsRow({ project }) {
         title={t(`${action}.title`)}
         subtitle={t(`${action}.subtitle`)}
         color={colors.primary}
-        trailing={isPending && <ActivityIndicator color={colors.primary} />}
+        trailing={isPending && <Spinner />}
         hasChevron={!isPending}
         disabled={isPending}
         testID="add-footings"

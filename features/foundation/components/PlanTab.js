@@ -3,15 +3,14 @@ import { useFormikContext } from 'formik';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
+import { FormScrollView } from '../../../components/common/FormScrollView';
 import { screenContentStyle } from '../../../components/common/Screen';
 import { Text } from '../../../components/common/Text';
 import { colors, spacing } from '../../../constants/theme';
 import { InputForm } from '../../calculation/components/form/InputForm';
-import { KEYBOARD_CLEARANCE } from '../../calculation/components/form/InputsTab';
 import { useEditor } from '../../calculation/hooks/useEditor';
 import { usePlanEditor } from '../hooks/usePlanEditor';
 import { listEmptyPoints } from '../services/planEdits';
@@ -88,11 +87,7 @@ export function PlanTab({ tool, definition }) {
   const designs = useDesigns();
   const [isListOpen, setIsListOpen] = useState(false);
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-    >
+    <FormScrollView style={styles.scrollView}>
       <PlanCanvas plan={plan} designs={designs} onOpenList={() => setIsListOpen(true)} />
       <View style={screenContentStyle}>
         <FootingErrorBanner plan={plan} />
@@ -102,7 +97,7 @@ export function PlanTab({ tool, definition }) {
         <InputForm tool={tool} groups={link ? SITE_GROUPS : definition.formGroups} />
       </View>
       {isListOpen && <PointListSheet plan={plan} designs={designs} onClose={() => setIsListOpen(false)} />}
-    </KeyboardAwareScrollView>
+    </FormScrollView>
   );
 }
 

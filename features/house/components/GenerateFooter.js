@@ -1,12 +1,12 @@
-import { METERED_FUNCTIONS } from '@saoek/engine/plans.js';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { ScreenFooter } from '../../../components/common/Screen';
+import { formatCost } from '../../plan/services/planText';
 
 /** `restriction` is that of `useAiGate`. A restricted button shows a lock, and `onPress` then offers the upgrade. */
 export function GenerateFooter({ restriction, isValid, isGenerating, onPress }) {
   const { t } = useTranslation('house');
-  const cost = t('plan:cost', { count: METERED_FUNCTIONS.renderHouse.units });
+  const cost = formatCost(t, 'renderHouse');
   return (
     <ScreenFooter>
       <Button

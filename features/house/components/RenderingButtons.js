@@ -1,13 +1,13 @@
-import { METERED_FUNCTIONS } from '@saoek/engine/plans.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { spacing } from '../../../constants/theme';
+import { formatCost } from '../../plan/services/planText';
 
 /** Share and Vary, and Save for a rendering that is not saved. `actions` are those of `useRenderingActions`. */
 export function RenderingButtons({ rendering, actions: { saving, sharing }, isGenerating, onVary }) {
   const { t } = useTranslation('house');
-  const cost = t('plan:cost', { count: METERED_FUNCTIONS.renderHouse.units });
+  const cost = formatCost(t, 'renderHouse');
   return (
     <View style={styles.buttons}>
       {rendering.savedAt === null && (

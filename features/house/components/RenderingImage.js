@@ -1,8 +1,9 @@
 import { PICTURE_ASPECT_RATIO } from '@saoek/engine/house/sketch.js';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/common/Icon';
+import { Spinner } from '../../../components/common/Spinner';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { colors, spacing } from '../../../constants/theme';
@@ -21,7 +22,7 @@ export function RenderingImage({ rendering, ...imageProps }) {
   return (
     <View style={[styles.picture, styles.placeholder]}>
       {isFetching ? (
-        <ActivityIndicator aria-label={t('loading')} color={colors.primary} />
+        <Spinner aria-label={t('loading')} />
       ) : (
         <Touchable onPress={() => refetch()} style={styles.retry}>
           <Icon name="cloud-download-outline" size={24} />

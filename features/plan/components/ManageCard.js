@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
 import { Sheet, sheetContentStyle } from '../../../components/common/Sheet';
+import { Spinner } from '../../../components/common/Spinner';
 import { SwitchField } from '../../../components/common/SwitchField';
 import { Text } from '../../../components/common/Text';
 import { colors, spacing } from '../../../constants/theme';
@@ -32,7 +33,7 @@ export function ManageCard({ entitlement }) {
         icon="refresh-outline"
         title={t('restore')}
         subtitle={t('restoreHint')}
-        trailing={restoration.isPending && <ActivityIndicator color={colors.primary} />}
+        trailing={restoration.isPending && <Spinner />}
         disabled={restoration.isPending}
         onPress={() => restoration.mutate()}
       />

@@ -2,10 +2,11 @@ import { PERIODS } from '@saoek/engine/plans.js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
 import { Card } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
+import { Spinner } from '../../../components/common/Spinner';
 import { Text } from '../../../components/common/Text';
 import { UnderlineTabs } from '../../../components/common/UnderlineTabs';
 import { colors, spacing } from '../../../constants/theme';
@@ -61,7 +62,7 @@ export function OfferList({ entitlement }) {
     return query.isError ? (
       <Banner tone="warning" message={t('offersFailed')} actionLabel={t('retry')} onAction={() => query.refetch()} />
     ) : (
-      <ActivityIndicator aria-label={t('loading')} color={colors.primary} style={styles.loading} />
+      <Spinner aria-label={t('loading')} style={styles.loading} />
     );
   }
   return (

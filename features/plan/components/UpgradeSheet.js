@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { METERED_FUNCTIONS } from '@saoek/engine/plans.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/common/Button';
@@ -7,7 +6,7 @@ import { Sheet, sheetContentStyle } from '../../../components/common/Sheet';
 import { Text } from '../../../components/common/Text';
 import { colors } from '../../../constants/theme';
 import { useEntitlement } from '../hooks/useEntitlement';
-import { formatUnitsLeft } from '../services/planText';
+import { formatCost, formatUnitsLeft } from '../services/planText';
 import { TrialButton } from './TrialButton';
 
 /** Says why the metered function `name` is locked, and offers the trial or the plans. */
@@ -26,9 +25,7 @@ export function UpgradeSheet({ name, restriction, onClose }) {
     <Sheet title={t(`restriction.${restriction}.title`)} subtitle={formatUnitsLeft(t, entitlement)} onClose={onClose}>
       <View style={sheetContentStyle}>
         <Text color={colors.textSecondary}>
-          {isTrialOffered
-            ? t('trial.message')
-            : t(`restriction.${restriction}.message`, { cost: t('cost', { count: METERED_FUNCTIONS[name].units }) })}
+          {isTrialOffered ? t('trial.message') : t(`restriction.${restriction}.message`, { cost: formatCost(t, name) })}
         </Text>
         {isTrialOffered && <TrialButton onStarted={onClose} />}
         <Button

@@ -1,7 +1,13 @@
 import { formatFixed } from '@saoek/engine/utils/format.js';
+import { METERED_FUNCTIONS } from '@saoek/engine/plans.js';
 
 export function formatUnits(units) {
   return formatFixed(units, 0);
+}
+
+/** Returns the units that one call of the metered function `name` costs. */
+export function formatCost(t, name) {
+  return t('plan:cost', { count: METERED_FUNCTIONS[name].units });
 }
 
 export function formatOfferPrice(t, { price, period }) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../../components/common/Button';
-import { EmptyState } from '../../../components/common/EmptyState';
+import { EmptyState, NoMatchesState } from '../../../components/common/EmptyState';
 import { Text } from '../../../components/common/Text';
 import { SearchField } from '../../../components/common/TextField';
 import { ToolIcon } from '../../../components/common/ToolIcon';
@@ -44,9 +44,7 @@ export function ProjectList({ projects, tool, onOpen, onCreate }) {
         renderItem={({ item }) => (
           <ProjectRow project={item} onOpen={onOpen} onShowActions={setMenuProject} style={styles.row} />
         )}
-        ListEmptyComponent={
-          <EmptyState icon="search-outline" title={t('noMatches.title')} message={t('noMatches.message')} />
-        }
+        ListEmptyComponent={<NoMatchesState />}
         ListFooterComponent={matches.length > 0 ? hint : null}
         contentContainerStyle={styles.list}
         keyboardShouldPersistTaps="handled"

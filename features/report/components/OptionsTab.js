@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Banner } from '../../../components/common/Banner';
 import { Card } from '../../../components/common/Card';
+import { FormScrollView } from '../../../components/common/FormScrollView';
 import { screenContentStyle } from '../../../components/common/Screen';
 import { SelectField } from '../../../components/common/SelectField';
 import { TextField } from '../../../components/common/TextField';
@@ -13,9 +13,6 @@ import { LANGUAGES } from '../../../services/i18n';
 // The limit of both fields in firestore.rules.
 const MAXIMUM_TEXT_LENGTH = 200;
 const DETAILS = ['summary', 'full'];
-
-// Keeps the focused field above the footer, which rises with the keyboard.
-const FOOTER_CLEARANCE = 110;
 
 /** Saves every keystroke with the project. */
 function SiteAndOwnerCard({ project }) {
@@ -60,11 +57,7 @@ function SiteAndOwnerCard({ project }) {
 export function OptionsTab({ project, options, onChangeOptions }) {
   const { t } = useTranslation('report');
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={FOOTER_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={screenContentStyle}
-    >
+    <FormScrollView contentContainerStyle={screenContentStyle}>
       <SiteAndOwnerCard project={project} />
       <Card>
         <SelectField
@@ -87,6 +80,6 @@ export function OptionsTab({ project, options, onChangeOptions }) {
           onChange={(language) => onChangeOptions({ language })}
         />
       </Card>
-    </KeyboardAwareScrollView>
+    </FormScrollView>
   );
 }

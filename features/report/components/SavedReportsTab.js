@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { ActionSheet, ConfirmSheet } from '../../../components/common/ActionSheet';
 import { Banner } from '../../../components/common/Banner';
@@ -10,7 +10,7 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { ListRow } from '../../../components/common/ListRow';
 import { QueryState } from '../../../components/common/QueryState';
 import { screenContentStyle } from '../../../components/common/Screen';
-import { colors } from '../../../constants/theme';
+import { Spinner } from '../../../components/common/Spinner';
 import { useRecordList } from '../../../hooks/useRecords';
 import { useSession } from '../../../hooks/useSession';
 import { formatDate, formatTime } from '../../../utils/dates';
@@ -108,7 +108,7 @@ function ReportList({ reports }) {
             icon="document-text-outline"
             title={formatReportTitle(t, report)}
             subtitle={describeReport(t, report)}
-            trailing={isLoading(report) && <ActivityIndicator aria-label={t('loading')} color={colors.primary} />}
+            trailing={isLoading(report) && <Spinner aria-label={t('loading')} />}
             hasDivider={index > 0}
             hasChevron
             testID="saved-report"

@@ -1,45 +1,32 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../../components/common/Banner';
-import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
-import { Sheet, sheetContentStyle } from '../../../components/common/Sheet';
-import { TextField } from '../../../components/common/TextField';
+import { NameForm } from '../../../components/common/NameForm';
+import { Sheet } from '../../../components/common/Sheet';
 import { colors, radii, TOUCH_TARGET } from '../../../constants/theme';
 import { useProfile, useSession } from '../../../hooks/useSession';
 import { SyncRow } from '../../sync/components/SyncStatus';
 
 const MAXIMUM_NAME_LENGTH = 80;
 
-function NameForm({ onSaved }) {
+function DisplayNameForm({ onSaved }) {
   const { t } = useTranslation('settings');
   const { updateProfile } = useSession();
-  const [name, setName] = useState(useProfile().displayName);
-  const save = useMutation({ mutationFn: () => updateProfile({ displayName: name.trim() }), onSuccess: onSaved });
-  const isTooLong = name.trim().length > MAXIMUM_NAME_LENGTH;
-
-  function submitName() {
-    if (!isTooLong) save.mutate();
-  }
-
+  const { displayName } = useProfile();
   return (
-    <View style={sheetContentStyle}>
-      <TextField
-        label={t('name.label')}
-        value={name}
-        error={isTooLong && t('name.tooLong', { maximum: MAXIMUM_NAME_LENGTH })}
-        onChangeText={setName}
-        onSubmitEditing={submitName}
-        autoComplete="name"
-        returnKeyType="done"
-      />
-      {save.isError && <Banner tone="error" message={t('saveFailed')} />}
-      <Button variant="dark" label={t('save')} disabled={isTooLong} isLoading={save.isPending} onPress={submitName} />
-    </View>
+    <NameForm
+      label={t('name.label')}
+      initialName={displayName}
+      submitLabel={t('save')}
+      autoComplete="name"
+      findError={(name) =>
+        name.trim().length > MAXIMUM_NAME_LENGTH && t('name.tooLong', { maximum: MAXIMUM_NAME_LENGTH })
+      }
+      onSubmit={(name) => updateProfile({ displayName: name.trim() }).then(onSaved)}
+    />
   );
 }
 
@@ -64,7 +51,7 @@ export function ProfileCard() {
       <SyncRow />
       {isEditing && (
         <Sheet title={t('name.title')} onClose={closeSheet}>
-          <NameForm onSaved={closeSheet} />
+          <DisplayNameForm onSaved={closeSheet} />
         </Sheet>
       )}
     </Card>

@@ -3,16 +3,15 @@ import { useMutation } from '@tanstack/react-query';
 import { Formik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
+import { FormScrollView } from '../../../components/common/FormScrollView';
 import { ScreenFooter } from '../../../components/common/Screen';
 import { spacing } from '../../../constants/theme';
 import { useDatabase } from '../../../hooks/useRecords';
 import { showToast } from '../../../hooks/useToast';
 import { useSectionSearch } from '../../autoSize/hooks/useSectionSearch';
 import { FieldGrid } from '../../calculation/components/form/InputForm';
-import { KEYBOARD_CLEARANCE } from '../../calculation/components/form/InputsTab';
 import { LivePreview } from '../../calculation/components/form/LivePreview';
 import { provinceField, roofingField } from '../../calculation/services/roofFields';
 import { createTemplateProject, findAnswerErrors, parseTemplateInputs } from '../services/templateProject';
@@ -63,16 +62,12 @@ export function TemplateForm({ onCreated }) {
     <Formik initialValues={INITIAL_ANSWERS} validate={(answers) => findAnswerErrors(t, answers)}>
       {({ values }) => (
         <>
-          <KeyboardAwareScrollView
-            bottomOffset={KEYBOARD_CLEARANCE}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
-          >
+          <FormScrollView style={styles.scrollView}>
             <LivePreview tool="simple" parseValues={parseTemplateInputs} />
             <Card style={styles.card}>
               <FieldGrid tool="simple" fields={FIELDS} />
             </Card>
-          </KeyboardAwareScrollView>
+          </FormScrollView>
           <ScreenFooter>
             <Button
               variant="secondary"

@@ -5,15 +5,14 @@ import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { ConfirmSheet } from '../../../../components/common/ActionSheet';
 import { Banner } from '../../../../components/common/Banner';
 import { Button, IconButton } from '../../../../components/common/Button';
+import { FormScrollView } from '../../../../components/common/FormScrollView';
 import { screenContentStyle, ScreenFooter, ScreenHeader } from '../../../../components/common/Screen';
 import { Text } from '../../../../components/common/Text';
 import { colors, spacing } from '../../../../constants/theme';
 import { useDatabase } from '../../../../hooks/useRecords';
-import { KEYBOARD_CLEARANCE } from '../../../calculation/components/form/InputsTab';
 import { findFormErrors } from '../../../calculation/services/draftValidation';
 import { formatMoney } from '../../services/boqText';
 import { createFormValues, readFormValues } from '../../services/itemForm';
@@ -71,13 +70,9 @@ export function ItemEditor({ projectId, item, items }) {
         {item && <IconButton icon="ellipsis-horizontal" label={t('itemActions')} onPress={() => setIsMenuOpen(true)} />}
       </ScreenHeader>
       {save.isError && <Banner tone="error" message={t('saveFailed')} style={styles.banner} />}
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={screenContentStyle}
-      >
+      <FormScrollView contentContainerStyle={screenContentStyle}>
         <ItemFields form={form} item={item} />
-      </KeyboardAwareScrollView>
+      </FormScrollView>
       <ScreenFooter>
         <AmountPreview values={form.values} />
         <Button

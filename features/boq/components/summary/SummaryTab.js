@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { FormScrollView } from '../../../../components/common/FormScrollView';
 import { screenContentStyle } from '../../../../components/common/Screen';
 import { Text } from '../../../../components/common/Text';
 import { colors } from '../../../../constants/theme';
-import { KEYBOARD_CLEARANCE } from '../../../calculation/components/form/InputsTab';
 import { EstimateBanners } from '../EstimateBanners';
 import { CostChart } from './CostChart';
 import { MarkupForm } from './MarkupForm';
@@ -13,11 +12,7 @@ export function SummaryTab({ estimate }) {
   const { t } = useTranslation('boq');
   const { project, bill, sources } = estimate;
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={screenContentStyle}
-    >
+    <FormScrollView contentContainerStyle={screenContentStyle}>
       <EstimateBanners estimate={estimate} />
       <TotalsCard bill={bill} />
       <MarkupForm projectId={project.id} markup={bill.markup} />
@@ -27,6 +22,6 @@ export function SummaryTab({ estimate }) {
           {t('scopeNote')}
         </Text>
       )}
-    </KeyboardAwareScrollView>
+    </FormScrollView>
   );
 }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { FormScrollView } from '../../../../components/common/FormScrollView';
 import { screenContentStyle } from '../../../../components/common/Screen';
 import { InputForm } from './InputForm';
 import { LivePreview } from './LivePreview';
@@ -8,23 +8,16 @@ import { LivePreview } from './LivePreview';
 // On a shorter window a fixed drawing would leave no room for the field above the keyboard.
 const PINNED_PREVIEW_WINDOW_HEIGHT = 780;
 
-/** The space that the footer and a field's message need between the focused field and the keyboard. */
-export const KEYBOARD_CLEARANCE = 116;
-
 /** Scrolls the form `children` under the element `preview`. */
 export function PreviewForm({ preview, children }) {
   const isPreviewPinned = useWindowDimensions().height >= PINNED_PREVIEW_WINDOW_HEIGHT;
   return (
     <>
       {isPreviewPinned && preview}
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-      >
+      <FormScrollView style={styles.scrollView}>
         {!isPreviewPinned && preview}
         {children}
-      </KeyboardAwareScrollView>
+      </FormScrollView>
     </>
   );
 }

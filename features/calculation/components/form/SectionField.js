@@ -8,7 +8,7 @@ import { useFormikContext } from 'formik';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../../../components/common/EmptyState';
+import { NoMatchesState } from '../../../../components/common/EmptyState';
 import { OptionRow, PickerField } from '../../../../components/common/SelectField';
 import { Sheet } from '../../../../components/common/Sheet';
 import { Text } from '../../../../components/common/Text';
@@ -90,9 +90,7 @@ function SectionList({ tool, families, value, rater, onSelect }) {
         renderItem={({ item }) => (
           <SectionRow tool={tool} rater={rater} sectionId={item} isSelected={item === value} onSelect={onSelect} />
         )}
-        ListEmptyComponent={
-          <EmptyState icon="search-outline" title={t('noMatches.title')} message={t('noMatches.message')} />
-        }
+        ListEmptyComponent={<NoMatchesState />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />

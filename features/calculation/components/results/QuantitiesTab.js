@@ -1,38 +1,28 @@
 import { formatFixed } from '@saoek/engine/utils/format.js';
-import { sumBy } from '@saoek/engine/utils/numbers.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Card } from '../../../../components/common/Card';
 import { getTableRowStyle, TableHeader } from '../../../../components/common/DataTable';
 import { ListRow } from '../../../../components/common/ListRow';
 import { screenContentStyle } from '../../../../components/common/Screen';
+import { StatCard } from '../../../../components/common/StatCard';
 import { Text } from '../../../../components/common/Text';
 import { colors, spacing } from '../../../../constants/theme';
 import { useEditor } from '../../hooks/useEditor';
 import { formatQuantityItem } from '../../services/resultText';
-
-function MassCard({ label, mass, unit }) {
-  return (
-    <Card style={styles.massCard}>
-      <Text variant="small" color={colors.textSecondary}>
-        {label}
-      </Text>
-      <Text variant="display">{`${formatFixed(mass, 0)} ${unit}`}</Text>
-    </Card>
-  );
-}
+import { getTotalMass } from '../../services/totalMass';
 
 /** `children` follow the quantity table. */
 export function QuantitiesTab({ children }) {
   const { tool, result } = useEditor();
   const { t } = useTranslation(tool);
-  const totalMass = sumBy(result.quantities, (item) => (item.unit === 'kg' ? item.quantity : 0));
+  const totalMass = getTotalMass(result);
+  const formatMass = (mass) => `${formatFixed(mass, 0)} ${t('unit.kg')}`;
   const hasRepeatedStructure = result.steelMass > 0 && Math.abs(totalMass - result.steelMass) >= 1;
   return (
     <ScrollView contentContainerStyle={screenContentStyle}>
       <View style={styles.masses}>
-        {hasRepeatedStructure && <MassCard label={t('structureMass')} mass={result.steelMass} unit={t('unit.kg')} />}
-        <MassCard label={t('totalMass')} mass={totalMass} unit={t('unit.kg')} />
+        {hasRepeatedStructure && <StatCard label={t('structureMass')} value={formatMass(result.steelMass)} />}
+        <StatCard label={t('totalMass')} value={formatMass(totalMass)} />
       </View>
       <View>
         <TableHeader title={t('itemColumn')} trailingTitle={t('quantityColumn')} />
@@ -59,5 +49,4 @@ export function QuantitiesTab({ children }) {
 
 const styles = StyleSheet.create({
   masses: { flexDirection: 'row', gap: spacing.sm },
-  massCard: { flex: 1, gap: 0 },
 });

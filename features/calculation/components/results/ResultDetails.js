@@ -2,6 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Bullet } from '../../../../components/common/Bullet';
 import { Card } from '../../../../components/common/Card';
 import { DataTable } from '../../../../components/common/DataTable';
 import { ListRow } from '../../../../components/common/ListRow';
@@ -35,12 +36,9 @@ function Heading({ children }) {
 
 function Bullets({ items }) {
   return items.map((item) => (
-    <View key={item} style={styles.bullet}>
-      <Text color={colors.textMuted}>•</Text>
-      <Text color={colors.textSecondary} style={styles.bulletText}>
-        {item}
-      </Text>
-    </View>
+    <Bullet key={item}>
+      <Text color={colors.textSecondary}>{item}</Text>
+    </Bullet>
   ));
 }
 
@@ -136,6 +134,4 @@ export function ResultDetails() {
 const styles = StyleSheet.create({
   sheetContent: { paddingBottom: spacing.lg },
   derivation: { paddingBottom: 0 },
-  bullet: { flexDirection: 'row', gap: spacing.sm },
-  bulletText: { flex: 1 },
 });
