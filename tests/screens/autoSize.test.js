@@ -1,11 +1,12 @@
 import { getDefaultInputs } from '@saoek/engine';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { readInputs } from '../support/projectSteps';
 import { openProject, pressTestId, pressText, typeInto } from '../support/renderApp';
 
 const DEFAULT_SECTIONS = getDefaultInputs('truss').sections;
 
-async function readSections({ database, projectId }) {
-  return JSON.parse((await database.projects.get(projectId)).inputs).sections;
+async function readSections(app) {
+  return (await readInputs(app)).sections;
 }
 
 async function openAutoSize(inputs) {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as boqText from '../../features/boq/services/boqText';
-import { openProject, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
+import { chooseAction } from '../support/projectSteps';
+import { openProject, pressLabel, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
 
 const ITEMS = [
   { description: 'Gutter', quantity: 10, rate: 100 },
@@ -21,11 +22,6 @@ function expectRows(...patterns) {
     expect(rows).toHaveLength(patterns.length);
     rows.forEach((row, index) => expect(row).toHaveTextContent(patterns[index]));
   });
-}
-
-async function chooseAction(description, action) {
-  fireEvent(await screen.findByText(description), 'longPress');
-  await pressText(action);
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -92,7 +88,7 @@ test('leaving a changed item asks first', async () => {
   await openEstimate();
   await pressText('Gutter');
   await typeInto('Quantity', '99');
-  fireEvent.press(screen.getByLabelText('Back'));
+  await pressLabel('Back');
   await pressText('Discard');
   await expectRows(/10 m × 100/, /Flashing/);
 });
@@ -117,7 +113,7 @@ test('an item moves within its category', async () => {
   await openEstimate();
   await chooseAction('Flashing', 'Move up');
   await screen.findByText('Other work · item 1 of 2');
-  fireEvent.press(screen.getByLabelText('Close'));
+  await pressLabel('Close');
   await expectRows(/Flashing/, /Gutter/);
 });
 

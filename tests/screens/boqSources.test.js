@@ -1,20 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openProject, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
-
-async function addToBoq() {
-  await pressTestId('add-to-boq-row');
-  await pressTestId('boq-confirm-add');
-  await screen.findAllByTestId('boq-row');
-}
+import { addToBoq, readInputs } from '../support/projectSteps';
+import { openProject, pressLabel, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
 
 async function openTrussEstimate() {
   const app = await openProject({ tool: 'truss', name: 'Roof', status: 'calculated' });
   await addToBoq();
   return app;
-}
-
-function goBack() {
-  fireEvent.press(screen.getByLabelText('Back'));
 }
 
 async function findItem(database, description) {
@@ -23,12 +14,12 @@ async function findItem(database, description) {
 
 /** Doubles the building's length in the calculator, without running it, and returns to Home. */
 async function lengthenBuilding({ database, projectId }) {
-  const { buildingLength } = JSON.parse((await database.projects.get(projectId)).inputs);
-  goBack();
+  const { buildingLength } = await readInputs({ database, projectId });
+  await pressLabel('Back');
   await pressTestId('tab-inputs');
   await pressTestId('group-wind');
   await typeInto('Building length', String(2 * buildingLength));
-  goBack();
+  await pressLabel('Back');
 }
 
 test('Add to BOQ opens a priced estimate that shows its source and allowances', async () => {
@@ -42,7 +33,7 @@ test('Add to BOQ opens a priced estimate that shows its source and allowances', 
 test('adding a result twice adds no duplicates', async () => {
   const { database } = await openTrussEstimate();
   const items = await database.boqItems.list();
-  goBack();
+  await pressLabel('Back');
   await pressTestId('tab-quantities');
   await pressTestId('add-to-boq');
   await pressTestId('boq-confirm-add');

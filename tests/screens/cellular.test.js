@@ -1,9 +1,9 @@
 import { calculateProject, getCalculator, getDefaultInputs } from '@saoek/engine';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { cellularDefinition } from '../../features/cellular/definition';
-import { openProject, pressTestId, pressText, typeInto } from '../support/renderApp';
+import { openProject, pressLabel, pressRadio, pressTestId, pressText, typeInto } from '../support/renderApp';
 
 const pointLoad = { position: 4, deadLoad: 1, liveLoad: 2 };
 
@@ -70,7 +70,7 @@ test.each([
   await openBeam();
   await pressTestId('field-parentSection');
   await typeInto('Search, such as 400x200', query);
-  fireEvent.press(await screen.findByRole('radio', { name }));
+  await pressRadio(name);
   expect(await screen.findByDisplayValue(expectedDiameter)).toBe(screen.getByLabelText('Diameter'));
 });
 
@@ -86,7 +86,7 @@ test('an added point load fills the openings near it', async () => {
 test('removing a point load can be undone', async () => {
   await openBeam({ inputs: { pointLoads: [pointLoad, { ...pointLoad, position: 8 }] } });
   await pressTestId('group-pointLoads');
-  fireEvent.press(screen.getByLabelText('Remove load P1'));
+  await pressLabel('Remove load P1');
   await screen.findByText('At 8 m');
   await pressText('Undo');
   expect(await screen.findByText('At 4, 8 m')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import { MAX_MEDIA_BYTES } from '@saoek/engine/media.js';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { ServiceError } from '../../services/serviceError';
 import { createDrawingPdf, createEncryptedPdf, HEIC_BYTES, JPEG_BYTES } from '../support/drawings';
-import { pressTestId, pressText, renderApp } from '../support/renderApp';
+import { pressLabel, pressTestId, pressText, renderApp } from '../support/renderApp';
 import { failNextCall, holdCalls, interceptCalls } from '../support/serverCalls';
 
 async function openChat(tier = 'engineer') {
@@ -32,7 +32,7 @@ async function sendDrawing(services, bytes = createDrawingPdf(), name) {
 
 test('acceptance check 8: on the Plus tier a drawing is locked and an upgrade is offered', async () => {
   await openChat('plus');
-  fireEvent.press(await screen.findByLabelText('Drawing, locked'));
+  await pressLabel('Drawing, locked');
   expect(await screen.findByText('Drawings need the Engineer plan')).toBeOnTheScreen();
   expect(screen.queryByText('Choose a file')).toBeNull();
   await pressText('See plans');
@@ -67,7 +67,7 @@ test('opening a draft again shows the same project', async () => {
   await sendDrawing(services);
   await pressText('Open as BOQ');
   await screen.findByLabelText('Project actions');
-  fireEvent.press(screen.getByLabelText('Back'));
+  await pressLabel('Back');
   await pressText('Open as BOQ');
   await screen.findByLabelText('Project actions');
   expect(await database.projects.list()).toMatchObject([{ name: 'Baan Suan', tool: 'boq' }]);
@@ -146,7 +146,7 @@ test('reports a failure after the user has left the chat', async () => {
   const release = holdCalls(services, 'boqFromDrawing');
   await sendDrawing(services);
   await screen.findByText('Reading the drawing…');
-  fireEvent.press(screen.getByLabelText('Back'));
+  await pressLabel('Back');
   await act(async () => release());
   expect(await screen.findByText(/draft has not arrived/)).toBeOnTheScreen();
 });

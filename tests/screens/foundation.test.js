@@ -1,27 +1,14 @@
 import { getDefaultInputs } from '@saoek/engine';
 import { drawLayout } from '@saoek/engine/calculators/foundation/planDrawing.js';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { openProject, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
+import { readInputs, readProject, runProject } from '../support/projectSteps';
+import { openProject, pressLabel, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
 
 const EMPTY_GRID = { spacingsX: [5], spacingsY: [4], footings: [] };
 
 const openFoundation = (project) => openProject({ tool: 'foundation', ...project });
-
-async function pressLabel(label) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
-
-async function readProject({ database, projectId }) {
-  const { status, inputs, result } = await database.projects.get(projectId);
-  return { status, inputs: JSON.parse(inputs), result: JSON.parse(result) };
-}
-
-async function runProject() {
-  await pressTestId('run');
-  return within(await screen.findByTestId('verdict'));
-}
 
 /** Taps a grid point of `layout` on the canvas, which has the window's size until it is measured. */
 function tapPoint(layout, pointId, designs = new Map()) {
@@ -79,7 +66,7 @@ describe('the plan', () => {
     await pressTestId('group-deadLoad');
     await typeInto('Axial load, + down', '60');
     await waitFor(async () => {
-      const { footings } = (await readProject(app)).inputs;
+      const { footings } = await readInputs(app);
       expect(footings.map((footing) => footing.loads.dead.axial)).toEqual([60, 25, 25, 25, 60, 25]);
     });
   });
@@ -92,7 +79,7 @@ describe('the plan', () => {
     await screen.findByText('1 value locked');
     await typeInto('Thickness', '');
     await runProject();
-    expect((await readProject(app)).inputs.footings[5].locks).toEqual({});
+    expect((await readInputs(app)).footings[5].locks).toEqual({});
   });
 
   test('locks the calculated design', async () => {
@@ -206,13 +193,13 @@ describe('linked loads', () => {
 
   test('a deleted source leaves the loads in place and says so', async () => {
     const app = await addFootings();
-    const before = await readProject(app);
+    const { status, inputs, result } = await readProject(app);
     await app.database.projects.remove(app.projectIds[0]);
     screen.unmount();
     await renderApp({ services: app.services });
     await pressText('Roof · footings');
     expect(await screen.findByText(/was deleted\. The loads are kept/)).toBeOnTheScreen();
-    expect(await readProject(app)).toEqual(before);
+    expect(await readProject(app)).toEqual(expect.objectContaining({ status, inputs, result }));
   });
 
   test('importing a truss asks for its columns', async () => {

@@ -2,13 +2,10 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { createMemoryMediaFunctions } from '../../dev/standIns/memoryMediaFunctions';
-import { pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
+import { addToBoq, readProjectOfTool } from '../support/projectSteps';
+import { pressLabel, pressRadio, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
 
 const JOB_TIMEOUT_MS = 300000;
-
-async function pressRadio(name) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
 
 /** A virtualised list renders the rows beyond its first screen only after it has been measured. */
 async function layOutOptionList() {
@@ -18,25 +15,9 @@ async function layOutOptionList() {
   fireEvent(list, 'contentSizeChange', 390, 6000);
 }
 
-async function goBack() {
-  fireEvent.press(await screen.findByLabelText('Back'));
-}
-
-async function readProject(database, tool) {
-  const [{ id }] = await database.projects.list({ tool });
-  const project = await database.projects.get(id);
-  return { ...project, inputs: JSON.parse(project.inputs), result: JSON.parse(project.result) };
-}
-
 async function addFootings() {
   await pressTestId('add-footings');
   await screen.findByTestId('tab-schedule');
-}
-
-async function addToEstimate() {
-  await pressTestId('add-to-boq-row');
-  await pressTestId('boq-confirm-add');
-  await screen.findAllByTestId('boq-row');
 }
 
 describe('a 6 × 6 m carport in Chiang Mai', () => {
@@ -56,14 +37,14 @@ describe('a 6 × 6 m carport in Chiang Mai', () => {
       await pressTestId('calculate-template');
       expect(within(await screen.findByTestId('verdict')).getByText('ผ่าน')).toBeOnTheScreen();
       await addFootings();
-      await addToEstimate();
+      await addToBoq();
 
       const fieldTapCount = 2;
       expect(press.mock.calls.length + fieldTapCount).toBeLessThanOrEqual(12);
       expect(screen.getByTestId('boq-total-bar')).toHaveTextContent(/฿\s?[1-9]\d+,\d{3}/);
       const [structure, foundation] = [
-        await readProject(database, 'simple'),
-        await readProject(database, 'foundation'),
+        await readProjectOfTool(database, 'simple'),
+        await readProjectOfTool(database, 'foundation'),
       ];
       expect([structure.inputs.province, foundation.result.pass]).toEqual(['chiang-mai', true]);
       expect(new Set((await database.boqItems.list()).map((item) => item.sourceProjectId))).toEqual(
@@ -98,7 +79,7 @@ describe('a 20 × 40 m warehouse in Chon Buri', () => {
     await pressRadio(/Chon Buri/);
     await applyAutoSize();
     await addFootings();
-    await addToEstimate();
+    await addToBoq();
     return app;
   }
 
@@ -122,7 +103,7 @@ describe('a 20 × 40 m warehouse in Chon Buri', () => {
       const { database, services } = await priceWarehouse();
       const html = await exportCombinedReport(services);
 
-      const { inputs, result } = await readProject(database, 'foundation');
+      const { inputs, result } = await readProjectOfTool(database, 'foundation');
       expect([result.pass, ...new Set(inputs.footings.map((footing) => footing.type))]).toEqual([true, 'pile']);
       expect(html.match(/(?<=class="chapter">\d\s+)\w[^<]*/g)).toEqual([
         'Warehouse',
@@ -139,12 +120,12 @@ describe('a 20 × 40 m warehouse in Chon Buri', () => {
     async () => {
       const { database } = await priceWarehouse();
       const roofingArea = await readRoofingArea(database);
-      await goBack();
-      await goBack();
+      await pressLabel('Back');
+      await pressLabel('Back');
       await pressTestId('tab-inputs');
       await typeInto('Span', '24');
       await applyAutoSize();
-      await goBack();
+      await pressLabel('Back');
       await pressTestId('tab-all');
 
       await waitFor(() => expect(screen.getAllByText('Out of date')).toHaveLength(2));
@@ -153,7 +134,7 @@ describe('a 20 × 40 m warehouse in Chon Buri', () => {
       await screen.findByText('Quantities are up to date. Your rates were kept.');
 
       expect(await readRoofingArea(database)).toBeCloseTo((roofingArea * 24) / 20, 1);
-      expect(await readProject(database, 'foundation')).toMatchObject({
+      expect(await readProjectOfTool(database, 'foundation')).toMatchObject({
         status: 'calculated',
         inputs: { spacingsX: [24] },
       });

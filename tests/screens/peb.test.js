@@ -1,18 +1,10 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { openProject, pressTestId, typeInto } from '../support/renderApp';
-
-async function runProject() {
-  await pressTestId('run');
-  return within(await screen.findByTestId('verdict'));
-}
+import { screen, waitFor } from '@testing-library/react-native';
+import { readInputs, runProject } from '../support/projectSteps';
+import { openProject, pressRadio, pressTestId, typeInto } from '../support/renderApp';
 
 async function selectOption(fieldName, optionName) {
   await pressTestId(`field-${fieldName}`);
-  fireEvent.press(await screen.findByRole('radio', { name: optionName }));
-}
-
-async function readInputs({ database, projectId }) {
-  return JSON.parse((await database.projects.get(projectId)).inputs);
+  await pressRadio(optionName);
 }
 
 test('the default frame passes and shows its force and ratio diagrams', async () => {

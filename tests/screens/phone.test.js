@@ -3,7 +3,8 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { BackHandler } from 'react-native';
 import { App } from '../../App';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { createTestServices, openProject, typeInto } from '../support/renderApp';
+import { readInputs } from '../support/projectSteps';
+import { createTestServices, openProject, pressLabel, typeInto } from '../support/renderApp';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 
@@ -60,7 +61,7 @@ describe('the Android back button', () => {
   test('closes an open sheet and keeps its screen', async () => {
     const pressBack = mockBackButton();
     await openProject({ tool: 'truss' });
-    fireEvent.press(screen.getByLabelText('Project actions'));
+    await pressLabel('Project actions');
     await screen.findByText('Rename');
     pressBack();
 
@@ -91,17 +92,17 @@ test('a comma from the keypad of a comma region is the decimal point', async () 
   await typeInto('Span', '12,500');
 
   expect(screen.getByLabelText('Span')).toHaveDisplayValue('12.500');
-  await waitFor(async () => expect(JSON.parse((await database.projects.get(projectId)).inputs).span).toBe(12.5));
+  await waitFor(async () => expect((await readInputs({ database, projectId })).span).toBe(12.5));
 });
 
 test('TalkBack cannot reach the screen under a sheet until the sheet closes', async () => {
   await openProject({ tool: 'truss' });
   const runButton = screen.getByTestId('run');
-  fireEvent.press(screen.getByLabelText('Project actions'));
+  await pressLabel('Project actions');
   await screen.findByText('Rename');
   expect(isHiddenFromTalkBack(runButton)).toBe(true);
 
-  fireEvent.press(screen.getByLabelText('Close'));
+  await pressLabel('Close');
   expect(isHiddenFromTalkBack(runButton)).toBe(false);
 });
 

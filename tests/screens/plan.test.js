@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeveloperPanel } from '../../dev/panel/DeveloperPanel';
 import { createBilling } from '../../services/billing';
 import { createAccount } from '../support/emulators';
-import { createTestServices, pressTestId, pressText, renderApp } from '../support/renderApp';
+import { createTestServices, pressLabel, pressTestId, pressText, renderApp } from '../support/renderApp';
 import { createEmulatorPhone, renderOnEmulators } from '../support/renderOnEmulators';
 
 async function openPlan(options, render = renderApp) {
@@ -116,7 +116,7 @@ test('the developer panel grants a purchase', async () => {
   const account = await createAccount();
   const services = { ...(await createEmulatorPhone({ account })), PlanAccessory: DeveloperPanel };
   await openPlan({ services, uid: account.uid });
-  fireEvent.press(await screen.findByLabelText('Developer panel'));
+  await pressLabel('Developer panel');
   await pressText('max');
   await screen.findByRole('radio', { name: 'max', checked: true });
   expect((await services.billing.getEntitlement()).quotaUnits).toBe(2000);

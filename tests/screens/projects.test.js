@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
+import { screen, waitFor } from '@testing-library/react-native';
+import { chooseAction } from '../support/projectSteps';
+import { pressLabel, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
 
 const PROJECTS = [
   { tool: 'truss', name: 'Warehouse roof' },
@@ -12,11 +13,6 @@ async function openProjectList(projects = PROJECTS) {
   return app;
 }
 
-async function chooseAction(projectName, action) {
-  fireEvent(await screen.findByText(projectName), 'longPress');
-  await pressText(action);
-}
-
 test('acceptance check 1: a new truss project replaces the empty state', async () => {
   await openProjectList([]);
   expect(await screen.findByText('No projects yet — create one')).toBeOnTheScreen();
@@ -26,7 +22,7 @@ test('acceptance check 1: a new truss project replaces the empty state', async (
   await typeInto('Project name', 'Warehouse roof');
   await pressText('Create');
   await screen.findByLabelText('Span');
-  fireEvent.press(screen.getByLabelText('Back'));
+  await pressLabel('Back');
 
   expect(await screen.findByText('Draft')).toBeOnTheScreen();
   expect(screen.getByText('Warehouse roof')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createMemoryMediaFunctions } from '../../dev/standIns/memoryMediaFunctions';
 import { createLinkedFoundation } from '../../features/foundation/services/loadLink';
 import { ServiceError } from '../../services/serviceError';
-import { openProject, pressTestId, pressText, typeInto } from '../support/renderApp';
+import { openProject, pressLabel, pressTestId, pressText, typeInto } from '../support/renderApp';
 
 const CALCULATED_BEAM = { tool: 'cellular', status: 'calculated' };
 
@@ -25,7 +25,7 @@ async function readPreviewHtml() {
 }
 
 async function openSavedReports() {
-  fireEvent.press(await screen.findByLabelText('Project actions'));
+  await pressLabel('Project actions');
   await pressText('Saved reports');
 }
 
@@ -58,11 +58,11 @@ describe('the options', () => {
     const { database, projectId } = await openReport();
     await pressTestId('tab-options');
     await typeInto('Site', 'Bo Win');
-    await typeInto('Owner', 'Somchai');
+    await typeInto('Owner', 'Test owner');
     await waitFor(async () =>
       expect(await database.projects.get(projectId)).toMatchObject({
         site: 'Bo Win',
-        owner: 'Somchai',
+        owner: 'Test owner',
         status: 'calculated',
       }),
     );
@@ -100,6 +100,18 @@ describe('exporting', () => {
     await pressTestId('share-report');
     await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
     expect(await database.reports.list()).toHaveLength(1);
+  });
+
+  test('a failed print is reported as a defect', async () => {
+    const { services } = await openReport();
+    const reportError = jest.spyOn(services.crashReports, 'reportError').mockImplementation(() => {});
+    const error = new Error('Printing failed.');
+    jest.spyOn(services.printer, 'createPdf').mockRejectedValueOnce(error);
+
+    await pressTestId('export-report');
+
+    await screen.findByText('Try again');
+    expect(reportError).toHaveBeenCalledWith(error);
   });
 
   test('a failed print can be retried', async () => {
@@ -165,8 +177,8 @@ describe('a saved report', () => {
 
   test('is removed from the server with its project', async () => {
     const { storedMedia } = await saveReport();
-    fireEvent.press(screen.getByLabelText('Back'));
-    fireEvent.press(await screen.findByLabelText('Project actions'));
+    await pressLabel('Back');
+    await pressLabel('Project actions');
     await pressText('Delete');
     await pressText('Delete');
     await waitFor(() => expect(storedMedia.size).toBe(0));

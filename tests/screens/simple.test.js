@@ -1,5 +1,6 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { openProject, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
+import { screen, within } from '@testing-library/react-native';
+import { readProjectOfTool } from '../support/projectSteps';
+import { openProject, pressRadio, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
 
 async function openTemplate() {
   const app = await renderApp();
@@ -9,20 +10,14 @@ async function openTemplate() {
   return app;
 }
 
-async function readOnlyProject(database) {
-  const [{ id }] = await database.projects.list();
-  const project = await database.projects.get(id);
-  return { ...project, inputs: JSON.parse(project.inputs) };
-}
-
 test('five taps from Home give a passing 6 × 6 m carport in Chiang Mai', async () => {
   const { database } = await openTemplate();
   await pressTestId('field-province');
-  fireEvent.press(await screen.findByRole('radio', { name: /Chiang Mai/ }));
+  await pressRadio(/Chiang Mai/);
   await pressTestId('calculate-template');
 
   expect(within(await screen.findByTestId('verdict')).getByText(/^The steel is strong enough/)).toBeOnTheScreen();
-  expect(await readOnlyProject(database)).toMatchObject({
+  expect(await readProjectOfTool(database, 'simple')).toMatchObject({
     name: 'Carport 6 × 6 m',
     status: 'calculated',
     inputs: { province: 'chiang-mai', widthBays: [6], lengthBays: [3, 3], enclosure: 'open' },
@@ -33,7 +28,7 @@ test('choosing the simple structure among all tools opens the template', async (
   await renderApp();
   await pressText('Projects');
   await pressText('New project');
-  fireEvent.press(await screen.findByRole('radio', { name: /Simple structure/ }));
+  await pressRadio(/Simple structure/);
   expect(await screen.findByRole('radio', { name: 'Carport' })).toBeChecked();
 });
 
@@ -44,7 +39,10 @@ test('Edit details opens a draft with the typed size', async () => {
   await pressTestId('edit-details');
 
   expect(await screen.findByText('12 m in 3 bays')).toBeOnTheScreen();
-  expect(await readOnlyProject(database)).toMatchObject({ status: 'draft', inputs: { roofing: 'concreteTile' } });
+  expect(await readProjectOfTool(database, 'simple')).toMatchObject({
+    status: 'draft',
+    inputs: { roofing: 'concreteTile' },
+  });
 });
 
 test('a width outside the template range gets a message and creates no project', async () => {
@@ -63,7 +61,7 @@ test('an added bay can have its own length', async () => {
   await pressTestId('run');
   await screen.findByTestId('verdict');
 
-  expect((await readOnlyProject(database)).inputs.lengthBays).toEqual([3, 3, 2.5]);
+  expect((await readProjectOfTool(database, 'simple')).inputs.lengthBays).toEqual([3, 3, 2.5]);
 });
 
 test.each([
@@ -89,7 +87,7 @@ test('a member has its shear and moment diagrams', async () => {
   await openProject({ tool: 'simple', status: 'calculated' });
   await pressTestId('tab-diagrams');
   await pressTestId('select-member');
-  fireEvent.press(await screen.findByRole('radio', { name: /Eaves beams A1-2/ }));
+  await pressRadio(/Eaves beams A1-2/);
 
   expect(await screen.findByRole('img', { name: 'Shear (SFD)' })).toBeOnTheScreen();
   expect(screen.getByRole('img', { name: 'Moment (BMD)' })).toBeOnTheScreen();

@@ -1,7 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { STAND_IN_USER } from '../../dev/standIns/accountStandIns';
 import { COLLECTIONS } from '../../services/database/collections';
-import { createTestServices, openProject, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
+import {
+  createTestServices,
+  openProject,
+  pressLabel,
+  pressTestId,
+  pressText,
+  renderApp,
+  typeInto,
+} from '../support/renderApp';
 
 const PROJECTS = COLLECTIONS.find(({ name }) => name === 'projects');
 
@@ -30,7 +38,7 @@ test('Projects says when the phone is offline', async () => {
 
 test('the status on Home counts the changes that are only on this phone', async () => {
   await renderApp({ isOnline: false, projects: [{ tool: 'truss', name: 'Roof' }] });
-  fireEvent.press(await screen.findByLabelText('Offline'));
+  await pressLabel('Offline');
   expect(await screen.findByText('Changes only on this phone: 1')).toBeOnTheScreen();
 });
 

@@ -1,16 +1,8 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { NumberField } from '../../components/common/NumberField';
-import { openProject, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
-
-async function runProject() {
-  await pressTestId('run');
-  return within(await screen.findByTestId('verdict'));
-}
-
-async function readInputs({ database, projectId }) {
-  return JSON.parse((await database.projects.get(projectId)).inputs);
-}
+import { readInputs, runProject } from '../support/projectSteps';
+import { openProject, pressRadio, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
 
 test('acceptance check 2: a run shows the check table and the SFD and BMD', async () => {
   await openProject({ tool: 'truss', inputs: { span: 10, pitch: 20 } });
@@ -40,7 +32,7 @@ test('acceptance check 4: a section that is too small fails its checks and the p
   await pressTestId('group-sections');
   await pressTestId('field-sections.topChord');
   await typeInto('Search, such as 75x75', '60 x 60 x 2.3');
-  fireEvent.press(await screen.findByRole('radio', { name: /SHS 60×60×2\.3/ }));
+  await pressRadio(/SHS 60×60×2\.3/);
   const verdict = await runProject();
 
   expect(verdict.getByText('Fail')).toBeOnTheScreen();

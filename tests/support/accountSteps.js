@@ -6,7 +6,7 @@ export function waitForHome() {
 }
 
 /** Presses the last button called `name`, which is the one in the open sheet if a row has the same name. */
-export async function pressButton(name) {
+async function pressButton(name) {
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 

@@ -16,7 +16,7 @@ export function createTestServices({ language = 'en', ...accountOptions } = {}) 
     ...createMemoryDocumentServices(),
     ...createAccountStandIns(accountOptions),
     appVersion: '1.2.3',
-    crashReports: consoleCrashReports,
+    crashReports: { ...consoleCrashReports },
     createId: randomUUID,
     decimalSeparator: '.',
     deviceLanguage: language,
@@ -48,6 +48,14 @@ export async function pressText(text) {
 
 export async function pressTestId(testId) {
   fireEvent.press(await screen.findByTestId(testId));
+}
+
+export async function pressLabel(label) {
+  fireEvent.press(await screen.findByLabelText(label));
+}
+
+export async function pressRadio(name) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 export async function typeInto(label, text) {
