@@ -8,15 +8,7 @@ import { BoqScreen } from './BoqScreen';
 import { CalculatorScreen } from './CalculatorScreen';
 import { HouseScreen } from './HouseScreen';
 
-const EDITORS = {
-  truss: CalculatorScreen,
-  cellular: CalculatorScreen,
-  peb: CalculatorScreen,
-  simple: CalculatorScreen,
-  foundation: CalculatorScreen,
-  boq: BoqScreen,
-  house: HouseScreen,
-};
+const OTHER_EDITORS = { boq: BoqScreen, house: HouseScreen };
 
 /** Opens the editor of the project `route.params.projectId`. */
 export function ProjectScreen({ navigation, route }) {
@@ -24,8 +16,8 @@ export function ProjectScreen({ navigation, route }) {
   const query = useRecord('projects', route.params.projectId);
 
   function renderEditor(project) {
-    const Editor = EDITORS[project?.tool];
-    if (Editor) return <Editor key={project.id} project={project} />;
+    const Editor = OTHER_EDITORS[project?.tool] ?? CalculatorScreen;
+    if (project) return <Editor key={project.id} project={project} />;
     return (
       <EmptyState icon="folder-open-outline" title={t('missing.title')} message={t('missing.message')}>
         <Button variant="secondary" label={t('back')} onPress={navigation.goBack} />
