@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { randomUUID } from 'node:crypto';
 import { ServiceError } from '../../services/serviceError';
 import { connectFunctions, createAccount } from '../support/emulators';
-import { openProject, pressTestId, pressText, renderApp } from '../support/renderApp';
+import { openProject, pressLabel, pressTestId, pressText, renderApp } from '../support/renderApp';
 import { renderOnEmulators } from '../support/renderOnEmulators';
-import { interceptCalls } from '../support/serverCalls';
+import { failNextCall, interceptCalls } from '../support/serverCalls';
 
 const PLUS = { tier: 'plus', hasAiConsent: true };
 const QUESTION = 'How is wind pressure found?';
@@ -28,21 +28,6 @@ async function sendQuestion(text) {
 
 async function findReply() {
   return within(await screen.findByTestId('reply'));
-}
-
-async function goBack() {
-  fireEvent.press(await screen.findByLabelText('Back'));
-}
-
-/** Makes the next call of `name` fail with `reason`, and returns the spy on every call. */
-function failNextCall(services, name, reason) {
-  const { call } = services.functions;
-  const pendingErrors = [new ServiceError(reason)];
-  return jest
-    .spyOn(services.functions, 'call')
-    .mockImplementation((calledName, data) =>
-      calledName === name && pendingErrors.length > 0 ? Promise.reject(pendingErrors.pop()) : call(calledName, data),
-    );
 }
 
 test('acceptance check 9: AI Explain cites clauses and uses 1 unit', async () => {
@@ -142,7 +127,7 @@ test('declining consent sends nothing and keeps the question', async () => {
 
 test('a failure keeps the typed message and the units', async () => {
   const { services } = await openNewChat();
-  failNextCall(services, 'chat', 'aiUnavailable');
+  failNextCall(services, 'chat', new ServiceError('aiUnavailable'));
   await sendQuestion();
 
   await screen.findByText('AI unavailable, try again');
@@ -152,12 +137,12 @@ test('a failure keeps the typed message and the units', async () => {
 
 test('a resend after a timeout repeats the requestId', async () => {
   const { services } = await openNewChat();
-  const call = failNextCall(services, 'chat', 'timeout');
+  const requests = failNextCall(services, 'chat', new ServiceError('timeout'));
   await sendQuestion();
   await pressText('Resend');
   await findReply();
 
-  const [first, second] = call.mock.calls.filter(([name]) => name === 'chat').map(([, data]) => data.requestId);
+  const [first, second] = requests.map(({ requestId }) => requestId);
   expect(second).toBe(first);
 });
 
@@ -181,7 +166,7 @@ test('a question past the limit cannot be sent and is not cut', async () => {
 test('an unsent question survives leaving the chat', async () => {
   await openNewChat();
   await typeQuestion();
-  await goBack();
+  await pressLabel('Back');
   await pressTestId('new-chat');
   expect(await screen.findByDisplayValue(QUESTION)).toBeOnTheScreen();
 });
@@ -201,7 +186,7 @@ test('a thread reopens offline after a restart', async () => {
 test('a deleted thread leaves the list and the phone', async () => {
   const { database } = await openNewChat();
   await sendQuestion();
-  fireEvent.press(await screen.findByLabelText('Delete chat'));
+  await pressLabel('Delete chat');
   await pressText('Delete');
 
   await screen.findByTestId('new-chat');
@@ -212,7 +197,7 @@ test('a deleted thread leaves the list and the phone', async () => {
 test('a reply can be reported', async () => {
   await openNewChat();
   await sendQuestion();
-  fireEvent.press(await screen.findByLabelText('Report this reply'));
+  await pressLabel('Report this reply');
   await pressText('It is wrong');
   expect(await screen.findByText('Reported')).toBeOnTheScreen();
 });

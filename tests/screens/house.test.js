@@ -1,11 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { ServiceError } from '../../services/serviceError';
-import { openProject, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
+import { readInputs } from '../support/projectSteps';
+import { openProject, pressLabel, pressTestId, pressText, renderApp, typeInto } from '../support/renderApp';
 import { failNextCall, holdCalls, interceptCalls } from '../support/serverCalls';
 
 const NOTE_LABEL = 'Anything else (optional)';
-
-const pressLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
 
 async function openHouse(plan) {
   const app = await openProject(
@@ -55,7 +54,7 @@ test('sends the chosen parameters', async () => {
 test('saves the choices in the project', async () => {
   const { database, projectId } = await openHouse();
   await pressLabel('Loft');
-  await waitFor(async () => expect(JSON.parse((await database.projects.get(projectId)).inputs).style).toBe('loft'));
+  await waitFor(async () => expect((await readInputs({ database, projectId })).style).toBe('loft'));
 });
 
 test('says how much of a long note to remove, and disables Generate', async () => {

@@ -67,11 +67,11 @@ function ProposalSearch({ project, onApply }) {
 }
 
 /** Searches on this phone from the project's current inputs, so nothing in it comes from the model. */
-export function Proposal({ projectId, startsAtOnce }) {
+export function Proposal({ projectId, shouldAutoStart }) {
   const { t } = useTranslation('assistant');
   const database = useDatabase();
   const project = useRecord('projects', projectId).data;
-  const [isRequested, setIsRequested] = useState(startsAtOnce);
+  const [isRequested, setIsRequested] = useState(shouldAutoStart);
   const [applied, setApplied] = useState(null);
   const saving = useMutation({
     mutationFn: (result) => saveProjectResult(database, projectId, result),

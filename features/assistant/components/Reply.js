@@ -49,7 +49,7 @@ export const Reply = memo(function Reply({ message, isLatest }) {
       )}
       <Citations clauseIds={JSON.parse(message.citations)} />
       {draft && <DraftCard messageId={message.id} draft={draft} />}
-      {hasProposal && <Proposal projectId={message.projectId} startsAtOnce={isLatest} />}
+      {hasProposal && <Proposal projectId={message.projectId} shouldAutoStart={isLatest} />}
       <Text variant="caption" color={colors.textMuted}>
         {t('disclaimer')}
       </Text>
