@@ -4,34 +4,22 @@ import { StyleSheet } from 'react-native';
 import { colors, spacing, TOUCH_TARGET } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
 import { formatDraftNumber, toDraftNumber } from '../../utils/parseNumber';
-import { IconButton } from './Button';
+import { StepButtons } from './StepButtons';
 import { Text } from './Text';
 import { TextField } from './TextField';
 import { Touchable } from './Touchable';
 
 const MAXIMUM_LENGTH = 20;
 
-function StepButtons({ label, value, step: { size, minimum, maximum }, onChange }) {
-  const { t } = useTranslation();
+function NumberStepper({ label, value, step: { size, minimum, maximum }, onChange }) {
   const current = typeof value === 'number' ? value : minimum;
   const moveTo = (stepCount) => onChange(Math.min(maximum, Math.max(minimum, stepCount * size)));
   return (
-    <>
-      <IconButton
-        icon="remove"
-        size={18}
-        label={t('decrease', { label })}
-        disabled={current <= minimum}
-        onPress={() => moveTo(Math.ceil(current / size) - 1)}
-      />
-      <IconButton
-        icon="add"
-        size={18}
-        label={t('increase', { label })}
-        disabled={current >= maximum}
-        onPress={() => moveTo(Math.floor(current / size) + 1)}
-      />
-    </>
+    <StepButtons
+      label={label}
+      decreaseProps={{ disabled: current <= minimum, onPress: () => moveTo(Math.ceil(current / size) - 1) }}
+      increaseProps={{ disabled: current >= maximum, onPress: () => moveTo(Math.floor(current / size) + 1) }}
+    />
   );
 }
 
@@ -80,7 +68,7 @@ export function NumberField({ value, onChange, unit, step, isSigned = false, ...
       leading={isSigned && signButton}
       trailing={
         step ? (
-          <StepButtons label={props.label} value={value} step={step} onChange={onChange} />
+          <NumberStepper label={props.label} value={value} step={step} onChange={onChange} />
         ) : (
           Boolean(unit) && unitLabel
         )

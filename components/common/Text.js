@@ -1,14 +1,12 @@
 import { Children } from 'react';
 import { Text as NativeText } from 'react-native';
 import { colors, fontFamilies, MAXIMUM_FONT_SCALE, textVariants } from '../../constants/theme';
+import { containsThai } from '../../utils/thaiText';
 
-const THAI_CHARACTER = /[\u0E00-\u0E7F]/;
 const LINE_HEIGHT_RATIOS = { latin: 1.35, thai: 1.55 };
 
 function getScript(content) {
-  return Children.toArray(content).some((child) => typeof child === 'string' && THAI_CHARACTER.test(child))
-    ? 'thai'
-    : 'latin';
+  return Children.toArray(content).some((child) => typeof child === 'string' && containsThai(child)) ? 'thai' : 'latin';
 }
 
 /** Returns the font that can show `content`: Noto Sans Thai if it contains Thai, else Inter. */

@@ -1,16 +1,13 @@
-import { LABEL_FONT_SIZE } from '@saoek/engine/diagrams/canvas.js';
+import { LABEL_BASELINE_OFFSET, LABEL_FONT_SIZE } from '@saoek/engine/diagrams/canvas.js';
 import { memo } from 'react';
 import Svg, { Circle, G, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
 import { diagramPalettes } from '../../constants/diagramPalettes';
 import { fontFamilies } from '../../constants/theme';
 
-// The distance from the middle of a line of figures to its baseline.
-const BASELINE_OFFSET = 0.36 * LABEL_FONT_SIZE;
-
 function Label({ primitive: { x, y, text }, color, haloColor }) {
   const props = {
     x,
-    y: y + BASELINE_OFFSET,
+    y: y + LABEL_BASELINE_OFFSET,
     textAnchor: 'middle',
     fontSize: LABEL_FONT_SIZE,
     fontFamily: fontFamilies.latin[500],

@@ -2,6 +2,8 @@
 // circle or text) and a `role`, which a renderer looks up in its palette. One with a `memberId` can be selected.
 
 export const LABEL_FONT_SIZE = 11;
+/** The distance from the middle of a label to its baseline. */
+export const LABEL_BASELINE_OFFSET = 0.36 * LABEL_FONT_SIZE;
 
 // Upper bounds of Inter's tabular figures, as fractions of the font size.
 const CHARACTER_WIDTH = 0.64;

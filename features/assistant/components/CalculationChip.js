@@ -2,10 +2,8 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { ListRow } from '../../../components/common/ListRow';
 import { Sheet } from '../../../components/common/Sheet';
-import { ToolIcon } from '../../../components/common/ToolIcon';
-import { ProjectStatusBadge } from '../../projects/components/ProjectStatusBadge';
+import { ProjectOptionRow } from '../../projects/components/ProjectOptionRow';
 import { ContextChip } from './ContextChip';
 
 /** Attaches one of the calculated `projects`, or detaches `project`. `onChange` receives its id or null. */
@@ -39,11 +37,8 @@ export function CalculationChip({ project, projects, onChange }) {
             data={projects}
             keyExtractor={(item) => item.id}
             renderItem={({ item, index }) => (
-              <ListRow
-                leading={<ToolIcon tool={item.tool} width={34} />}
-                title={item.name}
-                subtitle={t(`tool.${item.tool}.name`)}
-                trailing={<ProjectStatusBadge project={item} />}
+              <ProjectOptionRow
+                project={item}
                 testID="calculation-option"
                 hasDivider={index > 0}
                 onPress={() => attachProject(item.id)}

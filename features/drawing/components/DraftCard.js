@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatFixed } from '@saoek/engine/utils/format.js';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,21 +8,21 @@ import { Button } from '../../../components/common/Button';
 import { Text } from '../../../components/common/Text';
 import { colors, spacing } from '../../../constants/theme';
 import { useDatabase } from '../../../hooks/useRecords';
-import { formatUnit } from '../../boq/services/units';
+import { describeQuantity } from '../../boq/services/boqText';
 import { openDraft } from '../services/openDraft';
 
 const COLLAPSED_ITEM_COUNT = 4;
 
 function DraftRow({ item, isAlternate }) {
   const { t } = useTranslation('boq');
-  const quantity = formatFixed(item.quantity, Number.isInteger(item.quantity) ? 0 : 2);
+
   return (
     <View style={[styles.row, isAlternate && styles.alternateRow]}>
       <View style={styles.line}>
         <Text variant="smallLabel" style={styles.description}>
           {item.description}
         </Text>
-        <Text variant="smallLabel">{`${quantity} ${formatUnit(t, item.unit)}`}</Text>
+        <Text variant="smallLabel">{describeQuantity(t, item)}</Text>
       </View>
       <Text variant="caption" color={colors.textSecondary}>{`${t(`category.${item.category}`)} · ${item.sheet}`}</Text>
       <Text variant="caption" color={colors.textMuted}>

@@ -1,11 +1,10 @@
 import { formatLineLetter } from '@saoek/engine/calculators/foundation/grid.js';
 import { useFormikContext } from 'formik';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/common/Button';
+import { StepButtons } from '../../../components/common/StepButtons';
 import { Text } from '../../../components/common/Text';
-import { colors, spacing } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
 import { FieldGrid } from '../../calculation/components/form/InputForm';
 import { useEditPlan } from '../hooks/usePlanEditor';
 import { addGridLine, canAddGridLine, removeGridLine } from '../services/planEdits';
@@ -15,7 +14,6 @@ const formatLineNumber = (index) => index + 1;
 
 /** The lines that cross one axis, with the spacing between each pair. */
 export function GridField({ tool, field: { name }, label, value: spacings, style }) {
-  const { t } = useTranslation(tool);
   const { values } = useFormikContext();
   const editPlan = useEditPlan();
   const bayCount = spacings.length;
@@ -36,21 +34,20 @@ export function GridField({ tool, field: { name }, label, value: spacings, style
         <Text variant="label" style={styles.label}>
           {label}
         </Text>
-        <IconButton
-          icon="remove-circle-outline"
-          color={colors.primary}
-          label={t('decrease', { label })}
-          disabled={bayCount === 0}
-          onPress={() => editPlan((current) => removeGridLine(current, name))}
-        />
-        <Text variant="label">{String(bayCount + 1)}</Text>
-        <IconButton
-          icon="add-circle-outline"
-          color={colors.primary}
-          label={t('increase', { label })}
-          disabled={!canAddGridLine(values, name)}
-          onPress={() => editPlan((current) => addGridLine(current, name))}
-        />
+        <StepButtons
+          variant="circled"
+          label={label}
+          decreaseProps={{
+            disabled: bayCount === 0,
+            onPress: () => editPlan((current) => removeGridLine(current, name)),
+          }}
+          increaseProps={{
+            disabled: !canAddGridLine(values, name),
+            onPress: () => editPlan((current) => addGridLine(current, name)),
+          }}
+        >
+          <Text variant="label">{String(bayCount + 1)}</Text>
+        </StepButtons>
       </View>
       <UndoableForm editKey={name}>
         <FieldGrid tool={tool} fields={fields} />

@@ -12,18 +12,16 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { ListRow } from '../../../components/common/ListRow';
 import { QueryState } from '../../../components/common/QueryState';
 import { Sheet, sheetContentStyle } from '../../../components/common/Sheet';
 import { Text } from '../../../components/common/Text';
-import { ToolIcon } from '../../../components/common/ToolIcon';
 import { colors, spacing } from '../../../constants/theme';
 import { useDatabase, useRecordList } from '../../../hooks/useRecords';
 import { yieldToUi } from '../../../utils/scheduling';
 import { FieldGrid } from '../../calculation/components/form/InputForm';
 import { findFormErrors } from '../../calculation/services/draftValidation';
 import { translateMessage } from '../../calculation/services/resultText';
-import { ProjectStatusBadge } from '../../projects/components/ProjectStatusBadge';
+import { ProjectOptionRow } from '../../projects/components/ProjectOptionRow';
 import { describeLinkError, linkToSource, readSourceInputs } from '../services/loadLink';
 
 const COLUMN_FIELDS = [
@@ -62,12 +60,9 @@ function SourceList({ projects, disabled, onSelect }) {
   if (sources.length === 0)
     return <EmptyState icon="download-outline" title={t('import.emptyTitle')} message={t('import.emptyMessage')} />;
   return sources.map((project, index) => (
-    <ListRow
+    <ProjectOptionRow
       key={project.id}
-      leading={<ToolIcon tool={project.tool} width={34} />}
-      title={project.name}
-      subtitle={t(`tool.${project.tool}.name`)}
-      trailing={<ProjectStatusBadge project={project} />}
+      project={project}
       hasDivider={index > 0}
       disabled={disabled}
       onPress={() => onSelect(project.id)}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
+import { StepButtons } from '../../../components/common/StepButtons';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { useTranslation } from 'react-i18next';
@@ -93,30 +93,21 @@ export function ColorChoice({ title, palette, value, onChange }) {
 }
 
 export function CountStepper({ icon, label, value, range, onChange }) {
-  const { t } = useTranslation();
   return (
     <View style={styles.stepper}>
       <Icon name={icon} />
       <Text variant="label" style={styles.stepperLabel}>
         {label}
       </Text>
-      <IconButton
-        icon="remove"
-        size={18}
-        label={t('decrease', { label })}
-        disabled={value <= range.minimum}
-        onPress={() => onChange(value - 1)}
-      />
-      <Text variant="title" align="center" aria-live="polite" style={styles.count}>
-        {String(value)}
-      </Text>
-      <IconButton
-        icon="add"
-        size={18}
-        label={t('increase', { label })}
-        disabled={value >= range.maximum}
-        onPress={() => onChange(value + 1)}
-      />
+      <StepButtons
+        label={label}
+        decreaseProps={{ disabled: value <= range.minimum, onPress: () => onChange(value - 1) }}
+        increaseProps={{ disabled: value >= range.maximum, onPress: () => onChange(value + 1) }}
+      >
+        <Text variant="title" align="center" aria-live="polite" style={styles.count}>
+          {String(value)}
+        </Text>
+      </StepButtons>
     </View>
   );
 }

@@ -3,9 +3,9 @@ import { formatNumber } from '@saoek/engine/utils/format.js';
 import { sumBy } from '@saoek/engine/utils/numbers.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/common/Button';
 import { Field } from '../../../components/common/Field';
 import { NumberField } from '../../../components/common/NumberField';
+import { StepButtons } from '../../../components/common/StepButtons';
 import { Text } from '../../../components/common/Text';
 import { colors, spacing } from '../../../constants/theme';
 
@@ -25,20 +25,20 @@ export function BaysField({ tool, field, label, value: bays, error, style, testI
           </Text>
           <Text variant="label">{t('baysTotal', { count: bays.length, total })}</Text>
         </View>
-        <IconButton
-          icon="remove-circle-outline"
-          color={colors.primary}
-          label={t('removeBay', { label })}
-          disabled={bays.length <= 1}
-          onPress={() => onChange(bays.slice(0, -1))}
-        />
-        <IconButton
-          icon="add-circle-outline"
-          color={colors.primary}
-          label={t('addBay', { label })}
-          testID={`${testID}-add`}
-          disabled={bays.length >= field.maximumCount}
-          onPress={() => onChange([...bays, bays.at(-1)])}
+        <StepButtons
+          variant="circled"
+          label={label}
+          decreaseProps={{
+            label: t('removeBay', { label }),
+            disabled: bays.length <= 1,
+            onPress: () => onChange(bays.slice(0, -1)),
+          }}
+          increaseProps={{
+            label: t('addBay', { label }),
+            testID: `${testID}-add`,
+            disabled: bays.length >= field.maximumCount,
+            onPress: () => onChange([...bays, bays.at(-1)]),
+          }}
         />
       </View>
       <View style={styles.bays}>

@@ -1,4 +1,4 @@
-import { getLabelBox, LABEL_FONT_SIZE } from '@saoek/engine/diagrams/canvas.js';
+import { getLabelBox, LABEL_BASELINE_OFFSET } from '@saoek/engine/diagrams/canvas.js';
 import { diagramPalettes } from '../../../../constants/diagramPalettes';
 import { escapeHtml } from './html';
 import { BODY_WIDTH, measureHeight, TEXT_STYLES } from './metrics';
@@ -10,7 +10,6 @@ const SCALE = 0.8;
 const HALF_WIDTH = Math.floor(BODY_WIDTH / 2) - 8;
 const CROP_MARGIN = 6;
 const STRIP_OVERLAP = 60;
-const BASELINE_OFFSET = 0.36 * LABEL_FONT_SIZE;
 
 export const VIEWPORTS = {
   structure: { width: Math.floor(BODY_WIDTH / SCALE), height: 330 },
@@ -62,7 +61,7 @@ function formatPoint({ x, y }) {
 
 function renderPrimitive({ type, role, points, x, y, radius, text }) {
   if (type === 'text') {
-    const label = `x="${x.toFixed(1)}" y="${(y + BASELINE_OFFSET).toFixed(1)}">${escapeHtml(text)}</text>`;
+    const label = `x="${x.toFixed(1)}" y="${(y + LABEL_BASELINE_OFFSET).toFixed(1)}">${escapeHtml(text)}</text>`;
     return `<text class="halo" ${label}<text ${label}`;
   }
   if (type === 'circle') return `<circle class="${role}" cx="${x.toFixed(1)}" cy="${y.toFixed(1)}" r="${radius}"/>`;

@@ -1,3 +1,5 @@
+import { containsThai } from '../../../../utils/thaiText';
+
 // Pages are laid out in code, because the phones' print engines repeat no header and number no page. All lengths are
 // CSS pixels. A height is an upper bound, so a page can end short and never overflows.
 
@@ -38,10 +40,6 @@ function getCharacterWidth(character) {
   return widthsByCharacter.get(character);
 }
 
-export function isThai(text) {
-  return /[\u0e00-\u0e7f]/.test(text);
-}
-
 export function measureText(text, fontSize) {
   let width = 0;
   for (const character of text) width += getCharacterWidth(character);
@@ -57,7 +55,7 @@ function countLines(text, lineWidth, fontSize) {
   let usedWidth = 0;
   for (const word of text.split(' ')) {
     const wordWidth = measureText(word, fontSize);
-    if (usedWidth > 0 && usedWidth + wordWidth > lineWidth && !isThai(word)) {
+    if (usedWidth > 0 && usedWidth + wordWidth > lineWidth && !containsThai(word)) {
       lineCount += 1;
       usedWidth = 0;
     }

@@ -1,6 +1,7 @@
 import { sumBy } from '@saoek/engine/utils/numbers.js';
+import { containsThai } from '../../../../utils/thaiText';
 import { getPlainText, renderContent } from './html';
-import { BODY_WIDTH, isThai, measureHeight, measureText, TEXT_STYLES } from './metrics';
+import { BODY_WIDTH, measureHeight, measureText, TEXT_STYLES } from './metrics';
 
 export const CELL_PADDING = { x: 5, y: 2 };
 export const TABLE_MARGIN = 10;
@@ -20,7 +21,7 @@ function measureColumn({ title = '' }, index, rows) {
     measureText(title, fontSize) / 1.6,
     ...title
       .split(' ')
-      .map((word) => Math.min(measureText(word, fontSize), isThai(word) ? THAI_TITLE_WIDTH : Infinity)),
+      .map((word) => Math.min(measureText(word, fontSize), containsThai(word) ? THAI_TITLE_WIDTH : Infinity)),
   );
   return Math.ceil(Math.max(titleWidth, ...[...texts].map((text) => measureText(text, fontSize)))) + PADDING_WIDTH + 1;
 }
