@@ -22,7 +22,7 @@ import { listCalculatedProjects } from '../features/projects/services/projectRep
 import { useListQuery, useRecord } from '../hooks/useRecords';
 import { useServices } from '../hooks/useServices';
 
-/** Opens the thread `params.threadId` or a new one, with `params.projectId` attached. `params.request` is sent at once. */
+/** Opens the thread `params.threadId` or a new one, with `params.projectId` attached. `params.request` is sent on mount. */
 export function ChatScreen({ route: { params } }) {
   const { t } = useTranslation('assistant');
   const { createId } = useServices();

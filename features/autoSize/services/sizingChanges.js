@@ -13,7 +13,7 @@ export function getDirectCost(tool, result, priceList) {
   );
 }
 
-/** Returns the governing check of a group. A group without checks of its own stands for the whole structure. */
+/** Returns the governing check of `groupId`, or of the whole `result` if that group has no checks. */
 function findGroupCheck(result, groupId) {
   return (
     findGoverningChecks(result.checks, 'groupId').get(groupId) ?? findMaximumBy(result.checks, (check) => check.ratio)

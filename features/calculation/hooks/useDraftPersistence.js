@@ -3,8 +3,8 @@ import { useDatabase } from '../../../hooks/useRecords';
 import { saveProjectInputs, saveProjectResult } from '../../projects/services/projectRepository';
 
 /**
- * Saves every change of the Formik `values` at once, and loads into the form any change to the project's inputs that
- * came from elsewhere. Returns `saveResult`, `hasSaveFailed` and `retrySave`.
+ * Saves every change of the Formik `values` immediately, and loads any external change of `project.inputs` into the
+ * form. Returns `saveResult`, `hasSaveFailed` and `retrySave`.
  */
 export function useDraftPersistence(project, { values, setValues }) {
   const database = useDatabase();

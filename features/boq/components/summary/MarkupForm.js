@@ -15,7 +15,7 @@ function listPercentOptions(percents) {
   return percents.map((value) => ({ value, label: `${value} %` }));
 }
 
-/** Saves each valid change at once. While a field is invalid, the totals keep its last valid value. */
+/** Saves each valid change immediately. While a field is invalid, the totals keep its last valid value. */
 export function MarkupForm({ projectId, markup }) {
   const { t } = useTranslation('boq');
   const write = useWrite();
