@@ -4,7 +4,7 @@ import { createDrawingFunctions } from './drawing/drawingFunctions.js';
 import { createHouseFunctions } from './house/houseFunctions.js';
 import { createMediaFunctions } from './media.js';
 import { createPlanFunctions } from './plans/planFunctions.js';
-import { createSignInFunctions } from './signIn.js';
+import { createSignInFunctions } from './signIn/signInFunctions.js';
 
 /** Returns every Cloud Function by name. docs/server.md lists the `dependencies`. */
 export function createFunctions(dependencies) {

@@ -53,17 +53,17 @@ function createCliEnvironment(stateDirectory) {
 function waitUntilReady(cli, onOutput) {
   return new Promise((resolve, reject) => {
     const lines = [];
-    const fail = (message) => reject(new Error([message, ...lines].join('\n')));
+    const rejectWithOutput = (message) => reject(new Error([message, ...lines].join('\n')));
     for (const stream of [cli.stdout, cli.stderr]) {
       createInterface({ input: stream }).on('line', (line) => {
         lines.push(line);
         onOutput(line);
-        if (line.includes(LOAD_FAILURE_MESSAGE)) fail('dev/functions failed to load.');
+        if (line.includes(LOAD_FAILURE_MESSAGE)) rejectWithOutput('dev/functions failed to load.');
         if (line.includes(READY_MESSAGE)) resolve();
       });
     }
-    cli.on('error', (error) => fail(`The Firebase CLI must be on PATH as "firebase": ${error.message}`));
-    cli.on('close', (exitCode) => fail(`The Firebase CLI exited with code ${exitCode}.`));
+    cli.on('error', (error) => rejectWithOutput(`The Firebase CLI must be on PATH as "firebase": ${error.message}`));
+    cli.on('close', (exitCode) => rejectWithOutput(`The Firebase CLI exited with code ${exitCode}.`));
   });
 }
 

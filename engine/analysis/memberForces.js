@@ -178,13 +178,13 @@ export function sampleForces(breakpoints, forceArrays, intervalCount) {
       .sort((first, second) => first - second)
       .map((x) => ({ offset, x, position: breakpoints[segment] + x }));
   });
-  const sample = (getForce) =>
+  const sampleForce = (getForce) =>
     forceArrays.map((forces) => stations.map((station) => getForce(forces, station.offset, station.x)));
   return {
     positions: stations.map((station) => station.position),
-    axial: sample(getAxialForce),
-    shear: sample(getShearForce),
-    moment: sample(getMoment),
+    axial: sampleForce(getAxialForce),
+    shear: sampleForce(getShearForce),
+    moment: sampleForce(getMoment),
   };
 }
 

@@ -131,10 +131,11 @@ export function drawOrdinateDiagram(outline, series, role, viewport) {
 
   for (const line of lines) {
     const { positions, upper, lower } = series[line.index];
-    const trace = (values, limit) =>
+    const traceValues = (values, limit) =>
       values.map((value, index) => getLinePoint(line, positions[index] / positions.at(-1), scale * limit(value, 0)));
     const isVisible = [...upper, ...lower].some((value) => Math.abs(scale * value) > 0.5);
-    if (isVisible) canvas.addPolygon([...trace(upper, Math.max), ...trace(lower, Math.min).reverse()], role);
+    if (isVisible)
+      canvas.addPolygon([...traceValues(upper, Math.max), ...traceValues(lower, Math.min).reverse()], role);
   }
   for (const line of lines) canvas.addLine(traceMember(line), 'outline', line.id);
 
@@ -165,14 +166,14 @@ export function drawDeflectedShape(outline, shapes, viewport) {
   );
   const largest = findMaximumBy(samples.flat(), (sample) => sample.magnitude);
   const scale = largest.magnitude > 0 ? DEFLECTION_HEIGHT / largest.magnitude : 0;
-  const displace = ({ origin, displacement }) => ({
+  const displacePoint = ({ origin, displacement }) => ({
     x: origin.x + scale * displacement.x,
     y: origin.y - scale * displacement.y,
   });
   for (const line of lines) canvas.addLine(traceMember(line), 'guide', line.id);
-  for (const memberSamples of samples) canvas.addLine(memberSamples.map(displace), 'deflection');
+  for (const memberSamples of samples) canvas.addLine(memberSamples.map(displacePoint), 'deflection');
 
-  const peak = displace(largest);
+  const peak = displacePoint(largest);
   canvas.addCircle(peak, 3, 'deflection');
   const labelY = peak.y + (largest.displacement.y < 0 ? 14 : -14);
   canvas.addLabel([{ x: peak.x, y: labelY }], `${formatNumber(largest.magnitude * MM_PER_M)} mm`, 'deflection');

@@ -42,9 +42,9 @@ export function drawPlot({ positions, upper, lower }, role, viewport, cursor) {
       y: plotHeight * (role === 'moment' ? 1 - fraction : fraction),
     });
   };
-  const trace = (values, limit) => values.map((value, index) => toPoint(positions[index], limit(value, 0)));
+  const traceValues = (values, limit) => values.map((value, index) => toPoint(positions[index], limit(value, 0)));
 
-  canvas.addPolygon([...trace(upper, Math.max), ...trace(lower, Math.min).reverse()], role);
+  canvas.addPolygon([...traceValues(upper, Math.max), ...traceValues(lower, Math.min).reverse()], role);
   canvas.addLine([toPoint(0, 0), toPoint(length, 0)], 'outline');
   if (role === 'ratio') canvas.addLine([toPoint(0, 1), toPoint(length, 1)], 'guide');
   const axisY = viewport.height - 9;

@@ -71,9 +71,9 @@ function drawGable(drawOnWall, gable, { wallColor, sketchStyle, lighting }) {
     [[leftFoot[0], origin[1]], apex, [rightFoot[0], origin[1]]].map((point) => interpolatePoint(origin, point, scale));
   if (sketchStyle.hasGableWindow) {
     const [left, top, right] = scaleOutline(0.66);
-    const shift = ([x, y], offset) => [x + offset, y];
+    const offsetPoint = ([x, y], offset) => [x + offset, y];
     const panes = [left, right].map((corner, side) =>
-      [corner, origin, top].map((point) => shift(point, side * 0.1 - 0.05)),
+      [corner, origin, top].map((point) => offsetPoint(point, side * 0.1 - 0.05)),
     );
     const frame = scaleOutline(0.74).map(([x, y]) => [x, y - FRAME_WIDTH]);
     return [wall, drawOnWall(sketchStyle.frameColor, [frame]), drawOnWall(lighting.glassColor, panes)];

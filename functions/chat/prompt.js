@@ -1,6 +1,5 @@
 import { listClauses } from '@saoek/engine';
-
-const LANGUAGE_NAMES = { th: 'Thai', en: 'English' };
+import { LANGUAGE_NAMES } from '../ai/languageNames.js';
 
 const RULES = `You are the AI Engineer of SaoEk, a structural design app used in Thailand by engineers, builders and homeowners.
 

@@ -1,7 +1,6 @@
 import { MAX_DRAFT_ITEM_COUNT } from '@saoek/engine/drawing.js';
 import { PDF_MIME } from '@saoek/engine/media.js';
-
-const LANGUAGE_NAMES = { th: 'Thai', en: 'English' };
+import { LANGUAGE_NAMES } from '../ai/languageNames.js';
 
 /** Returns the system prompt, which holds none of the user's text. */
 export function createInstructions(language) {

@@ -59,7 +59,7 @@ export function analyzeBeam(loading, factorRows) {
   };
   const frame = solveFrame(model, loadCases);
 
-  function combine({ id, terms: allTerms }) {
+  function combineLoads({ id, terms: allTerms }) {
     // The beam has one dead load case, because no combination uses dead load as a resistance.
     const terms = allTerms.filter((term) => term.loadCase !== 'superimposedDead');
     const [bound] = bindCombinations([{ id, terms }], loadCases, frame.solutions);
@@ -71,10 +71,10 @@ export function analyzeBeam(loading, factorRows) {
     frame,
     breakpoints: frame.breakpoints[0],
     reactions: { dead: frame.solutions[0].reactions, live: frame.solutions[1].reactions },
-    strengthCombinations: expandCombinations(factorRows, [], HALF_SPAN_LIVE_CASES).map(combine),
+    strengthCombinations: expandCombinations(factorRows, [], HALF_SPAN_LIVE_CASES).map(combineLoads),
     serviceCombinations: {
-      live: combine({ id: 'L', terms: [{ loadCase: 'live', factor: 1 }] }),
-      total: combine(expandCombinations([{ D: 1, L: 1 }], [])[0]),
+      live: combineLoads({ id: 'L', terms: [{ loadCase: 'live', factor: 1 }] }),
+      total: combineLoads(expandCombinations([{ D: 1, L: 1 }], [])[0]),
     },
   };
 }

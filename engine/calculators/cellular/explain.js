@@ -51,13 +51,13 @@ function createForcePlots({ inputs, analysis }, combinationId) {
   const isEnvelope = combinationId === ENVELOPE;
   const forceArrays = (isEnvelope ? strengthCombinations : selected).map(({ forces }) => forces);
   const { positions, shear, moment } = sampleForces(breakpoints, forceArrays, SEGMENT_INTERVAL_COUNT);
-  const divide = (values, divisor) => values.map((value) => value / divisor);
+  const divideValues = (values, divisor) => values.map((value) => value / divisor);
   const createSeries = (rows, divisor) =>
     createEnvelope(
-      divide(positions, MM_PER_M),
-      rows.map((row) => divide(row, divisor)),
+      divideValues(positions, MM_PER_M),
+      rows.map((row) => divideValues(row, divisor)),
     );
-  const fractions = divide(createRange(DEFLECTION_INTERVAL_COUNT + 1), DEFLECTION_INTERVAL_COUNT);
+  const fractions = divideValues(createRange(DEFLECTION_INTERVAL_COUNT + 1), DEFLECTION_INTERVAL_COUNT);
   const deflections = createEnvelope(
     fractions.map((fraction) => fraction * inputs.span),
     (isEnvelope ? serviceCombinations : selected).map((combination) =>

@@ -41,9 +41,9 @@ function splitRows(beam, { openings, span }, rowCount) {
 }
 
 function drawRow(canvas, { beam, layout, governingChecks }, { firstIndex, endIndex, start, end }, rowIndex) {
-  const project = ({ x, y }) => canvas.project({ x: x - start, y: y - rowIndex * ROW_PITCH * beam.depth });
+  const projectInRow = ({ x, y }) => canvas.project({ x: x - start, y: y - rowIndex * ROW_PITCH * beam.depth });
   const getRole = (id, variant) => `${getRatioStatus(governingChecks.get(id).ratio)}${variant}`;
-  canvas.addPolygon(traceWebPanel(start, end, beam.depth / 2).map(project), 'web');
+  canvas.addPolygon(traceWebPanel(start, end, beam.depth / 2).map(projectInRow), 'web');
 
   for (let index = rowIndex === 0 ? 0 : firstIndex + 1; index <= endIndex; index += 1) {
     const { id, isSolid } = layout.posts[index];
@@ -56,18 +56,18 @@ function drawRow(canvas, { beam, layout, governingChecks }, { firstIndex, endInd
       (left + right) / 2 + halfWidth,
       beam.openingHeight / 2,
     );
-    canvas.addPolygon(outline.map(project), getRole(id, 'Solid'), id);
+    canvas.addPolygon(outline.map(projectInRow), getRole(id, 'Solid'), id);
   }
   for (const { id, center, isFilled } of layout.openings.slice(firstIndex, endIndex)) {
-    const outline = traceOpening(beam, center).map(project);
+    const outline = traceOpening(beam, center).map(projectInRow);
     canvas.addPolygon(outline, isFilled ? 'infill' : 'opening');
     if (isFilled) continue;
     canvas.addPolygon(outline, getRole(id, 'Thin'), id);
     if (canvas.scale * beam.openingWidth >= MINIMUM_LABELLED_WIDTH) {
-      canvas.addLabel([project({ x: center, y: 0 })], formatRatio(governingChecks.get(id).ratio), getRole(id, ''));
+      canvas.addLabel([projectInRow({ x: center, y: 0 })], formatRatio(governingChecks.get(id).ratio), getRole(id, ''));
     }
   }
-  const getSupportPoint = (x) => project({ x, y: -beam.depth / 2 });
+  const getSupportPoint = (x) => projectInRow({ x, y: -beam.depth / 2 });
   if (start === 0) canvas.addSupport(getSupportPoint(0), 'pin');
   if (end === layout.span) canvas.addSupport(getSupportPoint(end), 'roller');
 }

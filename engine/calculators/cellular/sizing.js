@@ -52,7 +52,7 @@ function describeProblem(_result, { depthLimit = Infinity, lockedGroupIds = [] }
 
 /** Like the form, a parent that does not suit the present openings takes typical ones. With neither it has no ratio. */
 function createEstimator(inputs) {
-  return function estimate(_groupId, parentSection) {
+  return function estimateRatio(_groupId, parentSection) {
     const design = { ...inputs, parentSection };
     const validDesign = [design, { ...design, ...getTypicalOpenings(design) }].find(
       (candidate) => cellularSchema.safeParse(candidate).success,

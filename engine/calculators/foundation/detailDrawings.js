@@ -19,30 +19,38 @@ function spreadBars(count, size, cover, diameter) {
 
 function createSketch(viewport, bounds, padding) {
   const canvas = createCanvas(viewport, bounds, padding);
-  const at = (x, y) => canvas.project({ x, y });
-  const shift = (point, x, y) => ({ x: point.x + x, y: point.y + y });
+  const projectPoint = (x, y) => canvas.project({ x, y });
+  const offsetPoint = (point, x, y) => ({ x: point.x + x, y: point.y + y });
   return {
     canvas,
-    at,
+    projectPoint,
     addPath: (points, role) =>
       canvas.addLine(
-        points.map(([x, y]) => at(x, y)),
+        points.map(([x, y]) => projectPoint(x, y)),
         role,
       ),
     addOutline: (points, role) => canvas.addLine(points.map(canvas.project), role),
     addFill: (points, role) => canvas.addPolygon(points.map(canvas.project), role),
     /** Adds a dimension `offset` pixels below the model level `y`. */
     addWidth(left, right, y, offset) {
-      canvas.addDimension(shift(at(left, y), 0, offset), shift(at(right, y), 0, offset), formatMetres(right - left));
+      canvas.addDimension(
+        offsetPoint(projectPoint(left, y), 0, offset),
+        offsetPoint(projectPoint(right, y), 0, offset),
+        formatMetres(right - left),
+      );
     },
     /** Adds a dimension `offset` pixels to the right of the model position `x`. */
     addHeight(bottom, top, x, offset) {
-      canvas.addDimension(shift(at(x, top), offset, 0), shift(at(x, bottom), offset, 0), formatMetres(top - bottom));
+      canvas.addDimension(
+        offsetPoint(projectPoint(x, top), offset, 0),
+        offsetPoint(projectPoint(x, bottom), offset, 0),
+        formatMetres(top - bottom),
+      );
     },
     /** Adds `text` to the right of the model position `edgeX`, with a leader to `target`. */
     addCallout(target, edgeX, text, rise = 0) {
-      const elbow = { x: at(edgeX, 0).x + 10, y: target.y - rise };
-      if (canvas.addLabel([shift(elbow, 3.6 * text.length + 3, 0)], text, 'rebar'))
+      const elbow = { x: projectPoint(edgeX, 0).x + 10, y: target.y - rise };
+      if (canvas.addLabel([offsetPoint(elbow, 3.6 * text.length + 3, 0)], text, 'rebar'))
         canvas.addLine([target, elbow], 'dimension');
     },
   };
@@ -104,12 +112,12 @@ export function drawTypePlan(inputs, type, viewport) {
   if (hasOwnChainY) chainY.slice(1).forEach((top, index) => sketch.addHeight(chainY[index], top, bounds.left, -26));
   const labelledY = barYs[Math.floor(0.75 * barYs.length)];
   sketch.addCallout(
-    sketch.at(bounds.right - cover, labelledY),
+    sketch.projectPoint(bounds.right - cover, labelledY),
     bounds.right,
     `X ${formatBars(bottomBars.countX, bottomBars.diameter)}`,
   );
   sketch.addCallout(
-    sketch.at(barXs.at(-1), (barYs[0] + barYs[1]) / 2),
+    sketch.projectPoint(barXs.at(-1), (barYs[0] + barYs[1]) / 2),
     bounds.right,
     `Y ${formatBars(bottomBars.countY, bottomBars.diameter)}`,
   );
@@ -133,11 +141,11 @@ function drawMatSection(sketch, { cover }, type, mat, faceY, inward) {
     'rebar',
   );
   for (const x of spreadBars(mat.countY, type.sizeX, cover + mat.diameter, mat.diameter)) {
-    const point = sketch.at(x, levelX);
+    const point = sketch.projectPoint(x, levelX);
     sketch.canvas.addCircle({ x: point.x, y: point.y + dotOffset }, 0.6, 'rebar');
   }
   const text = mat.countX === mat.countY ? formatMat(mat) : `X${mat.countX} Y${formatBars(mat.countY, mat.diameter)}`;
-  sketch.addCallout(sketch.at(end, levelX), type.sizeX / 2, text, 5 * -inward);
+  sketch.addCallout(sketch.projectPoint(end, levelX), type.sizeX / 2, text, 5 * -inward);
 }
 
 /** Draws the section along X, with the underside at y = 0. */
@@ -193,6 +201,10 @@ export function drawTypeSection(inputs, type, viewport) {
       ],
       'rebar',
     );
-  sketch.addCallout(sketch.at(dowelX, baseDepth + STUB_LENGTH / 2), half, formatBars(dowels.count, dowels.diameter));
+  sketch.addCallout(
+    sketch.projectPoint(dowelX, baseDepth + STUB_LENGTH / 2),
+    half,
+    formatBars(dowels.count, dowels.diameter),
+  );
   return sketch.canvas.toDiagram();
 }

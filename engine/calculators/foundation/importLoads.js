@@ -36,14 +36,14 @@ function toSpacings(positions) {
 }
 
 function assertImportable(supports, spacingsX, spacingsY) {
-  const refuse = (key, values) => {
+  const throwIssue = (key, values) => {
     throw new InvalidInputsError([{ path: 'footings', key, values }]);
   };
-  if (supports.length === 0) refuse('noReactions', {});
-  if (supports.length > MAXIMUM_FOOTING_COUNT) refuse('tooManyFootings', { maximum: MAXIMUM_FOOTING_COUNT });
+  if (supports.length === 0) throwIssue('noReactions', {});
+  if (supports.length > MAXIMUM_FOOTING_COUNT) throwIssue('tooManyFootings', { maximum: MAXIMUM_FOOTING_COUNT });
   if (Math.max(spacingsX.length, spacingsY.length) > MAXIMUM_BAY_COUNT)
-    refuse('tooManyBays', { maximum: MAXIMUM_BAY_COUNT });
-  if (Math.min(...spacingsX, ...spacingsY) < SPACING_LIMITS.minimum) refuse('columnsTooClose', SPACING_LIMITS);
+    throwIssue('tooManyBays', { maximum: MAXIMUM_BAY_COUNT });
+  if (Math.min(...spacingsX, ...spacingsY) < SPACING_LIMITS.minimum) throwIssue('columnsTooClose', SPACING_LIMITS);
 }
 
 /** Returns the pedestal side, in mm, that the column itself needs. */

@@ -48,9 +48,9 @@ export function listTypePiles({ piles }) {
   return piles ? layOutPiles(piles.count, piles.spacing, piles.longAxis) : [];
 }
 
-function drawGrid(canvas, inputs, lines, margin, project) {
-  const start = project(-margin, -margin);
-  const end = project(lines.x.at(-1) + margin, lines.y.at(-1) + margin);
+function drawGrid(canvas, inputs, lines, margin, projectPoint) {
+  const start = projectPoint(-margin, -margin);
+  const end = projectPoint(lines.x.at(-1) + margin, lines.y.at(-1) + margin);
   function addBubble(centre, text, previousCentre) {
     const isCrowded =
       previousCentre && Math.hypot(centre.x - previousCentre.x, centre.y - previousCentre.y) < 2 * BUBBLE_RADIUS + 2;
@@ -58,8 +58,8 @@ function drawGrid(canvas, inputs, lines, margin, project) {
     canvas.addLine(traceCircle(centre, BUBBLE_RADIUS), 'dimension');
     return centre;
   }
-  const xs = lines.x.map((x) => project(x, 0).x);
-  const ys = lines.y.map((y) => project(0, y).y);
+  const xs = lines.x.map((x) => projectPoint(x, 0).x);
+  const ys = lines.y.map((y) => projectPoint(0, y).y);
   const [bubbleX, bubbleY] = [start.x - BUBBLE_OFFSET, start.y - BUBBLE_OFFSET];
   for (const x of xs)
     canvas.addLine(
@@ -92,13 +92,13 @@ function drawGrid(canvas, inputs, lines, margin, project) {
   });
 }
 
-function drawEmptyPoints(canvas, { footings }, lines, project) {
+function drawEmptyPoints(canvas, { footings }, lines, projectPoint) {
   const occupiedIds = new Set(footings.map(formatPointId));
   lines.y.forEach((y, yIndex) =>
     lines.x.forEach((x, xIndex) => {
       const id = formatPointId({ xIndex, yIndex });
       if (occupiedIds.has(id)) return;
-      const centre = project(x, y);
+      const centre = projectPoint(x, y);
       canvas.addCircle(centre, EMPTY_POINT_RADIUS, 'emptyPoint');
       const arm = EMPTY_POINT_RADIUS / 2;
       const cross = [
@@ -153,15 +153,15 @@ export function drawLayout(layout, designs, viewport, selectedIds) {
   const margin = Math.max(...types.flatMap((type) => [type.sizeX, type.sizeY])) / 2 / MM_PER_M + 0.2;
   const bounds = { left: -margin, right: lines.x.at(-1) + margin, bottom: -lines.y.at(-1) - margin, top: margin };
   const canvas = createCanvas(viewport, bounds, selectedIds ? EDITOR_PADDING : PADDING);
-  const project = (x, y) => canvas.project({ x, y: -y });
+  const projectPoint = (x, y) => canvas.project({ x, y: -y });
   // The mean distance in pixels between the numbered lines.
   const pitch = lines.x.length > 1 ? (canvas.scale * lines.x.at(-1)) / layout.spacingsX.length : Infinity;
   const hasPointLabel = Math.min(viewport.width, viewport.height) > ZOOMED_SIZE && pitch > POINT_LABEL_PITCH;
-  drawGrid(canvas, layout, lines, margin, project);
-  if (selectedIds) drawEmptyPoints(canvas, layout, lines, project);
+  drawGrid(canvas, layout, lines, margin, projectPoint);
+  if (selectedIds) drawEmptyPoints(canvas, layout, lines, projectPoint);
   for (const footing of layout.footings) {
     const id = formatPointId(footing);
-    const centre = project(lines.x[footing.xIndex], lines.y[footing.yIndex]);
+    const centre = projectPoint(lines.x[footing.xIndex], lines.y[footing.yIndex]);
     const isSelected = selectedIds?.includes(id);
     drawFooting(canvas, footing, centre, designs.get(id) ?? {}, {
       pileSize: layout.pileSize,

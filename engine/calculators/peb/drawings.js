@@ -19,7 +19,7 @@ function getFacePoint(canvas, member, position, side, gap) {
 }
 
 /** Marks the purlins or girts outside a member, and the flange braces inside it. */
-function drawBraces(canvas, member, mirror) {
+function drawBraces(canvas, member, mirrorPoint) {
   if (canvas.scale * member.spacing < MINIMUM_MARK_SPACING) return;
   for (const [positions, side, role] of [
     [member.outerBraces, 1, 'joint'],
@@ -27,7 +27,7 @@ function drawBraces(canvas, member, mirror) {
   ]) {
     for (const position of positions.slice(1, -1)) {
       const point = getFacePoint(canvas, member, position, side, MARK_OFFSET);
-      for (const mark of [point, mirror(point)]) canvas.addCircle(mark, 1.25, role);
+      for (const mark of [point, mirrorPoint(point)]) canvas.addCircle(mark, 1.25, role);
     }
   }
 }
@@ -66,9 +66,9 @@ export function drawPebPreview(inputs, viewport) {
   for (const { node, type } of outline.supports) canvas.addSupport(canvas.project(outline.nodes[node]), type);
 
   const [left, right] = [0, inputs.span].map((x) => canvas.project({ x, y: 0 }));
-  const mirror = ({ x, y }) => ({ x: left.x + right.x - x, y });
-  drawBraces(canvas, geometry.column, mirror);
-  drawBraces(canvas, geometry.rafter, mirror);
+  const mirrorPoint = ({ x, y }) => ({ x: left.x + right.x - x, y });
+  drawBraces(canvas, geometry.column, mirrorPoint);
+  drawBraces(canvas, geometry.rafter, mirrorPoint);
 
   const spanY = left.y + 32;
   canvas.addDimension({ x: left.x, y: spanY }, { x: right.x, y: spanY }, `${formatFixed(inputs.span, 2)} m`);
@@ -77,7 +77,7 @@ export function drawPebPreview(inputs, viewport) {
   canvas.addDimension({ x: heightX, y: eave.y }, { x: heightX, y: left.y }, formatFixed(inputs.eaveHeight, 2));
   labelWebDepths(canvas, geometry);
   const slopePoint = getFacePoint(canvas, geometry.rafter, geometry.rafter.length / 2, 1, 16);
-  canvas.addLabel([mirror(slopePoint)], `${formatNumber(inputs.pitch)}°`, 'label');
+  canvas.addLabel([mirrorPoint(slopePoint)], `${formatNumber(inputs.pitch)}°`, 'label');
   return canvas.toDiagram();
 }
 

@@ -36,7 +36,7 @@ function createEstimator(inputs, windCaseIds) {
     inputs,
     analyzePurlins(inputs, createTrussPurlinLayout(inputs, geometry)),
   );
-  return function estimate(groupId, sectionId, limit) {
+  return function estimateRatio(groupId, sectionId, limit) {
     if (groupId === 'purlins') return estimatePurlins(groupId, sectionId, limit);
     return findLargestRatio(
       members,

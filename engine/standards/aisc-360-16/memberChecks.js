@@ -139,14 +139,14 @@ function getCombinedRatio(member, capacities, demand, axialAction, steps) {
 
 function findGoverningInteraction(member, capacities, demands) {
   let governing = { ratio: -1 };
-  function evaluate(demand, axialAction) {
+  function evaluateDemand(demand, axialAction) {
     const ratio = getCombinedRatio(member, capacities, demand, axialAction);
     if (ratio > governing.ratio || ratio !== ratio) governing = { ratio, demand, axialAction };
   }
   for (let index = 0; index < demands.length; index += 1) {
     const demand = demands[index];
-    if (demand.compression > 0) evaluate(demand, 'compression');
-    if (demand.tension > 0 || demand.compression === 0) evaluate(demand, 'tension');
+    if (demand.compression > 0) evaluateDemand(demand, 'compression');
+    if (demand.tension > 0 || demand.compression === 0) evaluateDemand(demand, 'tension');
   }
   return governing;
 }

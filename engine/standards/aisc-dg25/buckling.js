@@ -54,8 +54,8 @@ function findEquivalentInertia(segments, length) {
     previousShape = shape;
     shape = getDeflections(cells, length, previousShape);
   }
-  const integrate = (other) => sumBy(cells, ({ flexibility }, index) => flexibility * shape[index] * other[index]);
-  return (integrate(previousShape) / integrate(shape)) * (length / Math.PI) ** 2;
+  const integrateShape = (other) => sumBy(cells, ({ flexibility }, index) => flexibility * shape[index] * other[index]);
+  return (integrateShape(previousShape) / integrateShape(shape)) * (length / Math.PI) ** 2;
 }
 
 export function getInPlaneBucklingLoad(segments, E, steps) {

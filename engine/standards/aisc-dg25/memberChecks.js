@@ -39,17 +39,17 @@ function findGoverningStations(member, demands) {
   for (const demand of demands) {
     evaluateStations(member, demand).forEach((ratios, index) => {
       const rows = rowsByStation[index];
-      const offer = (action, ratio) => {
+      const recordRatio = (action, ratio) => {
         if (ratio < rows[action].ratio - RATIO_TOLERANCE) return;
         const candidate = { ratio, demand, index, ratios };
         if (isMoreCritical(candidate, rows[action])) rows[action] = candidate;
       };
-      offer('compression', ratios.compression);
-      offer('tension', ratios.tension);
-      offer('shear', ratios.shear);
-      offer('interaction', ratios.interaction);
+      recordRatio('compression', ratios.compression);
+      recordRatio('tension', ratios.tension);
+      recordRatio('shear', ratios.shear);
+      recordRatio('interaction', ratios.interaction);
       if (ratios.flexure) {
-        offer(
+        recordRatio(
           ratios.flexure.unbracedLength.sign > 0 ? 'outerFlangeBending' : 'innerFlangeBending',
           ratios.flexure.ratio,
         );

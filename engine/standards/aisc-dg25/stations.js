@@ -139,10 +139,10 @@ export function prepareTaperedMember(member) {
   const stations = segments.flatMap((segment) =>
     positions.filter((position) => isWithin(position, segment)).map((position) => createStation(segment, position)),
   );
-  const describe = (interval) => describeInterval(interval, segments, stations);
-  const outer = listIntervals(outerBraces).map(describe);
-  const inner = listIntervals(innerBraces).map(describe);
-  const spans = inPlaneSpans.map((span) => describe({ start: span[0].start, end: span.at(-1).end }));
+  const describeMemberInterval = (interval) => describeInterval(interval, segments, stations);
+  const outer = listIntervals(outerBraces).map(describeMemberInterval);
+  const inner = listIntervals(innerBraces).map(describeMemberInterval);
+  const spans = inPlaneSpans.map((span) => describeMemberInterval({ start: span[0].start, end: span.at(-1).end }));
   const modesByType = [
     selectModes(spans, inPlaneSpans.map(createInPlaneMode)),
     selectModes(outer, outer.map(createLateralMode)),

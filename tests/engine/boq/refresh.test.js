@@ -15,12 +15,12 @@ function listRebarLines(diameter) {
   ]).slice(0, 1);
 }
 
-function plan(items, lines, knownKeys = []) {
+function planItemRefresh(items, lines, knownKeys = []) {
   return planRefresh(compareWithSource(items, lines, knownKeys), context);
 }
 
 function createItems(lines, fields) {
-  return plan([], lines).creations.map((item) => ({ ...item, id: 'item', ...fields }));
+  return planItemRefresh([], lines).creations.map((item) => ({ ...item, id: 'item', ...fields }));
 }
 
 const NO_WRITES = { creations: [], updates: [], removedIds: [] };
@@ -30,39 +30,44 @@ test('a new line is priced from the list', () => {
 });
 
 test('an unchanged source needs no writes, even if the user edited a quantity', () => {
-  expect(plan(createItems(listRoofingLines(100), { quantity: 5 }), listRoofingLines(100))).toEqual(NO_WRITES);
+  expect(planItemRefresh(createItems(listRoofingLines(100), { quantity: 5 }), listRoofingLines(100))).toEqual(
+    NO_WRITES,
+  );
 });
 
 test('a changed quantity updates the item and leaves its description and rates', () => {
-  const { creations, updates } = plan(createItems(listRoofingLines(100)), listRoofingLines(200));
+  const { creations, updates } = planItemRefresh(createItems(listRoofingLines(100)), listRoofingLines(200));
   expect(creations).toEqual([]);
   expect(updates[0].changes).toEqual({ quantity: 206, priceId: 'insulatedSheet', sourceLine: expect.any(String) });
 });
 
 test('a changed material is renamed and repriced', () => {
-  const { updates } = plan(createItems(listRoofingLines(100)), listRoofingLines(100, 'concreteTile'));
+  const { updates } = planItemRefresh(createItems(listRoofingLines(100)), listRoofingLines(100, 'concreteTile'));
   expect(updates[0].changes).toMatchObject({ description: 'concreteTile', materialRate: 220, labourRate: 76 });
 });
 
 test('a changed material keeps the rate that the user typed', () => {
-  const { updates } = plan(createItems(listRoofingLines(100), CUSTOM_RATE), listRoofingLines(100, 'concreteTile'));
+  const { updates } = planItemRefresh(
+    createItems(listRoofingLines(100), CUSTOM_RATE),
+    listRoofingLines(100, 'concreteTile'),
+  );
   expect(updates[0].changes).not.toHaveProperty('rate');
 });
 
 test('a line that replaces another takes over the rate that the user typed', () => {
-  expect(plan(createItems(listRebarLines(12), CUSTOM_RATE), listRebarLines(16))).toMatchObject({
+  expect(planItemRefresh(createItems(listRebarLines(12), CUSTOM_RATE), listRebarLines(16))).toMatchObject({
     creations: [CUSTOM_RATE],
     removedIds: ['item'],
   });
 });
 
 test('a line that the user deleted is not added again', () => {
-  expect(plan([], listRoofingLines(100), ['roofing'])).toEqual(NO_WRITES);
+  expect(planItemRefresh([], listRoofingLines(100), ['roofing'])).toEqual(NO_WRITES);
 });
 
 test('a second item of one line is removed', () => {
   const [item] = createItems(listRoofingLines(100));
-  expect(plan([item, { ...item, id: 'second' }], listRoofingLines(100)).removedIds).toEqual(['second']);
+  expect(planItemRefresh([item, { ...item, id: 'second' }], listRoofingLines(100)).removedIds).toEqual(['second']);
 });
 
 test('repricing applies the most recent user rate to items without a typed rate', () => {

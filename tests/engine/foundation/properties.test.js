@@ -7,14 +7,14 @@ import { extremeFoundationInputs, foundationInputs } from '../../support/foundat
 
 const SEED = 318;
 
-function assertProperty(numRuns, verify, arbitrary = foundationInputs) {
+function assertProperty(numRuns, verifyResult, arbitrary = foundationInputs) {
   fc.assert(
-    fc.property(arbitrary, (inputs) => verify(calculateProject('foundation', inputs))),
+    fc.property(arbitrary, (inputs) => verifyResult(calculateProject('foundation', inputs))),
     { seed: SEED, numRuns },
   );
 }
 
-function recalculate({ inputs }, changes) {
+function recalculateFooting({ inputs }, changes) {
   return calculateProject('foundation', { ...inputs, footings: [{ ...inputs.footings[0], ...changes }] });
 }
 
@@ -32,7 +32,7 @@ test('an automatic design passes', () => {
 
 test('an automatic design gives the same checks when it is locked and run again', () => {
   assertProperty(300, (result) => {
-    const locked = recalculate(result, { locks: getTypeLocks(result.types[0]) });
+    const locked = recalculateFooting(result, { locks: getTypeLocks(result.types[0]) });
     expect(locked.types).toEqual(result.types);
     expect(locked.checks).toEqual(result.checks);
   });
@@ -40,7 +40,7 @@ test('an automatic design gives the same checks when it is locked and run again'
 
 test('swapping X and Y swaps the design and keeps every ratio', () => {
   assertProperty(300, (result) => {
-    const swapped = recalculate(result, swapAxes(result.inputs.footings[0]));
+    const swapped = recalculateFooting(result, swapAxes(result.inputs.footings[0]));
     const { x, y } = result.types[0].tieBeamMoments;
     expect(swapped.types[0]).toEqual({ ...swapAxes(result.types[0]), tieBeamMoments: { x: y, y: x } });
     expect(swapped.checks.map((check) => check.ratio)).toEqual(
@@ -61,11 +61,11 @@ test.each([
   ['ordinary', foundationInputs],
   ['extreme', extremeFoundationInputs],
 ])('the result and drawings of %s inputs hold only finite numbers', (description, arbitrary) => {
-  function verify(result) {
+  function verifyResult(result) {
     const explanation = explainResult('foundation', result);
     const drawings = explanation.getViews({}).map((view) => view.draw({ width: 328, height: 220 }));
     const steps = explanation.getSteps(findMaximumBy(result.checks, (check) => check.ratio));
     expect(findNonFinitePaths({ result, drawings, stepCount: steps.length })).toEqual([]);
   }
-  assertProperty(200, verify, arbitrary);
+  assertProperty(200, verifyResult, arbitrary);
 });

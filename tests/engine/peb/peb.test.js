@@ -12,7 +12,7 @@ import { findMemberCheck, listReactions } from '../../support/results';
 const defaults = getDefaultInputs('peb');
 const defaultResult = calculateProject('peb', defaults);
 
-function calculate(changes) {
+function calculatePeb(changes) {
   return calculateProject('peb', { ...defaults, ...changes });
 }
 
@@ -51,7 +51,7 @@ test('wind reactions balance the roof suction and internal pressure', () => {
 
 describe('the tapered portal of the frame cases', () => {
   const frameCase = frameCases.cases.find(({ id }) => id === 'tapered-portal-gravity');
-  const result = calculate({
+  const result = calculatePeb({
     pitch: (Math.atan(0.1) * 180) / Math.PI,
     baySpacing: 7,
     liveLoad: 1,
@@ -116,11 +116,11 @@ test('pinned bases have no moment reaction', () => {
 
 test('fixed bases reduce the drift', () => {
   const getDrift = (result) => findMemberCheck(result, 'eaves', 'windDrift').demand;
-  expect(getDrift(calculate({ baseType: 'fixed' }))).toBeLessThan(getDrift(defaultResult));
+  expect(getDrift(calculatePeb({ baseType: 'fixed' }))).toBeLessThan(getDrift(defaultResult));
 });
 
 test('interior columns add supports at equal spacing', () => {
-  const supports = listReactions(calculate({ span: 60, interiorColumnCount: 2 }), 'dead');
+  const supports = listReactions(calculatePeb({ span: 60, interiorColumnCount: 2 }), 'dead');
   expect(supports.map(({ supportId, x }) => [supportId, Math.round(x)])).toEqual([
     ['A', 0],
     ['B', 20],
@@ -131,7 +131,7 @@ test('interior columns add supports at equal spacing', () => {
 
 test('a rafter over an interior column deflects most with one span loaded', () => {
   // The outer columns are far stiffer than the nearly level rafter, so each 10 m span is fixed at its knee.
-  const result = calculate({
+  const result = calculatePeb({
     span: 20,
     pitch: 1,
     eaveHeight: 5,
@@ -148,11 +148,11 @@ test('a rafter over an interior column deflects most with one span loaded', () =
 });
 
 test('a rafter without flange braces fails on its inner flange', () => {
-  expect(findMemberCheck(calculate({ rafterBraceSpacing: 80 }), 'R2', 'innerFlangeBending').pass).toBe(false);
+  expect(findMemberCheck(calculatePeb({ rafterBraceSpacing: 80 }), 'R2', 'innerFlangeBending').pass).toBe(false);
 });
 
 test('a flange brace spacing is rounded down to whole purlin bays', () => {
-  const { values } = calculate({ rafterBraceSpacing: 3.5 }).assumptions.find(({ key }) => key === 'rafterBracing');
+  const { values } = calculatePeb({ rafterBraceSpacing: 3.5 }).assumptions.find(({ key }) => key === 'rafterBracing');
   expect(values.braceSpacing).toBeCloseTo(2 * values.spacing);
 });
 
@@ -164,7 +164,7 @@ test('the peak of the ratio plot is the governing ratio of its segment', () => {
 });
 
 describe('a frame that buckles', () => {
-  const result = calculate({ liveLoad: 10 });
+  const result = calculatePeb({ liveLoad: 10 });
 
   test('fails every segment with the cause', () => {
     const failures = result.checks.filter((check) => check.cause === 'frameBuckling' && !check.pass);
@@ -183,7 +183,7 @@ describe('a frame that buckles', () => {
 });
 
 test('members too deep for the frame fail the scope check', () => {
-  expect(findMemberCheck(calculate({ span: 3 }), 'structure', 'memberFit').pass).toBe(false);
+  expect(findMemberCheck(calculatePeb({ span: 3 }), 'structure', 'memberFit').pass).toBe(false);
 });
 
 test.each([

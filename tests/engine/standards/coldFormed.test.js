@@ -39,7 +39,7 @@ test('the monosymmetry constant matches a numerical integration over the centrel
     { length: bf, toPoint: (s) => [s, bw / 2] },
     { length: dl, toPoint: (s) => [bf, bw / 2 - s] },
   ];
-  const integrate = (getValue) =>
+  const integrateValue = (getValue) =>
     plates
       .flatMap(({ length, toPoint }) =>
         Array.from(
@@ -48,9 +48,9 @@ test('the monosymmetry constant matches a numerical integration over the centrel
         ),
       )
       .reduce((total, value) => total + value);
-  const centroid = integrate((x) => x) / integrate(() => 1);
-  const cubicMoment = integrate((x, y) => (x - centroid) * ((x - centroid) ** 2 + y * y));
-  const expected = cubicMoment / (2 * integrate((x) => (x - centroid) ** 2)) + channel.section.xo;
+  const centroid = integrateValue((x) => x) / integrateValue(() => 1);
+  const cubicMoment = integrateValue((x, y) => (x - centroid) * ((x - centroid) ** 2 + y * y));
+  const expected = cubicMoment / (2 * integrateValue((x) => (x - centroid) ** 2)) + channel.section.xo;
   expectRelativelyClose(channel.section.j, expected, 1e-4);
 });
 
@@ -107,25 +107,25 @@ test('the end web crippling strength on a 50 mm bearing is 8.72 kN', () => {
 describe('member checks', () => {
   const lengths = { lengthX: 3000, lengthY: 3000, lengthZ: 3000, saggingLength: 3000, hoggingLength: 3000 };
   const noDemand = { combination: 'U', tension: 0, compression: 0, sagging: 0, hogging: 0, shear: 0 };
-  const check = (sectionId, demand) =>
+  const checkSection = (sectionId, demand) =>
     checkMember({ id: 'M', groupId: 'g', ...selectSection(GRADES, sectionId), ...lengths }, [
       { ...noDemand, ...demand },
     ]);
 
   test.each(['C-100x50x20x2.3', 'RHS-100x50x3.2'])('the moment ratios of %s about both axes add', (sectionId) => {
-    const checks = check(sectionId, { sagging: 1e6, minorMoment: 2e5 });
+    const checks = checkSection(sectionId, { sagging: 1e6, minorMoment: 2e5 });
     const getRatio = (checkName) => checks.find((row) => row.checkName === checkName).ratio;
     expect(getRatio('biaxialBending')).toBeCloseTo(getRatio('sagging') + getRatio('minorMoment'), 9);
   });
 
   test('compression above the Euler load fails as buckling', () => {
-    expect(check('C-100x50x20x2.3', { compression: 5e5, sagging: 1e5 })).toContainEqual(
+    expect(checkSection('C-100x50x20x2.3', { compression: 5e5, sagging: 1e5 })).toContainEqual(
       expect.objectContaining({ checkName: 'compressionWithBending', pass: false, cause: 'buckling' }),
     );
   });
 
   test('a moment that is not a number fails', () => {
-    expect(check('C-100x50x20x2.3', { sagging: NaN })).toContainEqual(
+    expect(checkSection('C-100x50x20x2.3', { sagging: NaN })).toContainEqual(
       expect.objectContaining({ checkName: 'sagging', pass: false, cause: 'notComputable' }),
     );
   });

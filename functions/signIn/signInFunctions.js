@@ -2,13 +2,13 @@ import { createHmac, randomBytes, randomInt, timingSafeEqual } from 'node:crypto
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES, codeSchema, emailSchema } from '@saoek/engine/account.js';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
+import { createRefusal, definePublicCallable } from '../common/callable.js';
+import { getDeletionMarker } from '../common/documents.js';
+import { enforceRateLimit } from '../common/rateLimit.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common/time.js';
 import { composeCodeMail } from './codeMail.js';
-import { createRefusal, definePublicCallable } from './common/callable.js';
-import { getDeletionMarker } from './common/documents.js';
-import { enforceRateLimit } from './common/rateLimit.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './common/time.js';
 
-const MAX_FAILURE_COUNT = 5;
+const MAXIMUM_FAILURE_COUNT = 5;
 const EMAIL_LIMITS = [
   { maxCount: 5, windowMs: HOUR_MS },
   { maxCount: 15, windowMs: DAY_MS },
@@ -58,8 +58,12 @@ export function createSignInFunctions(dependencies) {
       if (!stored || stored.expiresAt.toMillis() <= getTime()) {
         return createRefusal('failed-precondition', 'codeExpired', 'The e-mail address has no current code.');
       }
-      if (stored.failureCount >= MAX_FAILURE_COUNT) {
-        return createRefusal('failed-precondition', 'codeVoided', `The code has failed ${MAX_FAILURE_COUNT} times.`);
+      if (stored.failureCount >= MAXIMUM_FAILURE_COUNT) {
+        return createRefusal(
+          'failed-precondition',
+          'codeVoided',
+          `The code has failed ${MAXIMUM_FAILURE_COUNT} times.`,
+        );
       }
       if (timingSafeEqual(Buffer.from(stored.codeHash), Buffer.from(computeHash('code', email, code)))) {
         transaction.delete(reference);
@@ -68,7 +72,7 @@ export function createSignInFunctions(dependencies) {
       const failureCount = stored.failureCount + 1;
       transaction.update(reference, { failureCount });
       return createRefusal('invalid-argument', 'codeWrong', 'The code does not match.', {
-        remainingAttemptCount: MAX_FAILURE_COUNT - failureCount,
+        remainingAttemptCount: MAXIMUM_FAILURE_COUNT - failureCount,
       });
     });
   }
