@@ -1,6 +1,7 @@
 // Input rules of accounts, declared once for the app's forms and for the server.
 import { z } from 'zod';
 
+export const LANGUAGES = ['th', 'en'];
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const DELETION_CONFIRMATION = 'DELETE';

@@ -1,8 +1,9 @@
 // The chat request, declared once for the app and the server. Its limits bound what the model provider receives.
 import { z } from 'zod';
+import { LANGUAGES } from './account.js';
 
-export const MAX_QUESTION_LENGTH = 2000;
-const MAX_CALCULATION_LENGTH = 40000;
+export const MAXIMUM_QUESTION_LENGTH = 2000;
+const MAXIMUM_CALCULATION_LENGTH = 40000;
 export const REPORT_REASONS = ['incorrect', 'unsafe', 'offensive', 'other'];
 
 const stepSchema = z.object({ id: z.string(), name: z.string(), equation: z.string(), clause: z.string().nullable() });
@@ -28,14 +29,14 @@ const calculationSchema = z
     checks: z.array(checkSchema).min(1),
     notes: z.array(z.string()),
   })
-  .refine((calculation) => JSON.stringify(calculation).length <= MAX_CALCULATION_LENGTH);
+  .refine((calculation) => JSON.stringify(calculation).length <= MAXIMUM_CALCULATION_LENGTH);
 
 export const chatRequestSchema = z
   .object({
     threadId: z.uuid(),
-    language: z.enum(['th', 'en']),
+    language: z.enum(LANGUAGES),
     intent: z.enum(['ask', 'explain']).default('ask'),
-    question: z.string().trim().min(1).max(MAX_QUESTION_LENGTH),
+    question: z.string().trim().min(1).max(MAXIMUM_QUESTION_LENGTH),
     calculation: calculationSchema.nullable().default(null),
   })
   .refine((request) => request.intent === 'ask' || request.calculation !== null, { path: ['calculation'] });

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { CATEGORIES, TEXT_LIMITS } from './boq/items.js';
 import { detectMime, findMediaRefusal, PDF_MIME } from './media.js';
 
-export const MAX_FILE_NAME_LENGTH = 120;
-export const MAX_DRAFT_ITEM_COUNT = 200;
+export const MAXIMUM_FILE_NAME_LENGTH = 120;
+export const MAXIMUM_DRAFT_ITEM_COUNT = 200;
 export const DRAFT_UNITS = ['m', 'm²', 'm³', 'kg', 'pile', 'piece', 'set', 'lumpSum'];
 
 const HEIF_BRANDS = ['heic', 'heix', 'hevc', 'hevx', 'mif1', 'msf1'];

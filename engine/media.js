@@ -1,7 +1,7 @@
 // Rules of stored files, declared once for the app and for the server.
 
-export const MAX_MEDIA_BYTES = 20 * 1024 * 1024;
-export const MAX_ACCOUNT_MEDIA_BYTES = 500 * 1024 * 1024;
+export const MAXIMUM_MEDIA_BYTES = 20 * 1024 * 1024;
+export const MAXIMUM_ACCOUNT_MEDIA_BYTES = 500 * 1024 * 1024;
 export const PDF_MIME = 'application/pdf';
 
 const URL_PREFIX = 'media://';
@@ -28,7 +28,7 @@ export function detectMime(bytes) {
 
 /** Returns the reason why a file cannot be stored, `mediaTooLarge` or `mediaTypeInvalid`, or null. */
 export function findMediaRefusal(kind, bytes, mime) {
-  if (bytes.length > MAX_MEDIA_BYTES) return 'mediaTooLarge';
+  if (bytes.length > MAXIMUM_MEDIA_BYTES) return 'mediaTooLarge';
   return MIMES_BY_KIND[kind].includes(mime) && detectMime(bytes) === mime ? null : 'mediaTypeInvalid';
 }
 

@@ -1,8 +1,8 @@
-import { createAccountDeletionFunctions } from './accountDeletion.js';
+import { createAccountFunctions } from './account/accountFunctions.js';
 import { createChatFunctions } from './chat/chatFunctions.js';
 import { createDrawingFunctions } from './drawing/drawingFunctions.js';
 import { createHouseFunctions } from './house/houseFunctions.js';
-import { createMediaFunctions } from './media.js';
+import { createMediaFunctions } from './media/mediaFunctions.js';
 import { createPlanFunctions } from './plans/planFunctions.js';
 import { createSignInFunctions } from './signIn/signInFunctions.js';
 
@@ -10,7 +10,7 @@ import { createSignInFunctions } from './signIn/signInFunctions.js';
 export function createFunctions(dependencies) {
   return {
     ...createSignInFunctions(dependencies),
-    ...createAccountDeletionFunctions(dependencies),
+    ...createAccountFunctions(dependencies),
     ...createMediaFunctions(dependencies),
     ...createPlanFunctions(dependencies),
     ...createChatFunctions(dependencies),

@@ -1,11 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
+import { LANGUAGES } from '@saoek/engine/account.js';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { AsyncStorage } from 'expo-sqlite/kv-store';
 import { AppState } from 'react-native';
-import { LANGUAGES } from './i18n';
 
 /** Calls `listener(isOnline)` with the current state and on every change. An unknown state counts as online. */
 function subscribeToConnection(listener) {

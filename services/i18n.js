@@ -1,8 +1,6 @@
 import { createInstance } from 'i18next';
 import { resources } from '../locales';
 
-export const LANGUAGES = ['th', 'en'];
-
 /** A key that a tool's namespace lacks is looked up in the shared calculation namespaces. */
 export function createI18n(language) {
   const i18n = createInstance();

@@ -1,4 +1,4 @@
-import { findMediaRefusal, formatMediaUrl, MAX_MEDIA_BYTES, parseMediaUrl } from '@saoek/engine/media.js';
+import { findMediaRefusal, formatMediaUrl, MAXIMUM_MEDIA_BYTES, parseMediaUrl } from '@saoek/engine/media.js';
 import { ServiceError } from './serviceError';
 
 const BASE_TIMEOUT_MS = 30000;
@@ -75,7 +75,7 @@ export function createMediaStore({ functions, files, createId }, uid) {
   async function ensureCached(url, { signal } = {}) {
     const path = getCachePath(getMediaId(url));
     if (!(await files.cache.exists(path))) {
-      const { content } = await transfer('downloadMedia', { url }, { byteCount: MAX_MEDIA_BYTES, signal });
+      const { content } = await transfer('downloadMedia', { url }, { byteCount: MAXIMUM_MEDIA_BYTES, signal });
       await files.cache.writeBase64(path, content);
     }
     return path;

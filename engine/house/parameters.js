@@ -6,7 +6,7 @@ export const COUNT_RANGES = {
   bedrooms: { minimum: 1, maximum: 6 },
   bathrooms: { minimum: 1, maximum: 6 },
 };
-export const MAX_NOTE_LENGTH = 500;
+export const MAXIMUM_NOTE_LENGTH = 500;
 export const ROOF_TYPES = ['gable', 'hip', 'monoPitch', 'flat'];
 
 export const WALL_COLORS = {
@@ -58,7 +58,7 @@ export const houseSchema = z.object({
   roofType: z.enum(ROOF_TYPES),
   wallColor: z.enum(Object.keys(WALL_COLORS)),
   roofColor: z.enum(Object.keys(ROOF_COLORS)),
-  note: z.string().trim().max(MAX_NOTE_LENGTH),
+  note: z.string().trim().max(MAXIMUM_NOTE_LENGTH),
 });
 
 /** Returns `house` in another `style`. A roof type or colour that the user has changed is kept. */

@@ -2,7 +2,7 @@ import { REPORT_REASONS } from '@saoek/engine/chat.js';
 import { z } from 'zod';
 import { createRefusal } from '../common/callable.js';
 import { getUserDocument } from '../common/documents.js';
-import { createServerRecord, getNextUpdatedAt } from '../common/serverRecord.js';
+import { createServerRecord, getNextUpdatedAt, readRecord } from '../common/serverRecord.js';
 
 export const reportSchema = z.object({ requestId: z.uuid(), reason: z.enum(REPORT_REASONS) });
 
@@ -17,8 +17,7 @@ export function reportRecord({ firestore, getTime }, { uid, data }, { reference,
       throw createRefusal('not-found', missingReason, `Request ${data.requestId} has no record to report.`);
     }
     const reportedAt = getTime();
-    const { serverUpdatedAt: _serverUpdatedAt, ...fields } = stored.data();
-    const record = { ...fields, reportedAt, updatedAt: getNextUpdatedAt(stored, reportedAt) };
+    const record = { ...readRecord(stored), reportedAt, updatedAt: getNextUpdatedAt(stored, reportedAt) };
     const report = getUserDocument(firestore, uid).collection('replyReports').doc(data.requestId);
     transaction.set(report, { reason: data.reason, text: getText(record), reportedAt });
     transaction.set(reference, createServerRecord(record));

@@ -12,7 +12,7 @@ import { createExchange, getMessages, getThreads, readHistory, readThread } from
 
 const PROVIDER_TIMEOUT_MS = 75000;
 const FUNCTION_TIMEOUT_SECONDS = 90;
-const MAX_OUTPUT_TOKENS = 8000;
+const MAXIMUM_OUTPUT_TOKENS = 8000;
 
 const deleteThreadSchema = z.object({ threadId: z.uuid() });
 
@@ -27,7 +27,7 @@ export function createChatFunctions(dependencies) {
       instructions: createInstructions(data.language),
       messages: [...(await readHistory(firestore, uid, threadId)), createQuestionMessage(data)],
       schema: modelAnswerSchema,
-      maxOutputTokens: MAX_OUTPUT_TOKENS,
+      maxOutputTokens: MAXIMUM_OUTPUT_TOKENS,
       timeoutMs: PROVIDER_TIMEOUT_MS,
     });
     return createExchange(dependencies, {

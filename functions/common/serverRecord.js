@@ -5,6 +5,12 @@ export function createServerRecord(record) {
   return { deleted: false, ...record, writerId: 'server', serverUpdatedAt: FieldValue.serverTimestamp() };
 }
 
+/** Returns the fields of the document `snapshot` without `serverUpdatedAt`, which a reply cannot hold as JSON. */
+export function readRecord(snapshot) {
+  const { serverUpdatedAt: _serverUpdatedAt, ...record } = snapshot.data();
+  return record;
+}
+
 /** Returns an `updatedAt` that is later than that of the document `snapshot`, if it exists. */
 export function getNextUpdatedAt(snapshot, time) {
   return Math.max(time, (snapshot.get('updatedAt') ?? 0) + 1);

@@ -1,6 +1,6 @@
 import { CATEGORIES } from '@saoek/engine/boq/items.js';
 import { roundToHundredths } from '@saoek/engine/boq/money.js';
-import { DRAFT_UNITS, draftItemSchema, MAX_DRAFT_ITEM_COUNT } from '@saoek/engine/drawing.js';
+import { DRAFT_UNITS, draftItemSchema, MAXIMUM_DRAFT_ITEM_COUNT } from '@saoek/engine/drawing.js';
 import { z } from 'zod';
 import { InvalidReplyError } from '../ai/invalidReplyError.js';
 import { createRefusal } from '../common/callable.js';
@@ -23,7 +23,7 @@ export const modelDraftSchema = z.object({
 
 const draftSchema = z.object({
   summary: z.string().trim().min(1).max(2000),
-  items: z.array(draftItemSchema).max(MAX_DRAFT_ITEM_COUNT),
+  items: z.array(draftItemSchema).max(MAXIMUM_DRAFT_ITEM_COUNT),
 });
 
 /** Converts the model's `output` to `{ summary, items }`. Throws for an unreadable drawing or an invalid item. */

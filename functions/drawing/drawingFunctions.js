@@ -1,5 +1,6 @@
-import { MAX_QUESTION_LENGTH } from '@saoek/engine/chat.js';
-import { findDrawingRefusal, MAX_FILE_NAME_LENGTH } from '@saoek/engine/drawing.js';
+import { LANGUAGES } from '@saoek/engine/account.js';
+import { MAXIMUM_QUESTION_LENGTH } from '@saoek/engine/chat.js';
+import { findDrawingRefusal, MAXIMUM_FILE_NAME_LENGTH } from '@saoek/engine/drawing.js';
 import { parseMediaUrl } from '@saoek/engine/media.js';
 import { z } from 'zod';
 import { createExchange, readThread } from '../chat/threads.js';
@@ -12,17 +13,17 @@ import { getPendingDrawing } from './pendingDrawings.js';
 import { createDrawingMessage, createInstructions } from './prompt.js';
 
 const PROVIDER_TIMEOUT_MS = 240000;
-const MAX_OUTPUT_TOKENS = 32000;
+const MAXIMUM_OUTPUT_TOKENS = 32000;
 
 // A 20 MiB drawing is in memory as a buffer, a base64 string and a request body.
 const DRAFT_OPTIONS = { memory: '1GiB', concurrency: 4, timeoutSeconds: 300 };
 
 const requestSchema = z.object({
   threadId: z.uuid(),
-  language: z.enum(['th', 'en']),
+  language: z.enum(LANGUAGES),
   drawingUrl: mediaUrlSchema,
-  fileName: z.string().trim().min(1).max(MAX_FILE_NAME_LENGTH),
-  note: z.string().trim().max(MAX_QUESTION_LENGTH).default(''),
+  fileName: z.string().trim().min(1).max(MAXIMUM_FILE_NAME_LENGTH),
+  note: z.string().trim().max(MAXIMUM_QUESTION_LENGTH).default(''),
 });
 
 export function createDrawingFunctions(dependencies) {
@@ -43,7 +44,7 @@ export function createDrawingFunctions(dependencies) {
       instructions: createInstructions(language),
       messages: [createDrawingMessage(await loadDrawing(uid, drawingUrl), note)],
       schema: modelDraftSchema,
-      maxOutputTokens: MAX_OUTPUT_TOKENS,
+      maxOutputTokens: MAXIMUM_OUTPUT_TOKENS,
       timeoutMs: PROVIDER_TIMEOUT_MS,
     });
     const draft = resolveDraft(output);

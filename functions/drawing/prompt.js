@@ -1,4 +1,4 @@
-import { MAX_DRAFT_ITEM_COUNT } from '@saoek/engine/drawing.js';
+import { MAXIMUM_DRAFT_ITEM_COUNT } from '@saoek/engine/drawing.js';
 import { PDF_MIME } from '@saoek/engine/media.js';
 import { LANGUAGE_NAMES } from '../ai/languageNames.js';
 
@@ -9,7 +9,7 @@ export function createInstructions(language) {
     `Write "summary", "description" and "assumption" in ${LANGUAGE_NAMES[language]}.`,
     'Take quantities only from dimensions, schedules and scales that you can read. Never invent a dimension.',
     'If the file is not a construction drawing, or its dimensions are illegible, set "isReadable" to false and list no items.',
-    `List at most ${MAX_DRAFT_ITEM_COUNT} items, each with a "description" of at most 200 characters and a net quantity above zero.`,
+    `List at most ${MAXIMUM_DRAFT_ITEM_COUNT} items, each with a "description" of at most 200 characters and a net quantity above zero.`,
     '"sheet" is the number of the sheet, or else the page, that the item comes from, in at most 60 characters.',
     '"assumption" gives the dimensions that you measured and anything that you assumed, in at most 400 characters.',
     '"summary" says in two or three sentences what the drawing shows and which trades the draft leaves out.',

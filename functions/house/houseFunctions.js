@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { InvalidReplyError } from '../ai/invalidReplyError.js';
 import { reportRecord, reportSchema } from '../ai/reportRecord.js';
 import { createRefusal, defineUserCallable } from '../common/callable.js';
-import { createServerRecord, getNextUpdatedAt } from '../common/serverRecord.js';
+import { createServerRecord, getNextUpdatedAt, readRecord } from '../common/serverRecord.js';
 import { storeMedia } from '../media/storeMedia.js';
 import { defineMeteredCallable } from '../plans/quota.js';
 import { createHousePrompt } from './prompt.js';
@@ -54,8 +54,7 @@ export function createHouseFunctions(dependencies) {
       if (!stored.exists || stored.get('deleted')) {
         throw createRefusal('not-found', 'renderingMissing', `Rendering ${renderingId} does not exist.`);
       }
-      const { serverUpdatedAt: _serverUpdatedAt, ...fields } = stored.data();
-      const rendering = { ...fields, savedAt: getTime(), updatedAt: getNextUpdatedAt(stored, getTime()) };
+      const rendering = { ...readRecord(stored), savedAt: getTime(), updatedAt: getNextUpdatedAt(stored, getTime()) };
       transaction.set(stored.ref, createServerRecord(rendering));
       return { rendering };
     });
@@ -76,8 +75,7 @@ export function createHouseFunctions(dependencies) {
     if (!stored.exists)
       throw createRefusal('not-found', 'renderingMissing', `Rendering ${renderingId} does not exist.`);
     if (!stored.get('deleted')) await eraseRendering(dependencies, uid, stored);
-    const { serverUpdatedAt: _serverUpdatedAt, ...rendering } = (await stored.ref.get()).data();
-    return { rendering };
+    return { rendering: readRecord(await stored.ref.get()) };
   }
 
   return {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { findMediaRefusal, formatMediaUrl, MAX_ACCOUNT_MEDIA_BYTES, parseMediaUrl } from '@saoek/engine/media.js';
+import { findMediaRefusal, formatMediaUrl, MAXIMUM_ACCOUNT_MEDIA_BYTES, parseMediaUrl } from '@saoek/engine/media.js';
 import { z } from 'zod';
 import { createRefusal } from '../common/callable.js';
 
@@ -10,7 +10,11 @@ function sumSizes(manifests) {
 }
 
 function createStorageRefusal() {
-  return createRefusal('resource-exhausted', 'storageFull', `The account exceeds ${MAX_ACCOUNT_MEDIA_BYTES} bytes.`);
+  return createRefusal(
+    'resource-exhausted',
+    'storageFull',
+    `The account exceeds ${MAXIMUM_ACCOUNT_MEDIA_BYTES} bytes.`,
+  );
 }
 
 /**
@@ -26,11 +30,11 @@ export async function storeMedia(dependencies, uid, { id = randomUUID(), kind, m
 
   const manifests = await mediaRepository.list(uid);
   if (manifests.some((manifest) => manifest.id === id)) return formatMediaUrl(id);
-  if (sumSizes(manifests) + bytes.length > MAX_ACCOUNT_MEDIA_BYTES) throw createStorageRefusal();
+  if (sumSizes(manifests) + bytes.length > MAXIMUM_ACCOUNT_MEDIA_BYTES) throw createStorageRefusal();
 
   await mediaRepository.write(uid, { id, kind, mime, size: bytes.length, projectId, createdAt: getTime() }, bytes);
   // Parallel uploads can each pass the first check.
-  if (sumSizes(await mediaRepository.list(uid)) > MAX_ACCOUNT_MEDIA_BYTES) {
+  if (sumSizes(await mediaRepository.list(uid)) > MAXIMUM_ACCOUNT_MEDIA_BYTES) {
     await mediaRepository.remove(uid, id);
     throw createStorageRefusal();
   }

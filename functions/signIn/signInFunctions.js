@@ -1,5 +1,5 @@
 import { createHmac, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
-import { CODE_LENGTH, CODE_LIFETIME_MINUTES, codeSchema, emailSchema } from '@saoek/engine/account.js';
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES, codeSchema, emailSchema, LANGUAGES } from '@saoek/engine/account.js';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { createRefusal, definePublicCallable } from '../common/callable.js';
@@ -16,7 +16,7 @@ const EMAIL_LIMITS = [
 // Mobile networks put many phones behind one IP address.
 const CALLER_LIMITS = [{ maxCount: 60, windowMs: HOUR_MS }];
 
-const requestCodeSchema = z.object({ email: emailSchema, language: z.enum(['th', 'en']).default('th') });
+const requestCodeSchema = z.object({ email: emailSchema, language: z.enum(LANGUAGES).default('th') });
 const verifyCodeSchema = z.object({ email: emailSchema, code: codeSchema });
 
 export function createSignInFunctions(dependencies) {

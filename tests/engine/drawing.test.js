@@ -1,9 +1,9 @@
 import { findDrawingRefusal, isHeif } from '@saoek/engine/drawing.js';
-import { MAX_MEDIA_BYTES } from '@saoek/engine/media.js';
+import { MAXIMUM_MEDIA_BYTES } from '@saoek/engine/media.js';
 import { createDrawingPdf, createEncryptedPdf, HEIC_BYTES, JPEG_BYTES } from '../support/drawings';
 
 test.each([
-  ['a PDF of exactly 20 MiB', createDrawingPdf({ size: MAX_MEDIA_BYTES })],
+  ['a PDF of exactly 20 MiB', createDrawingPdf({ size: MAXIMUM_MEDIA_BYTES })],
   ['a JPEG', JPEG_BYTES],
   ['a PDF that only mentions encryption', createDrawingPdf({ trailerEntries: '/Title(/Encrypt it)/Encryption 1' })],
 ])('accepts %s', (_name, bytes) => {
@@ -12,7 +12,7 @@ test.each([
 
 test.each([
   ['an empty file', Buffer.alloc(0), 'drawingEmpty'],
-  ['one byte over 20 MiB', createDrawingPdf({ size: MAX_MEDIA_BYTES + 1 }), 'mediaTooLarge'],
+  ['one byte over 20 MiB', createDrawingPdf({ size: MAXIMUM_MEDIA_BYTES + 1 }), 'mediaTooLarge'],
   ['a DWG file', Buffer.from('AC1032'), 'mediaTypeInvalid'],
   ['a WebP image', Buffer.from('RIFF0000WEBPVP8 '), 'mediaTypeInvalid'],
   ['a PDF that refers to an encryption dictionary', createEncryptedPdf(), 'drawingEncrypted'],

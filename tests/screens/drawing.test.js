@@ -1,4 +1,4 @@
-import { MAX_MEDIA_BYTES } from '@saoek/engine/media.js';
+import { MAXIMUM_MEDIA_BYTES } from '@saoek/engine/media.js';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { ServiceError } from '../../services/serviceError';
 import { createDrawingPdf, createEncryptedPdf, HEIC_BYTES, JPEG_BYTES } from '../support/drawings';
@@ -74,7 +74,7 @@ test('opening a draft again shows the same project', async () => {
 });
 
 test.each([
-  ['one byte over 20 MiB', () => createDrawingPdf({ size: MAX_MEDIA_BYTES + 1 }), /larger than 20 MB/],
+  ['one byte over 20 MiB', () => createDrawingPdf({ size: MAXIMUM_MEDIA_BYTES + 1 }), /larger than 20 MB/],
   ['empty', () => Buffer.alloc(0), /is empty/],
   ['encrypted', createEncryptedPdf, /is encrypted/],
   ['of another type', () => Buffer.from('AC1032'), /not a PDF, JPG or PNG/],

@@ -1,5 +1,6 @@
 // These tests print the app's own HTML to real PDFs in Chromium, and read them back with Poppler.
 import { CALCULATOR_TOOLS } from '@saoek/engine';
+import { LANGUAGES } from '@saoek/engine/account.js';
 import { waitFor } from '@testing-library/react-native';
 import { seedProjects } from '../../dev/seedProjects';
 import { createEstimate } from '../../features/boq/services/createEstimate';
@@ -8,7 +9,7 @@ import { createLinkedFoundation } from '../../features/foundation/services/loadL
 import { buildReport } from '../../features/report/services/buildReport';
 import { loadLinkedChapters } from '../../features/report/services/reportChapters';
 import { openDatabase } from '../../services/database/openDatabase';
-import { createI18n, LANGUAGES } from '../../services/i18n';
+import { createI18n } from '../../services/i18n';
 import { createTestServices, openProject, pressTestId } from '../support/renderApp';
 import { printPdfs, readFontBase64 } from '../support/reportPdf';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { detectMime, MAX_MEDIA_BYTES } from '@saoek/engine/media.js';
+import { detectMime, MAXIMUM_MEDIA_BYTES } from '@saoek/engine/media.js';
 import { DAY_MS } from '../../functions/common/time';
 import { createFirestoreMediaRepository } from '../../functions/media/firestoreRepository';
 import { storeMedia } from '../../functions/media/storeMedia';
@@ -83,14 +83,14 @@ test('charges 10 units for a draft', async () => {
 });
 
 test('a 20 MiB PDF reaches the provider intact through the production repository', async () => {
-  const bytes = createDrawingPdf({ size: MAX_MEDIA_BYTES });
+  const bytes = createDrawingPdf({ size: MAXIMUM_MEDIA_BYTES });
   await draftBoq(bytes);
   expect(getSentAttachment().file.file_data === `data:application/pdf;base64,${bytes.toString('base64')}`).toBe(true);
 });
 
 test('a 20 MiB PDF is drafted through the Functions emulator', async () => {
   const functions = connectFunctions(account);
-  const upload = createUpload(createDrawingPdf({ size: MAX_MEDIA_BYTES }));
+  const upload = createUpload(createDrawingPdf({ size: MAXIMUM_MEDIA_BYTES }));
   const { url } = await functions.call('uploadMedia', upload, { timeout: 55000 });
   const { entitlement } = await functions.call('boqFromDrawing', createRequest(url), { timeout: 55000 });
   expect(entitlement.usedUnits).toBe(10);

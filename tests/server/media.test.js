@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_ACCOUNT_MEDIA_BYTES, MAX_MEDIA_BYTES } from '@saoek/engine/media.js';
+import { MAXIMUM_ACCOUNT_MEDIA_BYTES, MAXIMUM_MEDIA_BYTES } from '@saoek/engine/media.js';
 import { injectFaults } from '../../dev/functions/faults';
 import { connectFunctions, createAccount } from '../support/emulators';
 import { createPdfBytes } from '../support/mediaFiles';
@@ -22,14 +22,14 @@ const listFiles = () => server.mediaRepository.list(account.uid);
 
 test('a file of exactly 20 MiB goes up and down over HTTP', async () => {
   const functions = connectFunctions(account);
-  const data = createUpload({ bytes: createPdfBytes(MAX_MEDIA_BYTES) });
+  const data = createUpload({ bytes: createPdfBytes(MAXIMUM_MEDIA_BYTES) });
   const { url } = await functions.call('uploadMedia', data, { timeout: 55000 });
   const { content } = await functions.call('downloadMedia', { url }, { timeout: 55000 });
   expect(content === data.content).toBe(true);
 });
 
 test('refuses a file one byte over 20 MiB', async () => {
-  await expectRefusal(upload({ bytes: createPdfBytes(MAX_MEDIA_BYTES + 1) }), 'mediaTooLarge');
+  await expectRefusal(upload({ bytes: createPdfBytes(MAXIMUM_MEDIA_BYTES + 1) }), 'mediaTooLarge');
 });
 
 test.each([
@@ -71,7 +71,11 @@ test('the owner can delete a file', async () => {
 
 describe('with 100 bytes of storage left', () => {
   beforeEach(() =>
-    server.mediaRepository.write(account.uid, { id: 'large', size: MAX_ACCOUNT_MEDIA_BYTES - 100 }, createPdfBytes()),
+    server.mediaRepository.write(
+      account.uid,
+      { id: 'large', size: MAXIMUM_ACCOUNT_MEDIA_BYTES - 100 },
+      createPdfBytes(),
+    ),
   );
 
   test('accepts 100 bytes', async () => {

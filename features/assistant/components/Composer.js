@@ -1,4 +1,4 @@
-import { MAX_QUESTION_LENGTH } from '@saoek/engine/chat.js';
+import { MAXIMUM_QUESTION_LENGTH } from '@saoek/engine/chat.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ import { colors, radii, spacing } from '../../../constants/theme';
 export function Composer({ text, placeholder, hasAttachment, isSending, gate, onChangeText, onSend, children }) {
   const { t } = useTranslation('assistant');
   const insets = useSafeAreaInsets();
-  const excessLength = text.trim().length - MAX_QUESTION_LENGTH;
+  const excessLength = text.trim().length - MAXIMUM_QUESTION_LENGTH;
   const canSend = (hasAttachment || text.trim() !== '') && excessLength <= 0 && !isSending && !gate.restriction;
   return (
     <View style={[styles.composer, { paddingBottom: insets.bottom + spacing.md }]}>

@@ -14,7 +14,7 @@ import {
 } from '../../calculation/services/resultText';
 import { formatEquation } from './equationText';
 
-// These limits keep the context within MAX_CALCULATION_LENGTH at any project size.
+// These limits keep the context within MAXIMUM_CALCULATION_LENGTH at any project size.
 const MAXIMUM_CHECK_COUNT = 12;
 const MAXIMUM_STEP_COUNT = 80;
 const MAXIMUM_NOTE_COUNT = 40;

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@saoek/engine/account.js';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +12,6 @@ import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { colors, spacing, TOUCH_TARGET } from '../../../constants/theme';
 import { useBackHandler } from '../../../hooks/useBackHandler';
-import { LANGUAGES } from '../../../services/i18n';
 import { BuildingDrawing } from './BuildingDrawing';
 
 // Keeps the button under the focused field above the keyboard.

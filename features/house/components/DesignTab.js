@@ -3,7 +3,7 @@ import {
   COUNT_RANGES,
   DEFAULT_HOUSE,
   HOUSE_STYLES,
-  MAX_NOTE_LENGTH,
+  MAXIMUM_NOTE_LENGTH,
   ROOF_COLORS,
   ROOF_TYPES,
   STYLE_DEFAULTS,
@@ -37,7 +37,7 @@ function getExampleHouse(style) {
 function HouseForm({ house, onChange }) {
   const { t } = useTranslation('house');
   const bindField = (name) => ({ value: house[name], onChange: (value) => onChange({ ...house, [name]: value }) });
-  const excessLength = house.note.trim().length - MAX_NOTE_LENGTH;
+  const excessLength = house.note.trim().length - MAXIMUM_NOTE_LENGTH;
   return (
     <View style={styles.form}>
       <PictureChoice

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@saoek/engine/account.js';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { screenContentStyle } from '../../../components/common/Screen';
 import { SelectField } from '../../../components/common/SelectField';
 import { TextField } from '../../../components/common/TextField';
 import { useDatabase } from '../../../hooks/useRecords';
-import { LANGUAGES } from '../../../services/i18n';
 
 // The limit of both fields in firestore.rules.
 const MAXIMUM_TEXT_LENGTH = 200;

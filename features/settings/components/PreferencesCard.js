@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@saoek/engine/account.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
@@ -7,7 +8,6 @@ import { Text } from '../../../components/common/Text';
 import { colors } from '../../../constants/theme';
 import { useProfile, useSession } from '../../../hooks/useSession';
 import { showToast } from '../../../hooks/useToast';
-import { LANGUAGES } from '../../../services/i18n';
 
 export function PreferencesCard() {
   const { t } = useTranslation('settings');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_MEDIA_BYTES, PDF_MIME } from '@saoek/engine/media.js';
+import { MAXIMUM_MEDIA_BYTES, PDF_MIME } from '@saoek/engine/media.js';
 import { createMemoryFiles } from '../../../dev/standIns/memoryFiles';
 import { createMemoryMediaFunctions } from '../../../dev/standIns/memoryMediaFunctions';
 import { createMediaStore, eraseAccountFiles } from '../../../services/mediaStore';
@@ -42,7 +42,7 @@ test('a removed file is missing', async () => {
 });
 
 test('refuses an oversized file without calling the server', async () => {
-  const upload = mediaStore.put('drawing', createPdfBytes(MAX_MEDIA_BYTES + 1), PDF_MIME);
+  const upload = mediaStore.put('drawing', createPdfBytes(MAXIMUM_MEDIA_BYTES + 1), PDF_MIME);
   await expect(upload).rejects.toMatchObject({ reason: 'mediaTooLarge' });
   expect(storedMedia.size).toBe(0);
 });

@@ -2,12 +2,12 @@ import { MIMES_BY_KIND, parseMediaUrl } from '@saoek/engine/media.js';
 import { findRestriction } from '@saoek/engine/plans.js';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { z } from 'zod';
-import { createRefusal, defineUserCallable } from './common/callable.js';
-import { DAY_MS, HOUR_MS } from './common/time.js';
-import { getPendingDrawing, removeAbandonedDrawings } from './drawing/pendingDrawings.js';
-import { eraseProjectRenderings } from './house/renderings.js';
-import { loadMedia, mediaUrlSchema, storeMedia } from './media/storeMedia.js';
-import { describeEntitlement, updatePlanState } from './plans/entitlement.js';
+import { createRefusal, defineUserCallable } from '../common/callable.js';
+import { DAY_MS, HOUR_MS } from '../common/time.js';
+import { getPendingDrawing, removeAbandonedDrawings } from '../drawing/pendingDrawings.js';
+import { eraseProjectRenderings } from '../house/renderings.js';
+import { describeEntitlement, updatePlanState } from '../plans/entitlement.js';
+import { loadMedia, mediaUrlSchema, storeMedia } from './storeMedia.js';
 
 // A 20 MiB file is in memory as a request body, a base64 string and a buffer.
 const TRANSFER_OPTIONS = { memory: '1GiB', concurrency: 4, timeoutSeconds: 540 };

@@ -2,13 +2,13 @@ import { DELETION_CONFIRMATION } from '@saoek/engine/account.js';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { z } from 'zod';
-import { defineUserCallable } from './common/callable.js';
-import { getDeletionMarker, getDeletionMarkers, getUserDocument } from './common/documents.js';
-import { HOUR_MS } from './common/time.js';
+import { defineUserCallable } from '../common/callable.js';
+import { getDeletionMarker, getDeletionMarkers, getUserDocument } from '../common/documents.js';
+import { HOUR_MS } from '../common/time.js';
 
 const deleteAccountSchema = z.object({ confirmation: z.literal(DELETION_CONFIRMATION) });
 
-export function createAccountDeletionFunctions(dependencies) {
+export function createAccountFunctions(dependencies) {
   const { auth, firestore, getTime, mediaRepository } = dependencies;
 
   /** Every step is idempotent. The auth record is last, so the address cannot register again while data remains. */
