@@ -1,9 +1,6 @@
 import { trussColumnsSchema } from '@saoek/engine/calculators/foundation/inputs.js';
-import {
-  getConcreteColumnWeight,
-  getDefaultTrussColumns,
-  SOURCE_TOOLS,
-} from '@saoek/engine/calculators/foundation/sourceLoads.js';
+import { SOURCE_TOOLS } from '@saoek/engine/calculators/foundation/sourceLoads.js';
+import { getConcreteColumnWeight, getDefaultTrussColumns } from '@saoek/engine/calculators/foundation/trussColumns.js';
 import { useMutation } from '@tanstack/react-query';
 import { Formik } from 'formik';
 import { useState } from 'react';

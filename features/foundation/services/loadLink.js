@@ -5,7 +5,7 @@ import {
   importLoads,
   selectFootingType,
 } from '@saoek/engine/calculators/foundation/importLoads.js';
-import { getDefaultTrussColumns } from '@saoek/engine/calculators/foundation/sourceLoads.js';
+import { getDefaultTrussColumns } from '@saoek/engine/calculators/foundation/trussColumns.js';
 import { InvalidInputsError } from '@saoek/engine/validation.js';
 import {
   appendToName,

@@ -6,7 +6,7 @@ import {
   importLoads,
   selectFootingType,
 } from '@saoek/engine/calculators/foundation/importLoads.js';
-import { getDefaultTrussColumns } from '@saoek/engine/calculators/foundation/sourceLoads.js';
+import { getDefaultTrussColumns } from '@saoek/engine/calculators/foundation/trussColumns.js';
 import { createTemplateInputs, getTemplateAnswers } from '@saoek/engine/calculators/simple/templates.js';
 import { createTrussGeometry } from '@saoek/engine/calculators/truss/geometry.js';
 import { createWindCases } from '@saoek/engine/loads/windCases.js';
