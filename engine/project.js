@@ -2,7 +2,7 @@ import { getCalculator } from './calculators/registry.js';
 import { InvalidInputsError, parseInputs } from './validation.js';
 
 /** Increment this when a change alters any result. A stored result with another version opens as stale. */
-export const ENGINE_VERSION = 2;
+export const ENGINE_VERSION = 1;
 
 export function getDefaultInputs(tool) {
   return JSON.parse(JSON.stringify(getCalculator(tool).defaultInputs));

@@ -23,6 +23,12 @@ export const LIVE_SYMBOLS = {
   liveRight: 'L(right)',
   liveOdd: 'L(odd)',
   liveEven: 'L(even)',
+  liveAtA: 'L(A)',
+  liveAtB: 'L(B)',
+  liveAtC: 'L(C)',
+  liveAtD: 'L(D)',
+  liveAtE: 'L(E)',
+  liveAtRidge: 'L(ridge)',
 };
 
 /** Live load on the whole span and on each half of it. */

@@ -1,11 +1,10 @@
 // A design is `{ inputs, mass, result, ratios, groupRatios, violation }`. Its ratios are divided by their limits, so a
 // design meets every limit when `violation` is 0.
 import { findGoverningChecks } from '../checks.js';
-import { sumBy } from '../utils/numbers.js';
+import { ROUND_OFF_TOLERANCE, sumBy } from '../utils/numbers.js';
 
 // A check below this fraction of its group's ratio is unlikely to govern after one change.
 const CRITICAL_FRACTION = 0.7;
-const ROUND_OFF_TOLERANCE = 1e-9;
 
 /** The fit ratio of a limit that does not apply. Ratios are compared by their logarithms, so it cannot be 0. */
 export const SLACK_RATIO = 0.5;

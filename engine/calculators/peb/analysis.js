@@ -5,15 +5,13 @@ import { bindCombinations, bindServiceCombinations } from '../../analysis/superp
 import { createStrengthCombinations } from '../../loads/combinations.js';
 import { createServiceCombinations } from '../../loads/serviceCombinations.js';
 import { sumBy } from '../../utils/numbers.js';
-import { createPebLoadCases } from './loadCases.js';
+import { createPebLoadCases, SUPPORT_IDS } from './loadCases.js';
 import { createPebMesh } from './mesh.js';
 
 export const STIFFNESS_FACTOR = 0.8;
 
 /** 0.002 for out-of-plumbness, and the 0.001 with which C2.3(c) permits τb = 1. It acts in every combination. */
 const NOTIONAL_LOAD_RATIO = 0.003;
-
-const SUPPORT_IDS = 'ABCDE';
 
 /** Returns the mean horizontal displacement of the knees under a bound combination. */
 export function getSway({ kneeNodes: [left, right] }, { solutions, factors }) {

@@ -1,9 +1,12 @@
 // The load cases of one frame, in kN and m. Purlins and girts are close enough to act as distributed loads.
 import { createUniformLoad } from '../../analysis/frameModel.js';
 import { getPlateProperties, interpolatePlates } from '../../analysis/taperedSection.js';
+import { listSpanPatterns } from '../../loads/spanPatterns.js';
 import { createWindCases, getNetRoofPressure, selectWindCases } from '../../loads/windCases.js';
 import { getSection, STEEL_DENSITY } from '../../sections/library.js';
 import { toWeight } from '../../utils/numbers.js';
+
+export const SUPPORT_IDS = ['A', 'B', 'C', 'D', 'E'];
 
 /** Returns the dead load of the roofing and purlins in kN per m of rafter. */
 export function getRoofDeadLoad({ deadLoad, sections, baySpacing }, { rafter }) {
@@ -35,9 +38,14 @@ function createDeadCase(inputs, geometry, model) {
 
 /** Maps each live load case to a test of whether it loads a plan position. */
 function listLivePatterns({ span, interiorColumnCount }) {
-  const isOddSpan = (x) => Math.floor((x / span) * (interiorColumnCount + 1)) % 2 === 0;
   const patterns = { live: () => true, liveLeft: (x) => x < span / 2, liveRight: (x) => x > span / 2 };
-  return interiorColumnCount < 2 ? patterns : { ...patterns, liveOdd: isOddSpan, liveEven: (x) => !isOddSpan(x) };
+  // The halves of a frame with one interior column are already its spans.
+  if (interiorColumnCount < 2) return patterns;
+  const spanWidth = span / (interiorColumnCount + 1);
+  for (const { id, spanIndices } of listSpanPatterns(SUPPORT_IDS.slice(1, interiorColumnCount + 1))) {
+    patterns[id] = (x) => spanIndices.includes(Math.floor(x / spanWidth));
+  }
+  return patterns;
 }
 
 function createWindCase(windCase, { span, baySpacing }, model) {

@@ -94,10 +94,12 @@ export function createRoofLoader(roof, pitch, tributaryWidth) {
     return createCase('dead', purlinForces, 'globalY');
   }
 
-  /** Applies `pressure`, in kPa of plan, to the plan interval from `fromX` to `toX`. */
-  function createPlanLoadCase(id, pressure, fromX, toX) {
+  /** Applies `pressure`, in kPa of plan, to each `[fromX, toX]` of `intervals`. */
+  function createPlanLoadCase(id, pressure, intervals) {
     const bayForces = purlinBays.map(({ startX, endX }) => {
-      const loadedWidth = Math.max(0, Math.min(endX, toX) - Math.max(startX, fromX));
+      const loadedWidth = sumBy(intervals, ([fromX, toX]) =>
+        Math.max(0, Math.min(endX, toX) - Math.max(startX, fromX)),
+      );
       return { x: 0, y: -pressure * loadedWidth * tributaryWidth };
     });
     return createCase(id, distributeToPurlins(bayForces), 'globalY');
@@ -106,9 +108,9 @@ export function createRoofLoader(roof, pitch, tributaryWidth) {
   /** Returns the live load on the whole roof and on each half of it. */
   function listLiveCases(liveLoad, span) {
     return [
-      createPlanLoadCase('live', liveLoad, -Infinity, Infinity),
-      createPlanLoadCase('liveLeft', liveLoad, -Infinity, span / 2),
-      createPlanLoadCase('liveRight', liveLoad, span / 2, Infinity),
+      createPlanLoadCase('live', liveLoad, [[-Infinity, Infinity]]),
+      createPlanLoadCase('liveLeft', liveLoad, [[-Infinity, span / 2]]),
+      createPlanLoadCase('liveRight', liveLoad, [[span / 2, Infinity]]),
     ];
   }
 

@@ -1,5 +1,5 @@
 import { createBuildingWindCases } from '../../loads/buildingWind.js';
-import { createStrengthCombinations, HALF_SPAN_LIVE_CASES } from '../../loads/combinations.js';
+import { createStrengthCombinations } from '../../loads/combinations.js';
 import { createServiceCombinations } from '../../loads/serviceCombinations.js';
 import { selectWindCases } from '../../loads/windCases.js';
 import { getSection } from '../../sections/library.js';
@@ -12,6 +12,7 @@ import { checkColumnSway, listColumnMembers } from './columnMembers.js';
 import { analyzeFrames, listColumnReactions } from './frameAnalysis.js';
 import { createSimpleGeometry, getLargestRafterSpacing } from './geometry.js';
 import { SIMPLE_GROUPS } from './inputs.js';
+import { listLivePatterns } from './livePatterns.js';
 import { analyzeRafters } from './rafterAnalysis.js';
 
 /** The ceiling hangs from the rafters, so it neither loads the purlins nor limits their deflection. */
@@ -31,15 +32,17 @@ export function analyzeSimple(inputs, selectedWindCaseIds) {
   const geometry = createSimpleGeometry(inputs);
   const wind = selectWindCases(createBuildingWindCases(inputs, geometry.building), selectedWindCaseIds);
   const windCaseIds = wind.cases.map((windCase) => windCase.id);
-  const hasContinuousRafters = !geometry.isGable && inputs.widthBays.length > 1;
+  const livePatterns = listLivePatterns(geometry.rafterLine);
+  const liveCaseIds = livePatterns.map((pattern) => pattern.id);
   const basis = {
     inputs,
     geometry,
     wind,
+    livePatterns,
     sections: Object.fromEntries(SIMPLE_GROUPS.map((groupId) => [groupId, getSection(inputs.sections[groupId])])),
     combinations: {
-      strength: createStrengthCombinations(inputs.combinationSet, windCaseIds, HALF_SPAN_LIVE_CASES),
-      service: createServiceCombinations(wind, hasContinuousRafters ? HALF_SPAN_LIVE_CASES : ['live']),
+      strength: createStrengthCombinations(inputs.combinationSet, windCaseIds, liveCaseIds),
+      service: createServiceCombinations(wind, liveCaseIds),
     },
   };
   const rafters = analyzeRafters(basis);

@@ -56,7 +56,7 @@ function addLocalCombinations({ inputs, wind, combinations: { strength, service 
  * The local wind cases load the rafter only.
  */
 export function analyzeRafters(basis) {
-  const { inputs, geometry, sections, wind } = basis;
+  const { inputs, geometry, sections, wind, livePatterns } = basis;
   const { rafterLine, rafters, width: span } = geometry;
   const { nodes, members } = rafterLine;
   const designWidth = getDesignWidth(geometry);
@@ -78,8 +78,8 @@ export function analyzeRafters(basis) {
   }
   const loadCases = [
     deadCase,
-    loader.createPlanLoadCase('superimposedDead', inputs.superimposedDeadLoad, 0, span),
-    ...loader.listLiveCases(inputs.liveLoad, span),
+    loader.createPlanLoadCase('superimposedDead', inputs.superimposedDeadLoad, [[0, span]]),
+    ...livePatterns.map(({ id, intervals }) => loader.createPlanLoadCase(id, inputs.liveLoad, intervals)),
     ...wind.cases.map(createWindLoadCase),
   ];
   const model = {

@@ -1,5 +1,5 @@
 import { analyzeFrame, calculateProject, explainResult, getDefaultInputs, validateInputs } from '@saoek/engine';
-import { analyzeFirstOrder, analyzeSecondOrder } from '@saoek/engine/calculators/peb/analysis.js';
+import { analyzeFirstOrder, analyzeSecondOrder, listPebReactions } from '@saoek/engine/calculators/peb/analysis.js';
 import { createDesignMember, listDemands } from '@saoek/engine/calculators/peb/designMembers.js';
 import { createPebGeometry } from '@saoek/engine/calculators/peb/geometry.js';
 import { checkTaperedMember } from '@saoek/engine/standards/aisc-dg25/memberChecks.js';
@@ -145,6 +145,25 @@ test('a rafter over an interior column deflects most with one span loaded', () =
   const momentOfInertia = (100 * 162 ** 3 - 94 * 150 ** 3) / 12;
   const expected = ((5 / 384 - (5 / 48 + 1 / 24) / 16) * 0.5 * 6 * 10000 ** 4) / (2e5 * momentOfInertia);
   expectRelativelyClose(findMemberCheck(result, 'span', 'liveDeflection').demand, expected, 0.01);
+});
+
+test('an interior column takes most with the two spans beside it loaded', () => {
+  // Stiff outer columns fix the ends of three 10 m spans. The pitch is below the input range, so that no span arches.
+  const inputs = {
+    ...defaults,
+    span: 30,
+    pitch: 0.001,
+    eaveHeight: 5,
+    baseType: 'fixed',
+    interiorColumnCount: 2,
+    column: createTaper(2500, 2500, 600, 38),
+    rafter: createTaper(150, 150, 100, 6),
+  };
+  const reactions = listPebReactions(analyzeFirstOrder(inputs, createPebGeometry(inputs)));
+  const liveReactions = reactions.filter((row) => row.supportId === 'B' && row.loadCase.startsWith('live'));
+  // With the first two spans loaded, slope deflection gives moments of 14, 17 and 8 times w L² / 180 at A, B and C.
+  const expected = (1 + (17 - 14) / 180 + (17 - 8) / 180) * 0.5 * 6 * 10;
+  expectRelativelyClose(Math.max(...liveReactions.map((row) => row.forceY)), expected, 0.01);
 });
 
 test('a rafter without flange braces fails on its inner flange', () => {
