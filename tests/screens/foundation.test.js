@@ -104,6 +104,14 @@ describe('the plan', () => {
     expect(await screen.findByText('Footing B-3 has a value that needs correcting')).toBeOnTheScreen();
   });
 
+  test('asks for a dead load that was emptied', async () => {
+    await openFoundation();
+    tapPoint(getDefaultInputs('foundation'), 'B-3');
+    await pressTestId('group-deadLoad');
+    await typeInto('Axial load, + down', '');
+    expect(await screen.findByText('Enter the weight that this column carries')).toBeOnTheScreen();
+  });
+
   test('removes the footings on a grid line that is removed', async () => {
     await openFoundation();
     await pressTestId('group-grid');

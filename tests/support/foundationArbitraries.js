@@ -53,7 +53,10 @@ export const extremeFoundationInputs = fc
       type: fc.constantFrom(...FOOTING_TYPES),
       columnSizeX: fc.constantFrom(200, 400),
       columnSizeY: fc.constantFrom(200, 400),
-      loads: fc.record({ dead: extremeLoad, live: extremeLoad, wind: extremeLoad }, { requiredKeys: [] }),
+      loads: fc.record(
+        { dead: extremeLoad.filter((load) => 'axial' in load), live: extremeLoad, wind: extremeLoad },
+        { requiredKeys: ['dead'] },
+      ),
       locks: fc.record(
         {
           sizeX: fc.constantFrom(400, 10000),

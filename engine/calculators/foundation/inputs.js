@@ -78,12 +78,15 @@ function refineFootings({ footings, spacingsX, spacingsY, link: loadLink }, cont
   }
   const pointIds = new Set();
   footings.forEach((footing, index) => {
-    const { xIndex, yIndex, loadSetIndex, locks } = footing;
+    const { xIndex, yIndex, loads, loadSetIndex, locks } = footing;
     const pointId = formatPointId(footing);
     const isOnGrid = xIndex <= spacingsX.length && yIndex <= spacingsY.length;
     const hasLoadSet = loadSetIndex === undefined || loadLink?.loadSets[loadSetIndex] !== undefined;
     if (!isOnGrid || !hasLoadSet || pointIds.has(pointId)) addIssue(context, `footings.${index}`, 'invalidValue');
     pointIds.add(pointId);
+    // Without this limit, a footing whose loads were left blank would pass under its own weight.
+    if (loadSetIndex === undefined && !loads.dead.axial)
+      addIssue(context, `footings.${index}.loads.dead.axial`, 'noDeadLoad');
     if (locks.sizeX < footing.columnSizeX) addIssue(context, `footings.${index}.locks.sizeX`, 'smallerThanColumn');
     if (locks.sizeY < footing.columnSizeY) addIssue(context, `footings.${index}.locks.sizeY`, 'smallerThanColumn');
     const { dowelCount } = locks;
