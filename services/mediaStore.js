@@ -31,7 +31,7 @@ export function createMediaStore({ functions, files, createId }, uid) {
   const getCachePath = (id) => `${getAccountDirectory(uid)}/media/${id}`;
   const removalDirectory = `${getAccountDirectory(uid)}/removals`;
 
-  async function transfer(name, data, { byteCount, signal, ...options }) {
+  async function transferMedia(name, data, { byteCount, signal, ...options }) {
     const timeout = BASE_TIMEOUT_MS + Math.ceil(byteCount / SLOWEST_BYTES_PER_MS);
     try {
       return await functions.call(name, data, { timeout, signal, ...options });
@@ -63,7 +63,7 @@ export function createMediaStore({ functions, files, createId }, uid) {
     const data = { id: mediaId, kind, mime, projectId, content: await files.cache.readBase64(path) };
     try {
       const onUploadProgress = onProgress && ((event) => onProgress(event.progress ?? 0));
-      return (await transfer('uploadMedia', data, { byteCount: bytes.length, signal, onUploadProgress })).url;
+      return (await transferMedia('uploadMedia', data, { byteCount: bytes.length, signal, onUploadProgress })).url;
     } catch (error) {
       // The server may have stored the file although its response was lost. Only a caller with an `id` can reuse it.
       await (id ? files.cache.remove(path) : removeLater(formatMediaUrl(mediaId)));
@@ -75,7 +75,7 @@ export function createMediaStore({ functions, files, createId }, uid) {
   async function ensureCached(url, { signal } = {}) {
     const path = getCachePath(getMediaId(url));
     if (!(await files.cache.exists(path))) {
-      const { content } = await transfer('downloadMedia', { url }, { byteCount: MAXIMUM_MEDIA_BYTES, signal });
+      const { content } = await transferMedia('downloadMedia', { url }, { byteCount: MAXIMUM_MEDIA_BYTES, signal });
       await files.cache.writeBase64(path, content);
     }
     return path;

@@ -14,7 +14,7 @@ import { DEFLECTION_LIMITS } from '../loads/roofing.js';
 import { getEffectiveInertiaRatio } from '../standards/as-nzs-4600/directStrength.js';
 import { getSectionBuckling } from '../standards/as-nzs-4600/strengths.js';
 import { checkMember, recordMemberSteps } from '../standards/memberChecks.js';
-import { exceeds, MM_PER_M, NMM_PER_KNM } from '../utils/numbers.js';
+import { exceedsLargest, MM_PER_M, NMM_PER_KNM } from '../utils/numbers.js';
 import { DEFLECTION_CHECK_NAMES, recordDeflectionRatio } from './roofDeflection.js';
 
 export const CANTILEVER_LENGTH_FACTOR = 2.1;
@@ -70,7 +70,7 @@ export function measureDeflection({ frame, service }, memberIndex, load, tipFrac
       tipFraction === null
         ? getSpanDeflection(frame, combination, memberIndex)
         : getTipDeflection(frame, combination, memberIndex, tipFraction);
-    if (exceeds(deflection, largest.deflection)) largest = { deflection, combination };
+    if (exceedsLargest(deflection, largest.deflection)) largest = { deflection, combination };
   }
   const forces = combineMemberForces(largest.combination, memberIndex);
   const { maximumMoment, minimumMoment } = findForceExtremes(frame.breakpoints[memberIndex], forces);

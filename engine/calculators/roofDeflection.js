@@ -1,7 +1,7 @@
 import { combineDisplacement } from '../analysis/superposition.js';
 import { createCheck } from '../checks.js';
 import { DEFLECTION_LIMITS } from '../loads/roofing.js';
-import { exceeds, MM_PER_M } from '../utils/numbers.js';
+import { exceedsLargest, MM_PER_M } from '../utils/numbers.js';
 
 export const DEFLECTION_CHECK_NAMES = { live: 'liveDeflection', total: 'totalDeflection', wind: 'windDeflection' };
 
@@ -11,7 +11,7 @@ function findLargestDeflection(frame, combinations, points) {
   for (const combination of combinations) {
     for (const { memberIndex, fraction } of points) {
       const deflection = Math.abs(combineDisplacement(frame, combination, memberIndex, fraction).y) * MM_PER_M;
-      if (exceeds(deflection, largest.deflection)) largest = { deflection, combination: combination.id };
+      if (exceedsLargest(deflection, largest.deflection)) largest = { deflection, combination: combination.id };
     }
   }
   return largest;

@@ -15,7 +15,7 @@ export function findLargestRatio(items, groupId, checkItem, limit) {
 
 /** Returns the estimator of analysed members (analyzedMember.js). */
 export function createMemberEstimator(inputs, analyzedMembers) {
-  return function estimate(groupId, sectionId, limit) {
+  return function estimateRatio(groupId, sectionId, limit) {
     const trial = selectSection(inputs, sectionId);
     return findLargestRatio(analyzedMembers, groupId, (analyzed) => checkAnalyzedMember(analyzed, trial), limit);
   };

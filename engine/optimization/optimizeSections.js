@@ -25,19 +25,24 @@ function* reportProgress(generator, progress) {
 }
 
 function* findLocalOptimum(problem, inputs, counter) {
-  const describe = ({ mass, violation }) => ({ roundCount: counter.roundCount, mass, isPassing: violation === 0 });
+  const describeProgress = ({ mass, violation }) => ({
+    roundCount: counter.roundCount,
+    mass,
+    isPassing: violation === 0,
+  });
   let design = problem.evaluate(inputs);
   if (problem.listDesigns) {
     design = yield* reportProgress(
       searchDesignList(problem, design, problem.listDesigns(inputs, design.violation === 0)),
-      describe(design),
+      describeProgress(design),
     );
   }
-  for (let next = design; next; next = yield* reportProgress(improveDesign(problem, design), describe(design))) {
-    design = next;
+  while (true) {
     counter.roundCount += 1;
+    const improved = yield* reportProgress(improveDesign(problem, design), describeProgress(design));
+    if (!improved) return design;
+    design = improved;
   }
-  return design;
 }
 
 /** Opens every family to the groups that fail, and if that does not help, to all groups. Returns null if neither does. */

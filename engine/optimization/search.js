@@ -41,8 +41,8 @@ function isPlausible({ estimateRatio }, candidate, targetRatio) {
   return !estimateRatio || estimateRatio(candidate, limit) <= limit;
 }
 
-function* measureLighterMoves({ targetRatio, listFitRatios }, { inputs }, variable, measure) {
-  const fits = (candidate) =>
+function* measureLighterMoves({ targetRatio, listFitRatios }, { inputs }, variable, measureMove) {
+  const doesCandidateFit = (candidate) =>
     Object.values(listFitRatios(applyCandidates(inputs, [candidate]))).every((ratio) => ratio <= 1);
   const moves = [];
   const tooFlexible = [];
@@ -53,8 +53,8 @@ function* measureLighterMoves({ targetRatio, listFitRatios }, { inputs }, variab
     );
     if (isRuledOut || !isPlausible(variable, candidate, targetRatio)) continue;
     // Resizing has already weighed the sections that fit only if another group changes too.
-    if (variable.estimateRatio && !fits(candidate)) continue;
-    const move = measure(candidate);
+    if (variable.estimateRatio && !doesCandidateFit(candidate)) continue;
+    const move = measureMove(candidate);
     const deflectsTooMuch = move.design.result.checks.some(
       ({ unit, ratio }) => unit === 'mm' && ratio > DEFLECTION_MARGIN * targetRatio,
     );
@@ -65,13 +65,13 @@ function* measureLighterMoves({ targetRatio, listFitRatios }, { inputs }, variab
 }
 
 /** Measures the nearest heavier candidates, then the stiffest one in each range of doubling distance. */
-function* measureHeavierMoves({ targetRatio }, variable, measure) {
+function* measureHeavierMoves({ targetRatio }, variable, measureMove) {
   const { heavier } = variable;
   const moves = [];
   for (let start = 0, end = 1; start < heavier.length; start = end) {
     end = moves.length < HEAVIER_NEIGHBOR_COUNT ? start + 1 : 2 * start;
     const candidate = findMaximumBy(heavier.slice(start, end), ({ inertias }) => inertias?.[0] ?? 0);
-    if (isPlausible(variable, candidate, targetRatio)) moves.push(measure(candidate));
+    if (isPlausible(variable, candidate, targetRatio)) moves.push(measureMove(candidate));
     yield;
   }
   return moves;
@@ -87,7 +87,7 @@ function hasTradeOff(variable, moves) {
 
 /** Measures single changes under the critical wind cases, then tries their best combinations and each on its own. */
 function* improveByMoves(problem, incumbent, variables, windCaseIds) {
-  const measure = (candidate) => ({
+  const measureMove = (candidate) => ({
     candidate,
     design: problem.evaluate(applyCandidates(incumbent.inputs, [candidate]), windCaseIds),
   });
@@ -95,12 +95,12 @@ function* improveByMoves(problem, incumbent, variables, windCaseIds) {
   const movesByVariable = [];
   for (const variable of variables) {
     movesByVariable.push(
-      isFailing && variable.estimateRatio ? [] : yield* measureLighterMoves(problem, incumbent, variable, measure),
+      isFailing && variable.estimateRatio ? [] : yield* measureLighterMoves(problem, incumbent, variable, measureMove),
     );
   }
   if (isFailing || variables.some((variable, index) => hasTradeOff(variable, movesByVariable[index]))) {
     for (const [index, variable] of variables.entries()) {
-      movesByVariable[index].push(...(yield* measureHeavierMoves(problem, variable, measure)));
+      movesByVariable[index].push(...(yield* measureHeavierMoves(problem, variable, measureMove)));
     }
   }
   const combinations = rankCombinations(problem.evaluate(incumbent.inputs, windCaseIds), movesByVariable)

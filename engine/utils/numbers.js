@@ -41,7 +41,7 @@ export function sumBy(items, getValue) {
 }
 
 /** Returns whether `value` replaces `largest` in a search for a maximum. NaN replaces any number and is never replaced. */
-export function exceeds(value, largest) {
+export function exceedsLargest(value, largest) {
   return value > largest || value !== value;
 }
 

@@ -6,7 +6,7 @@ import { openSyncStore } from './syncStore';
 /** Returns a function that runs tasks one at a time. expo-sqlite does not keep the order of concurrent statements. */
 function createTaskQueue() {
   let tail = Promise.resolve();
-  return function enqueue(task) {
+  return function enqueueTask(task) {
     const outcome = tail.then(task);
     tail = Promise.allSettled([outcome]);
     return outcome;

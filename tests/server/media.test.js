@@ -17,7 +17,7 @@ function createUpload({ bytes = createPdfBytes(), ...fields } = {}) {
   return { id: randomUUID(), kind: 'report', mime: 'application/pdf', content: bytes.toString('base64'), ...fields };
 }
 
-const upload = (fields) => server.call('uploadMedia', createUpload(fields), account);
+const uploadMedia = (fields) => server.call('uploadMedia', createUpload(fields), account);
 const listFiles = () => server.mediaRepository.list(account.uid);
 
 test('a file of exactly 20 MiB goes up and down over HTTP', async () => {
@@ -29,7 +29,7 @@ test('a file of exactly 20 MiB goes up and down over HTTP', async () => {
 });
 
 test('refuses a file one byte over 20 MiB', async () => {
-  await expectRefusal(upload({ bytes: createPdfBytes(MAXIMUM_MEDIA_BYTES + 1) }), 'mediaTooLarge');
+  await expectRefusal(uploadMedia({ bytes: createPdfBytes(MAXIMUM_MEDIA_BYTES + 1) }), 'mediaTooLarge');
 });
 
 test.each([
@@ -37,7 +37,7 @@ test.each([
   ['a type that the kind does not accept', { kind: 'rendering' }],
   ['an empty file', { bytes: Buffer.alloc(0) }],
 ])('refuses %s', async (_name, fields) => {
-  await expectRefusal(upload(fields), 'mediaTypeInvalid');
+  await expectRefusal(uploadMedia(fields), 'mediaTypeInvalid');
 });
 
 test('refuses a signed-out upload', async () => {
@@ -50,22 +50,22 @@ test('refuses a URL that is not a media URL', async () => {
 
 test('a repeated upload stores one file', async () => {
   const id = randomUUID();
-  await upload({ id });
-  await upload({ id });
+  await uploadMedia({ id });
+  await uploadMedia({ id });
   expect(await listFiles()).toHaveLength(1);
 });
 
 test("another user cannot download the owner's file", async () => {
-  await expectRefusal(server.call('downloadMedia', await upload(), await createAccount()), 'mediaMissing');
+  await expectRefusal(server.call('downloadMedia', await uploadMedia(), await createAccount()), 'mediaMissing');
 });
 
 test("another user cannot delete the owner's file", async () => {
-  await server.call('deleteMedia', await upload(), await createAccount());
+  await server.call('deleteMedia', await uploadMedia(), await createAccount());
   expect(await listFiles()).toHaveLength(1);
 });
 
 test('the owner can delete a file', async () => {
-  await server.call('deleteMedia', await upload(), account);
+  await server.call('deleteMedia', await uploadMedia(), account);
   expect(await listFiles()).toEqual([]);
 });
 
@@ -79,11 +79,11 @@ describe('with 100 bytes of storage left', () => {
   );
 
   test('accepts 100 bytes', async () => {
-    await expect(upload({ bytes: createPdfBytes(100) })).resolves.toHaveProperty('url');
+    await expect(uploadMedia({ bytes: createPdfBytes(100) })).resolves.toHaveProperty('url');
   });
 
   test('refuses 101 bytes', async () => {
-    await expectRefusal(upload({ bytes: createPdfBytes(101) }), 'storageFull');
+    await expectRefusal(uploadMedia({ bytes: createPdfBytes(101) }), 'storageFull');
   });
 });
 
@@ -94,8 +94,8 @@ test('an upload fails while the fault of the repository is `fail`', async () => 
 });
 
 test("the scheduled function removes only a deleted project's files", async () => {
-  await upload({ projectId: 'deleted' });
-  await upload({ projectId: 'kept' });
+  await uploadMedia({ projectId: 'deleted' });
+  await uploadMedia({ projectId: 'kept' });
   const projects = server.firestore.collection(`users/${account.uid}/projects`);
   await projects.doc('deleted').set({ deleted: true, serverUpdatedAt: new Date() });
   await projects.doc('kept').set({ deleted: false, serverUpdatedAt: new Date() });
@@ -104,7 +104,7 @@ test("the scheduled function removes only a deleted project's files", async () =
 });
 
 test('deleting the account removes its files', async () => {
-  await upload();
+  await uploadMedia();
   await server.call('deleteAccount', { confirmation: 'DELETE' }, account);
   expect(await listFiles()).toEqual([]);
 });

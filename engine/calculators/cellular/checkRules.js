@@ -1,7 +1,7 @@
 // A rule is one check that parts of the beam share, so its capacity is computed once. `getDemand(actions, steps)` gives
 // the demand under one combination's actions. A part is `{ id, groupId, rules, actions }`, in N and mm.
 import { createCheck } from '../../checks.js';
-import { exceeds, N_PER_KN, NMM_PER_KNM } from '../../utils/numbers.js';
+import { exceedsLargest, N_PER_KN, NMM_PER_KNM } from '../../utils/numbers.js';
 import { getHorizontalShear } from './analysis.js';
 
 const RESULT_UNITS = {
@@ -62,7 +62,7 @@ export function checkPart({ id, groupId, rules, actions }) {
     let combination;
     for (let index = 0; index < actions.length; index += 1) {
       const candidate = getDemand(actions[index]);
-      if (exceeds(candidate, demand)) {
+      if (exceedsLargest(candidate, demand)) {
         demand = candidate;
         combination = actions[index].combination;
       }

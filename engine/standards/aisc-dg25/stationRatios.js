@@ -3,7 +3,7 @@
 // A demand is `{ combination, compression, tension, shears, moments }`. `compression` and `tension` are the largest
 // in the member, because its buckling loads are those of a constant force. `shears` and `moments` follow the stations,
 // and a positive moment compresses the outer flange.
-import { exceeds } from '../../utils/numbers.js';
+import { exceedsLargest } from '../../utils/numbers.js';
 import { getInteractionRatio } from '../aisc-360-16/interaction.js';
 import { getStressGradientFactor, getTaperedNominalMoment } from './flexure.js';
 
@@ -49,7 +49,7 @@ function evaluateFlexure(member, demand) {
       const { nominalMoment, clause } = getTaperedNominalMoment(stations[index], stress, flange);
       const designMoment = FLEXURE_RESISTANCE_FACTOR * nominalMoment;
       const ratio = Math.abs(demand.moments[index]) / designMoment;
-      if (!results[index] || exceeds(ratio, results[index].ratio))
+      if (!results[index] || exceedsLargest(ratio, results[index].ratio))
         results[index] = { ratio, designMoment, clause, unbracedLength };
     }
   }

@@ -3,12 +3,12 @@ import { createBeam } from '@saoek/engine/calculators/cellular/layout.js';
 import { createSectionRater } from '@saoek/engine/optimization/rateSections.js';
 import { getSection } from '@saoek/engine/sections/library.js';
 
-function optimize(tool, overrides, options) {
+function optimizeDefaults(tool, overrides, options) {
   return optimizeSections(tool, { ...getDefaultInputs(tool), ...overrides }, options);
 }
 
 describe.each(['truss', 'peb', 'cellular', 'simple'])('%s', (tool) => {
-  const { inputs, result } = optimize(tool);
+  const { inputs, result } = optimizeDefaults(tool);
 
   test('the answer is the ordinary calculation of its inputs', () => {
     expect(result).toEqual({ ...calculateProject(tool, inputs), pass: true });
@@ -19,28 +19,30 @@ describe.each(['truss', 'peb', 'cellular', 'simple'])('%s', (tool) => {
   });
 
   test('a target ratio bounds every check', () => {
-    expect(optimize(tool, {}, { targetRatio: 0.8 }).result.maxRatio).toBeLessThanOrEqual(0.8);
+    expect(optimizeDefaults(tool, {}, { targetRatio: 0.8 }).result.maxRatio).toBeLessThanOrEqual(0.8);
   });
 });
 
 test('a locked group keeps its section', () => {
-  const { inputs } = optimize('truss', {}, { lockedGroupIds: ['topChord'] });
+  const { inputs } = optimizeDefaults('truss', {}, { lockedGroupIds: ['topChord'] });
   expect(inputs.sections.topChord).toBe(getDefaultInputs('truss').sections.topChord);
 });
 
 test('a locked PEB column keeps its plates and its knee depth', () => {
-  expect(optimize('peb', {}, { lockedGroupIds: ['column1'] }).inputs.column).toEqual(getDefaultInputs('peb').column);
+  expect(optimizeDefaults('peb', {}, { lockedGroupIds: ['column1'] }).inputs.column).toEqual(
+    getDefaultInputs('peb').column,
+  );
 });
 
 test('locked openings keep their size', () => {
-  expect(optimize('cellular', {}, { lockedGroupIds: ['openings'] }).inputs).toMatchObject({
+  expect(optimizeDefaults('cellular', {}, { lockedGroupIds: ['openings'] }).inputs).toMatchObject({
     openingDiameter: 400,
     openingSpacing: 580,
   });
 });
 
 test('a family applies to every truss group', () => {
-  const { purlins: _purlins, ...sections } = optimize('truss', {}, { family: 'pipe' }).inputs.sections;
+  const { purlins: _purlins, ...sections } = optimizeDefaults('truss', {}, { family: 'pipe' }).inputs.sections;
   expect(Object.values(sections).map((sectionId) => getSection(sectionId).family)).toEqual([
     'pipe',
     'pipe',
@@ -50,27 +52,36 @@ test('a family applies to every truss group', () => {
 });
 
 test('a depth limit bounds the truss sections', () => {
-  const { inputs } = optimize('truss', {}, { depthLimit: 80, lockedGroupIds: ['purlins'] });
+  const { inputs } = optimizeDefaults('truss', {}, { depthLimit: 80, lockedGroupIds: ['purlins'] });
   expect(
     Math.max(getSection(inputs.sections.topChord).depth, getSection(inputs.sections.bottomChord).depth),
   ).toBeLessThanOrEqual(80);
 });
 
 test('a depth limit bounds the expanded beam', () => {
-  expect(createBeam(optimize('cellular', {}, { depthLimit: 500 }).inputs).depth).toBeLessThanOrEqual(500);
+  expect(createBeam(optimizeDefaults('cellular', {}, { depthLimit: 500 }).inputs).depth).toBeLessThanOrEqual(500);
 });
 
 test('a depth limit bounds the PEB knee', () => {
-  expect(optimize('peb', {}, { depthLimit: 700 }).inputs.rafter.startWebDepth).toBeLessThan(700);
+  expect(optimizeDefaults('peb', {}, { depthLimit: 700 }).inputs.rafter.startWebDepth).toBeLessThan(700);
 });
 
 test('another family is used when none in the present one passes', () => {
-  const { result } = optimize('truss', { span: 50, panelCount: 12, pitch: 5, heelDepth: 1.5, buildingLength: 60 });
+  const { result } = optimizeDefaults('truss', {
+    span: 50,
+    panelCount: 12,
+    pitch: 5,
+    heelDepth: 1.5,
+    buildingLength: 60,
+  });
   expect(result.pass).toBe(true);
 });
 
 test('the closest design is returned as failing when nothing passes', () => {
-  expect(optimize('truss', { span: 3, eaveHeight: 12 })).toMatchObject({ meetsLimits: false, result: { pass: false } });
+  expect(optimizeDefaults('truss', { span: 3, eaveHeight: 12 })).toMatchObject({
+    meetsLimits: false,
+    result: { pass: false },
+  });
 });
 
 test('the search yields progress before it ends', () => {
@@ -81,12 +92,12 @@ test('the search yields progress before it ends', () => {
 });
 
 test('an optimized PEB frame has valid inputs with one depth at the knee', () => {
-  const { inputs } = validateInputs('peb', optimize('peb', { span: 36 }).inputs);
+  const { inputs } = validateInputs('peb', optimizeDefaults('peb', { span: 36 }).inputs);
   expect(inputs.column.segments.at(-1).endWebDepth).toBe(inputs.rafter.startWebDepth);
 });
 
 test('a tool without sections is refused by name', () => {
-  expect(() => optimize('foundation')).toThrow('foundation');
+  expect(() => optimizeDefaults('foundation')).toThrow('foundation');
 });
 
 test('the mass difference of a candidate is its group length times the change in mass', () => {

@@ -14,11 +14,11 @@ import { createStoredItem } from '../../support/boqItems';
 const FACTOR_F_MARKUP = { ...DEFAULT_MARKUP, method: 'factorF', advancePercent: 10, retentionPercent: 5 };
 const PROJECT = { name: '=1+1', site: '', owner: '' };
 
-const decimal = (maximum) => fc.integer({ min: 0, max: maximum * 100 }).map((hundredths) => hundredths / 100);
-const rate = fc.option(decimal(5000));
+const generateDecimal = (maximum) => fc.integer({ min: 0, max: maximum * 100 }).map((hundredths) => hundredths / 100);
+const rate = fc.option(generateDecimal(5000));
 const rates = fc.oneof(fc.record({ rate }), fc.record({ materialRate: rate, labourRate: rate }));
 const randomItems = fc
-  .sample(fc.tuple(fc.record({ category: fc.constantFrom(...CATEGORIES), quantity: decimal(100) }), rates), {
+  .sample(fc.tuple(fc.record({ category: fc.constantFrom(...CATEGORIES), quantity: generateDecimal(100) }), rates), {
     seed: 8,
     numRuns: 2000,
   })

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { renderReport } from '../../../features/report/services/document/renderReport';
-import { paginate } from '../../../features/report/services/document/paginate';
+import { paginateFragments } from '../../../features/report/services/document/paginate';
 import { createI18n } from '../../../services/i18n';
 
 const PAGE_HEIGHT = 500;
@@ -14,28 +14,28 @@ function assertForAllFragments(predicate) {
   fc.assert(fc.property(fragmentLists, predicate), { seed: 4 });
 }
 
-describe('paginate', () => {
+describe('paginateFragments', () => {
   test('keeps every fragment in order', () => {
     assertForAllFragments((fragments) => {
-      expect(paginate(fragments, PAGE_HEIGHT).flat()).toEqual(fragments);
+      expect(paginateFragments(fragments, PAGE_HEIGHT).flat()).toEqual(fragments);
     });
   });
 
   test('leaves no page empty or overfull', () => {
     assertForAllFragments((fragments) =>
-      paginate(fragments, PAGE_HEIGHT).every((page) => page.length > 0 && sumHeights(page) <= PAGE_HEIGHT),
+      paginateFragments(fragments, PAGE_HEIGHT).every((page) => page.length > 0 && sumHeights(page) <= PAGE_HEIGHT),
     );
   });
 
   test('moves a heading to the page of its content', () => {
     const [text, heading, content] = [{ height: 400 }, { height: 50, keepsWithNext: true }, { height: 100 }];
-    expect(paginate([text, heading, content], PAGE_HEIGHT)).toEqual([[text], [heading, content]]);
+    expect(paginateFragments([text, heading, content], PAGE_HEIGHT)).toEqual([[text], [heading, content]]);
   });
 
   test("counts a table's header on each page", () => {
     const frame = { height: 150 };
     const rows = Array.from({ length: 7 }, () => ({ height: 100, frame }));
-    expect(paginate(rows, PAGE_HEIGHT).map((page) => page.length)).toEqual([3, 3, 1]);
+    expect(paginateFragments(rows, PAGE_HEIGHT).map((page) => page.length)).toEqual([3, 3, 1]);
   });
 });
 

@@ -17,7 +17,7 @@ function measureRun(run, previousFragment) {
 }
 
 /** Returns the fragments of each page. A fragment with `startsPage` begins a new one, and no page is empty. */
-export function paginate(fragments, pageHeight) {
+export function paginateFragments(fragments, pageHeight) {
   const pages = [];
   let usedHeight = Infinity;
   for (const run of groupFragments(fragments)) {

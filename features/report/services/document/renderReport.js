@@ -3,7 +3,7 @@ import { layOutBlocks, layOutText } from './blocks';
 import { layOutCover, layOutSignatures } from './cover';
 import { escapeHtml } from './html';
 import { PAGE } from './metrics';
-import { paginate, renderFragments } from './paginate';
+import { paginateFragments, renderFragments } from './paginate';
 import { renderStylesheet } from './stylesheet';
 import { layOutTable } from './table';
 
@@ -56,7 +56,7 @@ function layOutContents(t, headings, getPageNumber) {
 function paginateWithContents(t, cover, body) {
   const headings = body.filter((fragment) => fragment.contentsEntry);
   const paginateAll = (getPageNumber) =>
-    paginate([...cover, ...layOutContents(t, headings, getPageNumber), ...body], PAGE.bodyHeight);
+    paginateFragments([...cover, ...layOutContents(t, headings, getPageNumber), ...body], PAGE.bodyHeight);
   const draftPages = paginateAll(() => 0);
   return paginateAll((heading) => draftPages.findIndex((page) => page.includes(heading)) + 1);
 }
